@@ -1,0 +1,30 @@
+export function computeSum(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+/** `values` must not be empty. */
+export function computeMean(values: readonly number[]): number {
+  return computeSum(values) / values.length;
+}
+
+/** `values` must not be empty. */
+export function computeMedian(values: readonly number[]): number {
+  const sorted = Float64Array.from(values).sort();
+  const lower = sorted[(sorted.length - 1) >> 1] ?? NaN;
+  const upper = sorted[sorted.length >> 1] ?? NaN;
+  return (lower + upper) / 2;
+}
+
+/** Returns the sample standard deviation, or 0 for fewer than two values. */
+export function computeSampleSd(values: readonly number[]): number {
+  if (values.length < 2) {
+    return 0;
+  }
+  const mean = computeMean(values);
+  const squares = values.map(value => (value - mean) ** 2);
+  return Math.sqrt(computeSum(squares) / (values.length - 1));
+}
+
+export function clamp(value: number, minimum: number, maximum: number): number {
+  return Math.min(maximum, Math.max(minimum, value));
+}
