@@ -1,0 +1,20 @@
+import { addDays, countDaysBetween, type IsoDate } from '../dates';
+import { PLAN_LENGTH_DAYS, type Plan } from './types';
+
+type PlanSpan = Pick<Plan, 'type' | 'startDate'>;
+
+export function getLastPlanDate({ type, startDate }: PlanSpan): IsoDate {
+  return addDays(startDate, PLAN_LENGTH_DAYS[type] - 1);
+}
+
+/** Returns 1 on the start date. */
+export function getDayNumber({ startDate }: PlanSpan, date: IsoDate): number {
+  return countDaysBetween(startDate, date) + 1;
+}
+
+/** Returns `plan` with `date` as its current date and the status that follows. */
+export function movePlanToDate(plan: Plan, date: IsoDate): Plan {
+  const startDate = date < plan.startDate ? date : plan.startDate;
+  const status = date > getLastPlanDate(plan) ? 'completed' : 'active';
+  return { ...plan, startDate, status, currentDate: date };
+}
