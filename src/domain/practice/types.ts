@@ -1,3 +1,4 @@
+import type { Localized } from '../language';
 import type {
   Dosha,
   HealthCondition,
@@ -65,16 +66,79 @@ export const PRACTICE_IDS = [
 ] as const;
 export type PracticeId = (typeof PRACTICE_IDS)[number];
 
+export const PRACTICE_GOALS = [
+  'sleep',
+  'calm',
+  'rest',
+  'energy',
+  'cooling',
+  'breath',
+  'circulation',
+  'periodComfort',
+] as const;
+
 /** What a suggested practice is meant to support. */
-export type PracticeGoal =
-  | 'sleep'
-  | 'calm'
-  | 'rest'
-  | 'energy'
-  | 'cooling'
-  | 'breath'
-  | 'circulation'
-  | 'periodComfort';
+export type PracticeGoal = (typeof PRACTICE_GOALS)[number];
+
+export type PracticeKind = 'asana' | 'pranayama' | 'yama' | 'niyama';
+
+export type PracticeIntensity = 'gentle' | 'moderate' | 'vigorous';
+
+/** A physical demand of a practice that can make it unsuitable. */
+export type PracticeDemand =
+  | 'forcefulBreathing'
+  | 'heatingBreath'
+  | 'breathRetention'
+  | 'prone'
+  | 'supine'
+  | 'twist'
+  | 'backbend'
+  | 'deepBend'
+  | 'abdominalPressure'
+  | 'kneeLoad';
+
+export type Nostril = 'left' | 'right';
+
+export interface BreathPattern {
+  inhaleSeconds: number;
+  /** Retention after each inhalation. */
+  holdSeconds?: number;
+  exhaleSeconds: number;
+  roundCount: number;
+  /**
+   * The inhaling nostril of each breath in one round; she exhales through the
+   * other. Without it a round is one breath through both nostrils.
+   */
+  inhaleNostrils?: readonly Nostril[];
+}
+
+export interface PracticeStep extends Localized {
+  /** The time that the voice guide leaves for doing this step. */
+  pauseSeconds: number;
+  /** True when the voice guide then sounds every round of `breathPattern`. */
+  isPaced?: boolean;
+}
+
+export interface LibraryItem {
+  id: PracticeId;
+  kind: PracticeKind;
+  title: Localized;
+  /** The traditional `title` in everyday words. */
+  meaning: Localized;
+  /** The length of the voice guide, rounded. */
+  durationMinutes: number;
+  intensity: PracticeIntensity;
+  demands: readonly PracticeDemand[];
+  symptomTags: readonly Symptom[];
+  /** The doshas that tradition recommends it for. */
+  doshaTags: readonly Dosha[];
+  goalTags: readonly PracticeGoal[];
+  breathPattern?: BreathPattern;
+  steps: readonly PracticeStep[];
+  /** The first is short enough for a list row. */
+  benefits: readonly [Localized, ...Localized[]];
+  cautions: readonly Localized[];
+}
 
 /** The facts about her today that decide which practices suit her. */
 export interface PractitionerState {

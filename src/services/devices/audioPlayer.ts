@@ -1,0 +1,18 @@
+import type { ComponentType } from 'react';
+
+export interface AudioPlayerProps {
+  /** An imported audio asset. A new value plays from `startSeconds`. */
+  source: number;
+  /** To seek, remount the player with a new `key` and this position. */
+  startSeconds: number;
+  isPlaying: boolean;
+  isMuted?: boolean;
+  onProgress?: (positionSeconds: number) => void;
+  onEnd?: () => void;
+  /** A call, another app or unplugged earphones interrupted playback. */
+  onInterrupt?: () => void;
+  onError: () => void;
+}
+
+/** A component without visible output. Unmounting it stops the sound. */
+export type AudioPlayer = ComponentType<AudioPlayerProps>;
