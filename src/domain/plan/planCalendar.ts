@@ -1,7 +1,10 @@
+import { PROGRAMMES, type PlanWeek } from '../../content/plan/programmes';
 import { addDays, countDaysBetween, type IsoDate } from '../dates';
 import { PLAN_LENGTH_DAYS, type Plan } from './types';
 
-type PlanSpan = Pick<Plan, 'type' | 'startDate'>;
+const DAYS_PER_WEEK = 7;
+
+export type PlanSpan = Pick<Plan, 'type' | 'startDate'>;
 
 export function getLastPlanDate({ type, startDate }: PlanSpan): IsoDate {
   return addDays(startDate, PLAN_LENGTH_DAYS[type] - 1);
@@ -10,6 +13,19 @@ export function getLastPlanDate({ type, startDate }: PlanSpan): IsoDate {
 /** Returns 1 on the start date. */
 export function getDayNumber({ startDate }: PlanSpan, date: IsoDate): number {
   return countDaysBetween(startDate, date) + 1;
+}
+
+/** Throws when `date` is outside the plan. */
+export function getPlanWeek(
+  plan: PlanSpan,
+  date: IsoDate,
+): PlanWeek & { weekNumber: number } {
+  const weekNumber = Math.ceil(getDayNumber(plan, date) / DAYS_PER_WEEK);
+  const week = PROGRAMMES[plan.type][weekNumber - 1];
+  if (!week) {
+    throw new RangeError(`Plan ${plan.type} has no week ${weekNumber}`);
+  }
+  return { ...week, weekNumber };
 }
 
 /** Returns `plan` with `date` as its current date and the status that follows. */

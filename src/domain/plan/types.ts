@@ -1,4 +1,5 @@
-import type { IsoDate } from '../dates';
+import type { ClockTime, IsoDate, Timestamp } from '../dates';
+import type { Symptom } from '../profile/types';
 
 export const PLAN_TYPES = ['reversal42', 'enhancement21'] as const;
 export type PlanType = (typeof PLAN_TYPES)[number];
@@ -19,4 +20,39 @@ export interface Plan {
   currentDate: IsoDate;
   /** When she last declined the suggestion to switch plans. */
   switchDeclinedDate: IsoDate | null;
+}
+
+export const TASK_CATEGORIES = [
+  'yoga',
+  'pranayama',
+  'nutrition',
+  'breathing',
+  'sleep',
+] as const;
+export type TaskCategory = (typeof TASK_CATEGORIES)[number];
+
+/** The difficulty of a plan week. A gentle day is always at level 1. */
+export type TaskLevel = 1 | 2 | 3;
+
+export type WeekTheme =
+  'rhythm' | 'rest' | 'nourishment' | 'calm' | 'strength' | 'reflection';
+
+export type GentleReason = 'safetyNotice' | 'lowRecovery';
+
+/** The fact about her that counted most when a task was selected. */
+export type TaskReason =
+  GentleReason | Symptom | 'lifeStage' | 'phase' | 'theme' | 'season' | 'dosha';
+
+export interface TaskKey {
+  date: IsoDate;
+  category: TaskCategory;
+}
+
+export interface Task extends TaskKey {
+  templateId: string;
+  level: TaskLevel;
+  /** Null for a task that suits any time of day. */
+  time: ClockTime | null;
+  reason: TaskReason | null;
+  doneAt: Timestamp | null;
 }

@@ -1,0 +1,71 @@
+import type {
+  PracticeTemplate,
+  Season,
+  TaskTiming,
+} from '../../domain/plan/taskTemplate';
+import type { TaskLevel, WeekTheme } from '../../domain/plan/types';
+import {
+  ASANA_IDS,
+  PRANAYAMA_IDS,
+  type LibraryItem,
+  type PracticeGoal,
+  type PracticeId,
+} from '../../domain/practice/types';
+import { LIBRARY_ITEMS } from '../library';
+
+const INTENSITY_LEVELS: Record<LibraryItem['intensity'], TaskLevel> = {
+  gentle: 1,
+  moderate: 2,
+  vigorous: 3,
+};
+
+const GOAL_THEMES: Record<PracticeGoal, WeekTheme> = {
+  sleep: 'rest',
+  rest: 'rest',
+  periodComfort: 'rest',
+  calm: 'calm',
+  cooling: 'calm',
+  energy: 'strength',
+  circulation: 'nourishment',
+  breath: 'rhythm',
+};
+
+const EXCEPT_WINTER: readonly Season[] = ['summer', 'monsoon', 'autumn'];
+const EXCEPT_SUMMER: readonly Season[] = ['monsoon', 'autumn', 'winter'];
+
+/** Tradition keeps cooling breaths out of winter and heating ones out of summer. */
+const PRACTICE_SEASONS: Partial<Record<PracticeId, readonly Season[]>> = {
+  sheetali: EXCEPT_WINTER,
+  sheetkari: EXCEPT_WINTER,
+  chandraBhedana: EXCEPT_WINTER,
+  suryaBhedana: EXCEPT_SUMMER,
+  kapalbhati: EXCEPT_SUMMER,
+  bhastrika: EXCEPT_SUMMER,
+};
+
+function toTemplate(
+  practiceId: PracticeId,
+  wakingTiming: TaskTiming,
+  bedTiming: TaskTiming,
+): PracticeTemplate {
+  const { intensity, goalTags, symptomTags, doshaTags } =
+    LIBRARY_ITEMS[practiceId];
+  return {
+    id: practiceId,
+    practiceId,
+    timing: goalTags.includes('sleep') ? bedTiming : wakingTiming,
+    minLevel: INTENSITY_LEVELS[intensity],
+    seasons: PRACTICE_SEASONS[practiceId],
+    themes: goalTags.map(goal => GOAL_THEMES[goal]),
+    symptoms: symptomTags,
+    doshas: doshaTags,
+  };
+}
+
+export const YOGA_TASKS = ASANA_IDS.map(id =>
+  toTemplate(id, { afterWakingMin: 20 }, { beforeBedMin: 50 }),
+);
+
+export const PRANAYAMA_TASKS = PRANAYAMA_IDS.map(id =>
+  toTemplate(id, { afterWakingMin: 30 }, { beforeBedMin: 40 }),
+);

@@ -1,0 +1,59 @@
+import { LIBRARY_ITEMS } from '../../content/library';
+import { isPracticeSafe } from '../practice/contraindications';
+import type { Diet } from '../profile/types';
+import type { DayConditions } from './dayConditions';
+import {
+  isDaylight,
+  isDaySleeper,
+  resolveTiming,
+  type Routine,
+} from './routine';
+import type { FoodTrait, TaskTemplate } from './taskTemplate';
+
+const EXCLUDED_FOOD_TRAITS: Record<Diet, readonly FoodTrait[]> = {
+  nonVegetarian: [],
+  eggs: ['meat'],
+  vegetarian: ['meat', 'egg'],
+  vegan: ['meat', 'egg', 'dairy'],
+  jain: ['meat', 'egg', 'root', 'fermented', 'sprouted', 'afterSunset'],
+};
+
+function isAllowed<Value>(
+  allowedValues: readonly Value[] | undefined,
+  value: Value,
+): boolean {
+  return !allowedValues || allowedValues.includes(value);
+}
+
+function fitsRoutine(
+  { sleepsDuring, needsDaylight, timing }: TaskTemplate,
+  routine: Routine,
+): boolean {
+  if (sleepsDuring && isDaySleeper(routine) !== (sleepsDuring === 'day')) {
+    return false;
+  }
+  return (
+    !needsDaylight || !timing || isDaylight(resolveTiming(timing, routine))
+  );
+}
+
+function fitsDiet({ foodTraits = [] }: TaskTemplate, diet: Diet): boolean {
+  return !foodTraits.some(trait => EXCLUDED_FOOD_TRAITS[diet].includes(trait));
+}
+
+export function isTemplateEligible(
+  template: TaskTemplate,
+  day: DayConditions,
+): boolean {
+  return (
+    (template.minLevel ?? 1) <= day.level &&
+    !(template.isDemanding && day.gentleReason) &&
+    isAllowed(template.lifeStages, day.practitioner.lifeStage) &&
+    isAllowed(template.phases, day.phase) &&
+    isAllowed(template.seasons, day.season) &&
+    fitsDiet(template, day.diet) &&
+    fitsRoutine(template, day.routine) &&
+    (!('practiceId' in template) ||
+      isPracticeSafe(LIBRARY_ITEMS[template.practiceId], day.practitioner))
+  );
+}

@@ -1,0 +1,115 @@
+import { TASK_CATALOGUE } from '../../content/plan';
+import { addDays, countDaysBetween, listDates, type IsoDate } from '../dates';
+import { computeSum } from '../statistics';
+import {
+  getDayConditions,
+  type DayConditions,
+  type UserConditions,
+} from './dayConditions';
+import { isTemplateEligible } from './isTemplateEligible';
+import { listTemplateMatches } from './listTemplateMatches';
+import type { PlanSpan } from './planCalendar';
+import { resolveTiming } from './routine';
+import { listDoneTasks } from './summarizeTasks';
+import {
+  PLAN_LENGTH_DAYS,
+  TASK_CATEGORIES,
+  type Plan,
+  type Task,
+  type TaskCategory,
+} from './types';
+
+/** How far back selection looks. It also covers every day of the longest plan. */
+export const TASK_HISTORY_DAYS = PLAN_LENGTH_DAYS.reversal42;
+
+const EXERCISE_CATEGORIES: readonly TaskCategory[] = [
+  'yoga',
+  'pranayama',
+  'breathing',
+];
+
+/** Returns, for each template id, the number of days between its last use and `date`. */
+function countUnusedDays(
+  history: readonly Task[],
+  category: TaskCategory,
+  date: IsoDate,
+): Map<string, number> {
+  return new Map(
+    history
+      .filter(task => task.category === category && task.date < date)
+      .map(task => [
+        task.templateId,
+        Math.min(countDaysBetween(task.date, date) - 1, TASK_HISTORY_DAYS),
+      ]),
+  );
+}
+
+/**
+ * A weighted rotation: priority is the unused days times the weight, so a
+ * fitting task returns sooner, every task gets a turn and yesterday's comes last.
+ */
+function selectTask(
+  category: TaskCategory,
+  date: IsoDate,
+  day: DayConditions,
+  history: readonly Task[],
+): Task {
+  const unusedDays = countUnusedDays(history, category, date);
+  const { template, matches } = TASK_CATALOGUE[category]
+    .filter(candidate => isTemplateEligible(candidate, day))
+    .map(candidate => {
+      const candidateMatches = listTemplateMatches(candidate, day);
+      const weight =
+        1 + computeSum(candidateMatches.map(match => match.weight));
+      const priority =
+        (unusedDays.get(candidate.id) ?? TASK_HISTORY_DAYS) * weight;
+      return { template: candidate, matches: candidateMatches, priority };
+    })
+    .reduce((best, next) => (next.priority > best.priority ? next : best));
+  const gentleReason = EXERCISE_CATEGORIES.includes(category)
+    ? day.gentleReason
+    : null;
+  return {
+    date,
+    category,
+    templateId: template.id,
+    level: day.level,
+    time: template.timing ? resolveTiming(template.timing, day.routine) : null,
+    reason: gentleReason ?? matches[0]?.reason ?? null,
+    doneAt: null,
+  };
+}
+
+/**
+ * Returns one task per category. `history` is ordered by date; a task in it
+ * that is done on `date` is returned unchanged.
+ */
+export function selectTasks(
+  plan: PlanSpan,
+  date: IsoDate,
+  user: UserConditions,
+  history: readonly Task[],
+): Task[] {
+  const day = getDayConditions(plan, date, user);
+  const doneTasks = listDoneTasks(history).filter(task => task.date === date);
+  return TASK_CATEGORIES.map(
+    category =>
+      doneTasks.find(task => task.category === category) ??
+      selectTask(category, date, day, history),
+  );
+}
+
+/** Returns the tasks that a later `date` would have, given ordinary days until then. */
+export function previewTasks(
+  plan: Plan,
+  date: IsoDate,
+  user: UserConditions,
+  history: readonly Task[],
+): Task[] {
+  const ordinaryUser = { ...user, phase: null, gentleReason: null };
+  const tasks = [...history];
+  for (const nextDate of listDates(addDays(plan.currentDate, 1), date)) {
+    tasks.push(...selectTasks(plan, nextDate, ordinaryUser, tasks));
+  }
+  return tasks.filter(task => task.date === date);
+}

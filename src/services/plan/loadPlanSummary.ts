@@ -1,0 +1,77 @@
+import { listDailyVitals } from '../../database/dailyVitalsRepository';
+import { findFirstBaselineSpan } from '../../database/firstBaselineRepository';
+import { listTasks } from '../../database/taskRepository';
+import type { SqlExecutor } from '../../database/types';
+import {
+  isQualifyingDay,
+  REQUIRED_BASELINE_DAYS,
+} from '../../domain/baseline/baselineWindow';
+import { observeDays } from '../../domain/baseline/observeDays';
+import type { ObservedDay } from '../../domain/baseline/types';
+import { addDays, type IsoDate } from '../../domain/dates';
+import { getLastPlanDate, type PlanSpan } from '../../domain/plan/planCalendar';
+import {
+  summarizeTasks,
+  type TaskSummary,
+} from '../../domain/plan/summarizeTasks';
+import {
+  listVitalChanges,
+  type VitalChange,
+} from '../../domain/plan/vitalChanges';
+import { listLifeStageChanges } from '../../database/profileRepository';
+import type { ServiceContext } from '../context';
+import { loadPhaseDays } from '../cycle/loadPhaseDays';
+
+export interface PlanSummary extends TaskSummary {
+  /** Empty without enough band data. */
+  vitalChanges: VitalChange[];
+}
+
+async function loadQualifyingDays(
+  sql: SqlExecutor,
+  firstDate: IsoDate,
+  lastDate: IsoDate,
+): Promise<ObservedDay[]> {
+  const days = await listDailyVitals(sql, firstDate, lastDate);
+  return observeDays(
+    days.filter(isQualifyingDay),
+    await loadPhaseDays(sql, firstDate, lastDate),
+    await listLifeStageChanges(sql),
+  );
+}
+
+/** Compares the plan's last week with her first baseline; no day counts for both. */
+async function loadVitalChanges(
+  sql: SqlExecutor,
+  lastDate: IsoDate,
+): Promise<VitalChange[]> {
+  const span = await findFirstBaselineSpan(sql);
+  if (!span) {
+    return [];
+  }
+  const baselineDays = await loadQualifyingDays(
+    sql,
+    span.firstDate,
+    span.lastDate,
+  );
+  const lastWeek = await loadQualifyingDays(
+    sql,
+    addDays(lastDate, 1 - REQUIRED_BASELINE_DAYS),
+    lastDate,
+  );
+  return listVitalChanges(
+    baselineDays,
+    lastWeek.filter(day => day.date > span.lastDate),
+  );
+}
+
+export function loadPlanSummary(
+  { database }: ServiceContext,
+  plan: PlanSpan,
+): Promise<PlanSummary> {
+  const lastDate = getLastPlanDate(plan);
+  return database.read(async sql => ({
+    ...summarizeTasks(await listTasks(sql, plan.startDate, lastDate)),
+    vitalChanges: await loadVitalChanges(sql, lastDate),
+  }));
+}
