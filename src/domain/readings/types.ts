@@ -38,3 +38,12 @@ export interface ReadingBatch {
   /** The band's heart-rate sampling interval; it caps one reading's wear time. */
   samplingIntervalMin: number;
 }
+
+/** A validated reading, with `value` rounded to hundredths. */
+export interface StoredReading extends Omit<Reading, 'isWorn'> {
+  /** The most wear time that this reading stands for; 0 unless `metric` is `hr`. */
+  coverageMin: number;
+}
+
+/** Each metric's readings, oldest first, one per instant. */
+export type ReadingSeries = Record<BandMetric, StoredReading[]>;

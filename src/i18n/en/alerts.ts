@@ -1,1 +1,119 @@
-export const alerts = {} as const;
+export const alerts = {
+  title: 'Alerts',
+  subtitle: 'Only when something really changes',
+  new: 'New',
+  earlier: 'Earlier',
+  dismiss: 'Dismiss',
+  dismissLabel: 'Dismiss: {{title}}',
+  todayAt: 'Today, {{time}}',
+  yesterday: 'Yesterday',
+  yesterdayAt: 'Yesterday, {{time}}',
+  dateAt: '{{date}}, {{time}}',
+  showAll: 'See all alerts',
+  footnote:
+    'Readings are checked each time your band syncs. If you feel unwell, see a doctor even without an alert.',
+  empty: {
+    title: 'No alerts',
+    body: 'When your heart rate, sleep or oxygen moves away from what is usual for you, it shows here. Most alerts need 7 days with your band first.',
+    action: 'Back to Home',
+  },
+  open: {
+    cardiac: 'See heart',
+    recovery: 'See recovery',
+    sleep: 'See sleep',
+    respiratory: 'See breathing',
+    temperature: 'See temperature',
+  },
+  lutealNote: 'This already allows for the usual rise before a period.',
+  rhrHigh: {
+    title: 'Resting heart rate is raised',
+    figures:
+      'For 3 days your resting heart rate was about {{value}} beats a minute. Your usual is {{usual}}.',
+    causes: 'Stress, short sleep, heat or too little water can do this.',
+    action: 'Keep exercise light and rest more today.',
+  },
+  multipleVitals: {
+    title: 'Your body is working harder',
+    figures: 'Over two nights, these changed together:',
+    causes: 'Hard exercise, stress, travel or feeling run down can do this.',
+    action: 'Take today slowly and drink enough water.',
+    names: {
+      rhr: 'Resting heart rate',
+      skinTemp: 'Skin temperature',
+      respRate: 'Breaths a minute',
+      hrv: 'Heartbeat variation',
+    },
+    values: {
+      rhr: '{{value}}',
+      skinTemp: '{{value}} °C',
+      respRate: '{{value}}',
+      hrv: '{{value}}',
+    },
+    usual: 'usually {{usual}}',
+  },
+  sleepMin: {
+    title: 'Shorter sleep than usual',
+    figures:
+      'On at least 2 of 3 nights you slept about {{value}}. You usually get {{usual}}.',
+    causes: 'Late nights, worry or screens in bed can do this.',
+    action: 'Try going to bed half an hour earlier tonight.',
+  },
+  sleepEfficiency: {
+    title: 'More broken sleep than usual',
+    figures:
+      'On at least 2 of 3 nights you were asleep for {{value}}% of your time in bed. Your usual is {{usual}}%.',
+    causes: 'A warm room, worry or late tea can do this.',
+    action: 'Try keeping your last tea or coffee before 4 pm.',
+  },
+  spo2Low: {
+    title: 'Oxygen reading was low',
+    figures:
+      'Your band read about {{value}}% oxygen for {{minutes}} minutes. Your usual is {{usual}}%.',
+    figuresWithoutUsual:
+      'Your band read about {{value}}% oxygen for {{minutes}} minutes, which is below 92%.',
+    causes: 'A loose band, cold hands or lying on that arm can do this.',
+    action:
+      'Sit up and measure again. If it stays low, see a doctor today. If you are short of breath, call 112.',
+  },
+  followUp: {
+    vitalsTitle: 'Still not back to your usual',
+    sleepTitle: 'Sleep is still below your usual',
+    action: 'This has gone on for a week. It is worth talking to a doctor.',
+  },
+  notification: {
+    rhrHigh: {
+      title: 'Your resting heart rate is up',
+      body: 'It has been above your usual for a few days. Tap to see what can help.',
+    },
+    multipleVitals: {
+      title: 'Your body may need rest',
+      body: 'A few readings moved away from your usual. Tap to see what can help.',
+    },
+    sleepLow: {
+      title: 'You have slept less well lately',
+      body: 'Tap to see what can help tonight.',
+    },
+    spo2Low: {
+      title: 'Please check on yourself now',
+      body: 'Your band read low oxygen. Tap to see what to do.',
+    },
+    followUp: {
+      title: 'A change has lasted a week',
+      body: 'It is worth talking to a doctor. Tap to see more.',
+    },
+    discreet: {
+      title: 'You have a new message',
+      body: 'Open Ritulaya to read it.',
+    },
+    discreetUrgent: {
+      title: 'Please check on yourself now',
+      body: 'Open Ritulaya to see what to do.',
+    },
+  },
+  prompt: {
+    title: 'Hear when something changes',
+    body: 'Ritulaya can tell you when your heart rate, sleep or oxygen moves away from your usual. It happens rarely, and your numbers never show on the lock screen.',
+    allow: 'Turn on',
+    decline: 'Not now',
+  },
+};

@@ -5,6 +5,8 @@ export interface AlertNotification {
   id: string;
   title: string;
   body: string;
+  /** What Android's notification settings call these notifications. */
+  channelName: string;
 }
 
 export interface Notifier {

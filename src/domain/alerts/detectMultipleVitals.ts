@@ -1,0 +1,2 @@
+import type { DailyRule } from './runs';
+export const detectMultipleVitals: DailyRule = () => null;

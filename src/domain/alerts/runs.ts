@@ -1,0 +1,85 @@
+import { listBaselineDays } from '../baseline/baselineWindow';
+import type { Baseline, ObservedDay } from '../baseline/types';
+import { addDays, type IsoDate } from '../dates';
+import { computeMean } from '../statistics';
+import type { VitalKey } from '../vitals/types';
+import { excludeEpisodeDays } from './episodes';
+import type { DailyFinding, Departure, Episode } from './types';
+
+/** The spec's limit for resting heart rate and sleep, in sd. */
+export const SPEC_Z_LIMIT = 1.5;
+
+/** Consecutive dates that a rule judges together. */
+export interface Run {
+  startDate: IsoDate;
+  /** The dates that have data, oldest first. */
+  days: ObservedDay[];
+  /** They end before `startDate`, so the run cannot move its own threshold. */
+  baselineDays: readonly ObservedDay[];
+}
+
+export interface Detection {
+  finding: DailyFinding;
+  /** The first of the days that met the rule. */
+  startDate: IsoDate;
+}
+
+/** `history` holds the days before `day`; `episode` is the open one of the rule's kind. */
+export type DailyRule = (
+  day: ObservedDay,
+  history: readonly ObservedDay[],
+  episode: Episode | null,
+) => Detection | null;
+
+export interface Measurement {
+  date: IsoDate;
+  value: number;
+  baseline: Baseline;
+}
+
+/** Returns the run of `dayCount` dates that ends on `day`. */
+export function selectRun(
+  day: ObservedDay,
+  history: readonly ObservedDay[],
+  episode: Episode | null,
+  dayCount: number,
+): Run {
+  const startDate = addDays(day.date, 1 - dayCount);
+  const baselineDays = listBaselineDays(history, startDate);
+  return {
+    startDate,
+    days: [...history.filter(({ date }) => date >= startDate), day],
+    baselineDays: excludeEpisodeDays(baselineDays, episode, day.date),
+  };
+}
+
+/** Returns the `key` values of the run that `getBaseline` gives a baseline for. */
+export function listMeasurements(
+  run: Run,
+  key: VitalKey,
+  getBaseline: (
+    key: VitalKey,
+    day: ObservedDay,
+    baselineDays: readonly ObservedDay[],
+  ) => Baseline | null,
+): Measurement[] {
+  return run.days.flatMap(day => {
+    const value = day[key];
+    const baseline = getBaseline(key, day, run.baselineDays);
+    return value !== undefined && baseline
+      ? { date: day.date, value, baseline }
+      : [];
+  });
+}
+
+/** `measurements` must not be empty. */
+export function toDeparture<Key extends VitalKey>(
+  key: Key,
+  measurements: readonly Measurement[],
+): Departure<Key> {
+  return {
+    key,
+    value: computeMean(measurements.map(({ value }) => value)),
+    usualValue: computeMean(measurements.map(({ baseline }) => baseline.mean)),
+  };
+}
