@@ -37,7 +37,7 @@ module.exports = {
       displayName: 'app',
       testMatch: ['**/*.test.tsx'],
       preset: '@react-native/jest-preset',
-      resolver: 'react-native-worklets/jest/resolver',
+      resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/setupRenderedTests.ts'],
     },

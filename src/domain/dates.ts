@@ -55,3 +55,15 @@ export function parseClockTime(time: ClockTime): number {
 export function toClockTime(minuteOfDay: number): ClockTime {
   return new Date(minuteOfDay * MINUTE_MS).toISOString().slice(11, 16);
 }
+
+/** Returns 0 for Sunday to 6 for Saturday. */
+export function getWeekday(date: IsoDate): number {
+  return new Date(date).getUTCDay();
+}
+
+/** Returns the first day of the month that is `monthOffset` months after `date`. */
+export function getMonthStart(date: IsoDate, monthOffset = 0): IsoDate {
+  const year = Number(date.slice(0, 4));
+  const monthIndex = Number(date.slice(5, 7)) - 1;
+  return toIsoDate(Date.UTC(year, monthIndex + monthOffset));
+}

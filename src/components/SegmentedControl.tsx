@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, radii } from '../theme';
+import { AppText } from './AppText';
+import { Row } from './Stack';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  options: readonly { value: Value; label: string }[];
+  selectedValue: Value;
+  onSelect: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  options,
+  selectedValue,
+  onSelect,
+}: SegmentedControlProps<Value>): ReactNode {
+  return (
+    <Row role="tablist" gap={8} align="stretch">
+      {options.map(({ value, label }) => {
+        const isSelected = value === selectedValue;
+        return (
+          <Touchable
+            key={value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onSelect(value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <AppText
+              weight="semiBold"
+              align="center"
+              color={isSelected ? colors.white : colors.text}
+            >
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+    paddingVertical: 4,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    borderRadius: radii.button,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+});

@@ -1,0 +1,97 @@
+import { format } from 'date-fns/format';
+import { enIN } from 'date-fns/locale/en-IN';
+import { hi } from 'date-fns/locale/hi';
+import { parseISO } from 'date-fns/parseISO';
+import {
+  countDaysBetween,
+  getMinuteOfDay,
+  parseClockTime,
+  toIsoDate,
+  type ClockTime,
+  type IsoDate,
+  type Timestamp,
+} from '../domain/dates';
+import type { Language } from '../domain/language';
+import { i18n } from '.';
+
+const DATE_PATTERNS = {
+  dayMonth: 'd MMMM',
+  dayMonthShort: 'd MMM',
+  dayMonthYear: 'd MMMM yyyy',
+  monthYear: 'MMMM yyyy',
+  weekdayDayMonth: 'EEEE, d MMMM',
+  weekdayShort: 'EEE',
+} as const;
+
+const LOCALES = {
+  en: enIN,
+  hi,
+};
+
+export interface Formats {
+  formatDate(date: IsoDate, pattern?: keyof typeof DATE_PATTERNS): string;
+  /** "Today", "Yesterday" or the date, with its year once it is far back. */
+  formatRelativeDate(date: IsoDate, today: IsoDate): string;
+  /** "7:42 am" or "सुबह 7:42", in India time. */
+  formatTime(time: Timestamp | ClockTime): string;
+  /** "Today, 7:42 am". */
+  formatDateTime(timestamp: Timestamp, today: IsoDate): string;
+  /** "6 h 5 min", "45 min" or "7 h". */
+  formatDuration(minutes: number): string;
+  /** Indian digit grouping, with at most `fractionDigits` decimals. */
+  formatNumber(value: number, fractionDigits?: number): string;
+}
+
+function getDayPeriod(
+  hour: number,
+): 'lateNight' | 'morning' | 'afternoon' | 'evening' | 'night' {
+  if (hour < 4) return 'lateNight';
+  if (hour < 12) return 'morning';
+  if (hour < 16) return 'afternoon';
+  return hour < 20 ? 'evening' : 'night';
+}
+
+export function createFormats(language: Language): Formats {
+  const t = i18n.getFixedT(language);
+
+  const formatDate: Formats['formatDate'] = (date, pattern = 'dayMonth') =>
+    format(parseISO(date), DATE_PATTERNS[pattern], {
+      locale: LOCALES[language],
+    });
+
+  const formatRelativeDate: Formats['formatRelativeDate'] = (date, today) => {
+    const age = countDaysBetween(date, today);
+    if (age === 0 || age === 1) {
+      return t(age === 0 ? 'common.today' : 'common.yesterday');
+    }
+    return formatDate(date, age > 300 ? 'dayMonthYear' : 'dayMonth');
+  };
+
+  const formatTime: Formats['formatTime'] = time => {
+    const minuteOfDay =
+      typeof time === 'string' ? parseClockTime(time) : getMinuteOfDay(time);
+    const hour = Math.floor(minuteOfDay / 60);
+    const minute = String(minuteOfDay % 60).padStart(2, '0');
+    return t(`common.times.${getDayPeriod(hour)}`, {
+      time: `${hour % 12 || 12}:${minute}`,
+    });
+  };
+
+  return {
+    formatDate,
+    formatRelativeDate,
+    formatTime,
+    formatDateTime: (timestamp, today) =>
+      `${formatRelativeDate(toIsoDate(timestamp), today)}, ${formatTime(timestamp)}`,
+    formatDuration(minutes) {
+      const hourCount = Math.floor(Math.round(minutes) / 60);
+      const minuteCount = Math.round(minutes) % 60;
+      const hourText = t('common.hours', { count: hourCount });
+      const minuteText = t('common.minutes', { count: minuteCount });
+      if (hourCount === 0) return minuteText;
+      return minuteCount === 0 ? hourText : `${hourText} ${minuteText}`;
+    },
+    formatNumber: (value, fractionDigits = 0) =>
+      value.toLocaleString('en-IN', { maximumFractionDigits: fractionDigits }),
+  };
+}

@@ -1,0 +1,75 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { AlertsScreen } from '../screens/alerts/AlertsScreen';
+import { PairBandScreen } from '../screens/band/PairBandScreen';
+import { BreathingScreen } from '../screens/library/BreathingScreen';
+import { PracticeScreen } from '../screens/library/PracticeScreen';
+import { ManualReadingsScreen } from '../screens/manual/ManualReadingsScreen';
+import { AssessmentResultScreen } from '../screens/onboarding/AssessmentResultScreen';
+import { AssessmentScreen } from '../screens/onboarding/AssessmentScreen';
+import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
+import { ProfileDetailScreen } from '../screens/scores/ProfileDetailScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import type { OnboardingStage } from '../services/profile/loadOnboardingStage';
+import { colors } from '../theme';
+import type { StackRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const NAVIGATION_THEME: Theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.primary,
+    background: colors.page,
+  },
+};
+
+const INITIAL_ROUTES: Record<OnboardingStage, keyof StackRoutes> = {
+  welcome: 'Welcome',
+  assessment: 'Assessment',
+  result: 'AssessmentResult',
+  finished: 'Tabs',
+};
+
+export function RootNavigator({
+  stage,
+}: {
+  stage: OnboardingStage;
+}): ReactNode {
+  const hasProfile = stage === 'result' || stage === 'finished';
+  return (
+    // The key discards the history when the profile is created or deleted.
+    <NavigationContainer key={String(hasProfile)} theme={NAVIGATION_THEME}>
+      <Stack.Navigator
+        initialRouteName={INITIAL_ROUTES[stage]}
+        screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+      >
+        <Stack.Screen name="Assessment" component={AssessmentScreen} />
+        <Stack.Screen name="PairBand" component={PairBandScreen} />
+        <Stack.Screen name="ProfileDetail" component={ProfileDetailScreen} />
+        <Stack.Screen name="ManualReadings" component={ManualReadingsScreen} />
+        <Stack.Screen name="Alerts" component={AlertsScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Group screenOptions={{ animation: 'fade' }}>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen
+            name="AssessmentResult"
+            component={AssessmentResultScreen}
+          />
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        </Stack.Group>
+        <Stack.Group screenOptions={{ animation: 'fade_from_bottom' }}>
+          <Stack.Screen name="Practice" component={PracticeScreen} />
+          <Stack.Screen name="Breathing" component={BreathingScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
