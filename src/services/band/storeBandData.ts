@@ -4,7 +4,10 @@ import { advanceSyncPositions } from '../../domain/band/syncPositions';
 import type { PairedBand } from '../../domain/band/types';
 import type { Timestamp } from '../../domain/dates';
 import type { ReadingBatch } from '../../domain/readings/types';
-import { isMisdated } from '../../domain/readings/validateBatch';
+import {
+  isInPhysicalRange,
+  isMisdated,
+} from '../../domain/readings/validateBatch';
 import type { BandHistory } from '../devices/bandLink';
 import { storeReadingBatch } from '../insights/storeReadingBatch';
 
@@ -22,23 +25,26 @@ async function importBatch(
   const sleepSessions = batch.sleepSessions.filter(row =>
     isIncluded(row.startedAt),
   );
-  const { storedCount, misdatedCount } = await storeReadingBatch(
+  const { misdatedCount } = await storeReadingBatch(
     sql,
     { ...batch, readings, sleepSessions },
     now,
   );
-  const latestReadingAt = readings
-    .filter(row => !isMisdated(row.measuredAt, now))
+  const lastReadingAt = readings
+    .filter(
+      ({ metric, value, measuredAt }) =>
+        isInPhysicalRange(metric, value) && !isMisdated(measuredAt, now),
+    )
     .reduce(
-      (latest, row) => Math.max(latest, row.measuredAt),
-      band.lastReadingAt ?? band.importFrom,
+      (latest, row) => Math.max(latest ?? 0, row.measuredAt),
+      band.lastReadingAt,
     );
   const hasMisdatedRows = misdatedCount > 0;
   return {
     hasMisdatedRows,
     band: {
       ...band,
-      lastReadingAt: storedCount > 0 ? latestReadingAt : band.lastReadingAt,
+      lastReadingAt,
       lastMisdatedAt: hasMisdatedRows ? now : band.lastMisdatedAt,
     },
   };
