@@ -1,0 +1,4 @@
+import { writeAndroidIcons } from './androidIcons';
+import { writeIosIcons } from './iosIcons';
+
+void Promise.all([writeAndroidIcons(), writeIosIcons()]);
