@@ -1,3 +1,4 @@
+import KeepAwake from '@sayem314/react-native-keep-awake';
 import { useMemo, type ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import Video from 'react-native-video';
@@ -26,23 +27,27 @@ export function NativeAudioPlayer({
   );
 
   return (
-    <Video
-      source={videoSource}
-      paused={!isPlaying}
-      muted={isMuted}
-      ignoreSilentSwitch="ignore"
-      progressUpdateInterval={PROGRESS_INTERVAL_MS}
-      onProgress={({ currentTime }) => onProgress?.(currentTime)}
-      onEnd={onEnd}
-      onError={onError}
-      onAudioBecomingNoisy={onInterrupt}
-      onAudioFocusChanged={({ hasAudioFocus }) => {
-        if (!hasAudioFocus) {
-          onInterrupt?.();
-        }
-      }}
-      style={styles.hidden}
-    />
+    <>
+      {/* The phone would otherwise lock during a guide, which pauses it. */}
+      {isPlaying && <KeepAwake />}
+      <Video
+        source={videoSource}
+        paused={!isPlaying}
+        muted={isMuted}
+        ignoreSilentSwitch="ignore"
+        progressUpdateInterval={PROGRESS_INTERVAL_MS}
+        onProgress={({ currentTime }) => onProgress?.(currentTime)}
+        onEnd={onEnd}
+        onError={onError}
+        onAudioBecomingNoisy={onInterrupt}
+        onAudioFocusChanged={({ hasAudioFocus }) => {
+          if (!hasAudioFocus) {
+            onInterrupt?.();
+          }
+        }}
+        style={styles.hidden}
+      />
+    </>
   );
 }
 

@@ -769,7 +769,7 @@ export const PRANAYAMA = {
     cautions: [
       {
         hi: 'बुखार, एसिडिटी या अचानक गर्मी लगने की शिकायत हो, तो न करें।',
-        en: 'Leave it out with fever, acidity or hot flashes.',
+        en: 'Leave it out with fever, acidity or hot flushes.',
       },
       { hi: 'सोने से पहले न करें।', en: 'Do not do it near bedtime.' },
     ],

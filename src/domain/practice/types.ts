@@ -132,12 +132,25 @@ export interface LibraryItem {
   symptomTags: readonly Symptom[];
   /** The doshas that tradition recommends it for. */
   doshaTags: readonly Dosha[];
-  goalTags: readonly PracticeGoal[];
+  /** The main goal comes first. */
+  goalTags: readonly [PracticeGoal, ...PracticeGoal[]];
   breathPattern?: BreathPattern;
   steps: readonly PracticeStep[];
   /** The first is short enough for a list row. */
   benefits: readonly [Localized, ...Localized[]];
   cautions: readonly Localized[];
+}
+
+/** False for a yama or niyama, which is a reflection. */
+export function isPhysicalPractice({ kind }: LibraryItem): boolean {
+  return kind === 'asana' || kind === 'pranayama';
+}
+
+/** Positions within the audio file of one practice. */
+export interface VoiceGuideTiming {
+  durationSeconds: number;
+  /** One ascending value per step. */
+  stepStartSeconds: readonly number[];
 }
 
 /** The facts about her today that decide which practices suit her. */

@@ -14,5 +14,5 @@ export interface AudioPlayerProps {
   onError: () => void;
 }
 
-/** A component without visible output. Unmounting it stops the sound. */
+/** Has no visible output. Keeps the display on while playing; unmounting stops the sound. */
 export type AudioPlayer = ComponentType<AudioPlayerProps>;

@@ -1,0 +1,83 @@
+import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
+import { PRACTICE_IMAGES } from '../../assets/illustrations';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Pill } from '../../components/Pill';
+import { Column } from '../../components/Stack';
+import { isPracticeSafe } from '../../domain/practice/contraindications';
+import { listMatchingSymptoms } from '../../domain/practice/recommendations';
+import {
+  isPhysicalPractice,
+  type LibraryItem,
+  type PractitionerState,
+} from '../../domain/practice/types';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLanguage } from '../../hooks/useLanguage';
+import { colors, tones } from '../../theme';
+
+interface PracticeCardProps {
+  item: LibraryItem;
+  state: PractitionerState;
+  width: number;
+}
+
+export function PracticeCard({
+  item,
+  state,
+  width,
+}: PracticeCardProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const [symptom] = listMatchingSymptoms(item, state);
+  const defaultTag = isPhysicalPractice(item)
+    ? t(`library.intensities.${item.intensity}`)
+    : t(`library.kinds.${item.kind}`);
+  const tag = symptom ? t(`common.symptoms.${symptom}`) : defaultTag;
+
+  return (
+    <Card
+      onPress={() => navigation.navigate('Practice', { practiceId: item.id })}
+      style={[styles.card, { width }]}
+    >
+      <Image
+        aria-hidden
+        source={PRACTICE_IMAGES[item.id]}
+        // Android then decodes the picture at the card's size, which saves memory.
+        resizeMethod="resize"
+        style={[styles.image, { height: width }]}
+      />
+      <Column gap={0} style={styles.text}>
+        <AppText variant="cardTitle">{item.title[language]}</AppText>
+        <AppText variant="caption">{item.meaning[language]}</AppText>
+        {isPracticeSafe(item, state) ? (
+          <AppText
+            variant="caption"
+            weight="semiBold"
+            color={colors.primary}
+            style={styles.footer}
+          >
+            {`${tag} · ${t('common.minutes', { count: item.durationMinutes })}`}
+          </AppText>
+        ) : (
+          <Pill
+            label={t('library.skipForNow')}
+            icon={IconAlertTriangle}
+            tone={tones.warning}
+            style={styles.footer}
+          />
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, overflow: 'hidden' },
+  image: { width: '100%', backgroundColor: colors.cream },
+  text: { padding: 12, paddingTop: 10 },
+  footer: { marginTop: 4 },
+});
