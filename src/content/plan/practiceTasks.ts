@@ -1,9 +1,8 @@
 import type {
   PracticeTemplate,
-  Season,
   TaskTiming,
 } from '../../domain/plan/taskTemplate';
-import type { TaskLevel, WeekTheme } from '../../domain/plan/types';
+import type { Season, TaskLevel, WeekTheme } from '../../domain/plan/types';
 import {
   ASANA_IDS,
   PRANAYAMA_IDS,

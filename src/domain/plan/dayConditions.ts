@@ -5,8 +5,7 @@ import type { Diet } from '../profile/types';
 import { getScoreLevel } from '../scores/levels';
 import { getPlanWeek, type PlanSpan } from './planCalendar';
 import type { Routine } from './routine';
-import type { Season } from './taskTemplate';
-import type { GentleReason, TaskLevel, WeekTheme } from './types';
+import type { GentleReason, Season, TaskLevel, WeekTheme } from './types';
 
 /** The facts about her that decide a day's tasks. */
 export interface UserConditions {

@@ -33,12 +33,15 @@ export function listTemplateMatches(
     symptoms.includes(candidate),
   );
   const matches: (TemplateMatch | false | null | undefined)[] = [
-    lifeStages && { reason: 'lifeStage', weight: 2 },
-    phases && { reason: 'phase', weight: 3 },
+    lifeStages && { reason: day.practitioner.lifeStage, weight: 2 },
+    phases && { reason: day.phase, weight: 3 },
     symptom && { reason: symptom, weight: 0.8 },
-    seasons && { reason: 'season', weight: 0.5 },
+    seasons && { reason: day.season, weight: 0.5 },
     themes.includes(day.theme) && { reason: 'theme', weight: 1.5 },
-    doshas.includes(day.practitioner.dosha) && { reason: 'dosha', weight: 0.4 },
+    doshas.includes(day.practitioner.dosha) && {
+      reason: day.practitioner.dosha,
+      weight: 0.4,
+    },
     day.phase &&
       themes.includes(PHASE_THEMES[day.phase]) && { reason: null, weight: 0.5 },
   ];

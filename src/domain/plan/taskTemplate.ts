@@ -2,9 +2,7 @@ import type { CyclePhase } from '../cycle/types';
 import type { Localized } from '../language';
 import type { PracticeId } from '../practice/types';
 import type { Dosha, LifeStage, Symptom } from '../profile/types';
-import type { TaskLevel, WeekTheme } from './types';
-
-export type Season = 'winter' | 'summer' | 'monsoon' | 'autumn';
+import type { Season, TaskLevel, WeekTheme } from './types';
 
 /** What some diet excludes. `root` includes onion, garlic and ginger. */
 export type FoodTrait =

@@ -1,5 +1,6 @@
+import type { CyclePhase } from '../cycle/types';
 import type { ClockTime, IsoDate, Timestamp } from '../dates';
-import type { Symptom } from '../profile/types';
+import type { Dosha, LifeStage, Symptom } from '../profile/types';
 
 export const PLAN_TYPES = ['reversal42', 'enhancement21'] as const;
 export type PlanType = (typeof PLAN_TYPES)[number];
@@ -37,11 +38,13 @@ export type TaskLevel = 1 | 2 | 3;
 export type WeekTheme =
   'rhythm' | 'rest' | 'nourishment' | 'calm' | 'strength' | 'reflection';
 
+export type Season = 'winter' | 'summer' | 'monsoon' | 'autumn';
+
 export type GentleReason = 'safetyNotice' | 'lowRecovery';
 
 /** The fact about her that counted most when a task was selected. */
 export type TaskReason =
-  GentleReason | Symptom | 'lifeStage' | 'phase' | 'theme' | 'season' | 'dosha';
+  GentleReason | LifeStage | CyclePhase | Symptom | Season | Dosha | 'theme';
 
 export interface TaskKey {
   date: IsoDate;

@@ -10,6 +10,7 @@ function buildWeek(
 ): ObservedDay[] {
   return listDates('2027-01-01', '2027-01-07').map(date => ({
     date,
+    bandIndex: 0,
     wearMinutes: 1200,
     canOvulate: phase !== undefined,
     cycle: phase

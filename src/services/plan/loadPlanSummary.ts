@@ -1,12 +1,12 @@
+import { listBandChangeDates } from '../../database/bandRepository';
 import { listDailyVitals } from '../../database/dailyVitalsRepository';
 import { findFirstBaselineSpan } from '../../database/firstBaselineRepository';
 import { listTasks } from '../../database/taskRepository';
 import type { SqlExecutor } from '../../database/types';
 import {
-  isQualifyingDay,
+  listQualifyingDays,
   REQUIRED_BASELINE_DAYS,
 } from '../../domain/baseline/baselineWindow';
-import { observeDays } from '../../domain/baseline/observeDays';
 import type { ObservedDay } from '../../domain/baseline/types';
 import { addDays, type IsoDate } from '../../domain/dates';
 import { getLastPlanDate, type PlanSpan } from '../../domain/plan/planCalendar';
@@ -18,9 +18,8 @@ import {
   listVitalChanges,
   type VitalChange,
 } from '../../domain/plan/vitalChanges';
-import { listLifeStageChanges } from '../../database/profileRepository';
 import type { ServiceContext } from '../context';
-import { loadPhaseDays } from '../cycle/loadPhaseDays';
+import { loadObservedDays } from '../insights/loadObservedDays';
 
 export interface PlanSummary extends TaskSummary {
   /** Empty without enough band data. */
@@ -33,19 +32,24 @@ async function loadQualifyingDays(
   lastDate: IsoDate,
 ): Promise<ObservedDay[]> {
   const days = await listDailyVitals(sql, firstDate, lastDate);
-  return observeDays(
-    days.filter(isQualifyingDay),
-    await loadPhaseDays(sql, firstDate, lastDate),
-    await listLifeStageChanges(sql),
+  return listQualifyingDays(
+    await loadObservedDays(sql, days, lastDate),
+    addDays(lastDate, 1),
   );
 }
 
-/** Compares the plan's last week with her first baseline; no day counts for both. */
+/**
+ * Compares the plan's last week with her first baseline on the same band,
+ * because sensors differ. No day counts for both.
+ */
 async function loadVitalChanges(
   sql: SqlExecutor,
   lastDate: IsoDate,
 ): Promise<VitalChange[]> {
-  const span = await findFirstBaselineSpan(sql);
+  const bandChangeDate = (await listBandChangeDates(sql))
+    .filter(date => date <= lastDate)
+    .at(-1);
+  const span = await findFirstBaselineSpan(sql, bandChangeDate ?? null);
   if (!span) {
     return [];
   }

@@ -18,6 +18,7 @@ import {
 import { selectTasks, TASK_HISTORY_DAYS } from '../../domain/plan/selectTasks';
 import type { Plan, PlanType, Task } from '../../domain/plan/types';
 import type { Wallet } from '../../domain/plan/wallet';
+import type { ServiceContext } from '../context';
 import { loadDailySnapshot } from '../insights/loadDailySnapshot';
 import {
   loadRestlessNightCount,
@@ -92,4 +93,11 @@ export async function openPlanDay(
     isSwitchSuggested: shouldSuggestSwitch(plan, restlessNightCount),
     nextPlanType: selectNextPlanType(plan.type, profile, restlessNightCount),
   };
+}
+
+export function loadPlanDay({
+  database,
+  clock,
+}: ServiceContext): Promise<PlanDay | null> {
+  return database.write(sql => openPlanDay(sql, clock.getTime()));
 }

@@ -1,0 +1,49 @@
+import type { AppPage } from '../support/AppPage';
+import type { ScreenState } from './types';
+
+function buildPlanState(
+  name: string,
+  scenario = name,
+  operate?: (app: AppPage) => Promise<unknown>,
+): ScreenState {
+  return {
+    name,
+    scenario,
+    async open(app) {
+      await app.openTab('Plan');
+      await operate?.(app);
+    },
+  };
+}
+
+function selectDay(app: AppPage, day: number) {
+  return app.pressControl(`${app.t('plan.day', { day })},`, 'radio');
+}
+
+export const planStates: ScreenState[] = [
+  ...[
+    'plan-first-day',
+    'plan-underway',
+    'plan-all-done',
+    'plan-night-shift',
+    'plan-low-recovery',
+    'plan-safety-notice',
+    'plan-switch-suggested',
+    'plan-clock-behind',
+    'plan-completed',
+    'plan-completed-no-band',
+    'plan-completed-unused',
+  ].map(name => buildPlanState(name)),
+  buildPlanState('plan-past-day', 'plan-underway', app => selectDay(app, 9)),
+  buildPlanState('plan-missed-day', 'plan-night-shift', app =>
+    selectDay(app, 5),
+  ),
+  buildPlanState('plan-future-day', 'plan-underway', app => selectDay(app, 15)),
+  buildPlanState('plan-task-details', 'plan-underway', app =>
+    app.pressControl(app.t('plan.categories.nutrition')),
+  ),
+  buildPlanState('plan-task-ticked', 'plan-first-day', async app => {
+    await app.pressControl(/./, 'checkbox');
+    await app.getControl(app.t('plan.task.openPractice')).waitFor();
+  }),
+];
