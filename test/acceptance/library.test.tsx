@@ -167,6 +167,7 @@ describe('the symptom filter', () => {
         date: getToday(context),
         flow: 'none',
         symptoms: ['cramps'],
+        hasHeavyFlowWarning: false,
       }),
     );
 
@@ -178,7 +179,7 @@ describe('an excluded practice', () => {
   it('stays readable under a warning that names her reason', async () => {
     await openLibrary({ lifeStage: 'pregnant' });
 
-    await pressControl(/Cobra pose.*Skip for now/);
+    await pressControl(/Cobra pose/);
 
     expect(
       await screen.findByText(/not advised with pregnancy\./),

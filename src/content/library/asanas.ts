@@ -763,7 +763,7 @@ export const ASANAS = {
   paschimottanasana: {
     id: 'paschimottanasana',
     kind: 'asana',
-    title: { hi: 'पश्चिमोत्तानासन', en: 'Paschimottanasana' },
+    title: { hi: 'पश्चिमोत्तानासन', en: 'Paschimottan Asana' },
     meaning: { hi: 'बैठकर आगे झुकने का आसन', en: 'Seated forward bend' },
     durationMinutes: 2,
     intensity: 'moderate',
@@ -828,7 +828,7 @@ export const ASANAS = {
   pavanamuktasana: {
     id: 'pavanamuktasana',
     kind: 'asana',
-    title: { hi: 'पवनमुक्तासन', en: 'Pavanamuktasana' },
+    title: { hi: 'पवनमुक्तासन', en: 'Pavana Muktasana' },
     meaning: { hi: 'घुटनों को गले लगाने का आसन', en: 'Knees-to-chest pose' },
     durationMinutes: 2,
     intensity: 'gentle',

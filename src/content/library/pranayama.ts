@@ -213,7 +213,7 @@ export const PRANAYAMA = {
   dirgha: {
     id: 'dirgha',
     kind: 'pranayama',
-    title: { hi: 'दीर्घ प्राणायाम', en: 'Dirgha Pranayama' },
+    title: { hi: 'दीर्घ प्राणायाम', en: 'Dirgha' },
     meaning: { hi: 'तीन हिस्सों में पूरी साँस', en: 'Three-part breath' },
     durationMinutes: 4,
     intensity: 'gentle',

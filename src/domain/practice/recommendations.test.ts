@@ -7,13 +7,29 @@ import { LIBRARY_ITEMS } from '../../content/library';
 import { addDays, listDates } from '../dates';
 import { HEALTH_CONDITIONS, SYMPTOMS } from '../profile/types';
 import { isPracticeSafe } from './contraindications';
-import { filterBySymptoms, suggestPractice } from './recommendations';
+import {
+  filterBySymptoms,
+  sortSafeFirst,
+  suggestPractice,
+} from './recommendations';
 import { PRACTICE_GOALS } from './types';
 
 const ITEMS = Object.values(LIBRARY_ITEMS);
 const TODAY = '2027-01-11';
 const { balasana, kapalbhati, pavanamuktasana, tadasana, vajrasana } =
   LIBRARY_ITEMS;
+
+describe('sortSafeFirst', () => {
+  it('moves a contraindicated item to the end', () => {
+    const state = buildPractitionerState({ lifeStage: 'pregnant' });
+
+    expect(sortSafeFirst([balasana, tadasana, vajrasana], state)).toEqual([
+      tadasana,
+      vajrasana,
+      balasana,
+    ]);
+  });
+});
 
 describe('filterBySymptoms', () => {
   it('returns nothing without symptoms', () => {

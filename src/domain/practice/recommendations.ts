@@ -15,6 +15,17 @@ export function listMatchingSymptoms(
   return item.symptomTags.filter(symptom => state.symptoms.includes(symptom));
 }
 
+/** Moves the contraindicated `items` to the end, and otherwise keeps their order. */
+export function sortSafeFirst(
+  items: readonly LibraryItem[],
+  state: PractitionerState,
+): LibraryItem[] {
+  return [
+    ...items.filter(item => isPracticeSafe(item, state)),
+    ...items.filter(item => !isPracticeSafe(item, state)),
+  ];
+}
+
 /** Returns the safe `items` tagged with a symptom in `state`, most matches first. */
 export function filterBySymptoms(
   items: readonly LibraryItem[],

@@ -5,6 +5,7 @@ import Animated, {
   useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
+  withSequence,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
@@ -14,35 +15,37 @@ import type { BreathPhase } from '../../domain/practice/breathPhases';
 import { colors, motion, radii } from '../../theme';
 
 const PETAL_COUNT = 8;
-const PETAL_PATH = 'M0 0C-27-26-24-68 0-98C24-68 27-26 0 0Z';
-/** Openness runs from 0, with empty lungs, to 1. */
-const RESTING_OPENNESS = 0.7;
+const PETAL_ANGLE = 360 / PETAL_COUNT;
+const PETAL_PATH =
+  'M0 0C-14-18-31-40-29-60C-27-79-10-86 0-98C10-86 27-79 29-60C31-40 14-18 0 0Z';
 
-/** Back to front. Neighbouring layers turn in opposite directions. */
+const CLOSED = 0;
+const OPEN = 1;
+/** The flower rests open, so it needs this long to close before a first inhalation. */
+const CLOSING_MS = 350;
+
+/** Back to front. Each layer's petals sit between those of the layer behind it. */
 const LAYERS = [
   {
-    closedScale: 0.46,
+    closedScale: 0.5,
     openScale: 1,
-    closedAngle: -22.5,
-    openAngle: 0,
+    angle: 0,
     color: colors.mint,
     opacity: 0.16,
   },
   {
-    closedScale: 0.42,
-    openScale: 0.82,
-    closedAngle: 45,
-    openAngle: 22.5,
+    closedScale: 0.45,
+    openScale: 0.8,
+    angle: PETAL_ANGLE / 2,
     color: colors.mint,
-    opacity: 0.26,
+    opacity: 0.3,
   },
   {
-    closedScale: 0.36,
-    openScale: 0.6,
-    closedAngle: -22.5,
-    openAngle: 0,
-    color: colors.goldOnGreen,
-    opacity: 0.4,
+    closedScale: 0.38,
+    openScale: 0.56,
+    angle: 0,
+    color: colors.cream,
+    opacity: 0.55,
   },
 ];
 
@@ -54,25 +57,31 @@ interface BreathFlowerProps {
   children: ReactNode;
 }
 
-/** Opens during an inhalation and closes during an exhalation. Still under reduced motion. */
+/** Opens during an inhalation and closes during an exhalation; static under reduced motion. */
 export function BreathFlower({
   size,
   phase,
   children,
 }: BreathFlowerProps): ReactNode {
-  const openness = useSharedValue(RESTING_OPENNESS);
+  const openness = useSharedValue(OPEN);
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
-    if (!phase || isMotionReduced) {
-      openness.set(withTiming(RESTING_OPENNESS, { duration: motion.fillMs }));
-      return;
+    const animateTo = (value: number, duration: number): number =>
+      withTiming(value, { duration, easing: Easing.inOut(Easing.sin) });
+
+    if (!phase || phase.kind === 'hold' || isMotionReduced) {
+      openness.set(animateTo(OPEN, motion.fillMs));
+    } else if (phase.kind === 'exhale') {
+      openness.set(animateTo(CLOSED, phase.durationSeconds * SECOND_MS));
+    } else {
+      openness.set(
+        withSequence(
+          animateTo(CLOSED, CLOSING_MS),
+          animateTo(OPEN, phase.durationSeconds * SECOND_MS - CLOSING_MS),
+        ),
+      );
     }
-    const timing = {
-      duration: phase.durationSeconds * SECOND_MS,
-      easing: Easing.inOut(Easing.sin),
-    };
-    openness.set(withTiming(phase.kind === 'exhale' ? 0 : 1, timing));
   }, [openness, phase, isMotionReduced]);
 
   return (
@@ -85,7 +94,9 @@ export function BreathFlower({
           openness={openness}
         />
       ))}
-      <View style={[styles.centre, { width: size / 4, height: size / 4 }]}>
+      <View
+        style={[styles.center, { minWidth: size / 4, minHeight: size / 4 }]}
+      >
         {children}
       </View>
     </View>
@@ -99,14 +110,11 @@ interface PetalLayerProps {
 }
 
 function PetalLayer({ layer, size, openness }: PetalLayerProps): ReactNode {
-  const { closedScale, openScale, closedAngle, openAngle, color, opacity } =
-    layer;
+  const { closedScale, openScale, angle, color, opacity } = layer;
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [
       { scale: closedScale + (openScale - closedScale) * openness.get() },
-      {
-        rotate: `${closedAngle + (openAngle - closedAngle) * openness.get()}deg`,
-      },
+      { rotate: `${angle + PETAL_ANGLE * openness.get()}deg` },
     ],
   }));
 
@@ -117,7 +125,7 @@ function PetalLayer({ layer, size, openness }: PetalLayerProps): ReactNode {
           <Path
             key={index}
             d={PETAL_PATH}
-            transform={`rotate(${(index * 360) / PETAL_COUNT})`}
+            transform={`rotate(${index * PETAL_ANGLE})`}
             fill={color}
             fillOpacity={opacity}
             stroke={color}
@@ -133,7 +141,7 @@ function PetalLayer({ layer, size, openness }: PetalLayerProps): ReactNode {
 const styles = StyleSheet.create({
   flower: { alignItems: 'center', justifyContent: 'center' },
   layer: { position: 'absolute', inset: 0 },
-  centre: {
+  center: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -11,7 +11,10 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Column, Row } from '../../components/Stack';
 import { StateCard } from '../../components/StateCard';
 import { LIBRARY_ITEMS } from '../../content/library';
-import { filterBySymptoms } from '../../domain/practice/recommendations';
+import {
+  filterBySymptoms,
+  sortSafeFirst,
+} from '../../domain/practice/recommendations';
 import {
   ASANA_IDS,
   NIYAMA_IDS,
@@ -36,7 +39,7 @@ const TAB_PRACTICE_IDS = {
 };
 
 /** The width below which the longest Sanskrit name breaks mid-word, at font scale 1. */
-const MIN_CARD_WIDTH = 130;
+const MIN_CARD_WIDTH = 136;
 const MAX_COLUMN_COUNT = 2;
 
 export function LibraryScreen(): ReactNode {
@@ -85,7 +88,9 @@ function PracticeGrid({
   const [isFiltered, setIsFiltered] = useState(false);
 
   const tabItems = TAB_PRACTICE_IDS[tab].map(id => LIBRARY_ITEMS[id]);
-  const items = isFiltered ? filterBySymptoms(tabItems, state) : tabItems;
+  const items = isFiltered
+    ? filterBySymptoms(tabItems, state)
+    : sortSafeFirst(tabItems, state);
   const emptyReason = state.symptoms.length === 0 ? 'noSymptoms' : 'noMatches';
 
   const rowWidth = width - 2 * gutter + sizes.cardGap;
@@ -102,7 +107,6 @@ function PracticeGrid({
       key={`${tab}-${columnCount}`}
       data={items}
       numColumns={columnCount}
-      initialNumToRender={4}
       keyExtractor={item => item.id}
       renderItem={({ item }) => (
         <PracticeCard item={item} state={state} width={cardWidth} />

@@ -1,4 +1,3 @@
-import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
@@ -17,6 +16,9 @@ import {
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLanguage } from '../../hooks/useLanguage';
 import { colors, tones } from '../../theme';
+
+/** A narrower card needs a smaller title, or long Sanskrit names break mid-word. */
+const NARROW_CARD_WIDTH = 160;
 
 interface PracticeCardProps {
   item: LibraryItem;
@@ -51,24 +53,22 @@ export function PracticeCard({
         style={[styles.image, { height: width }]}
       />
       <Column gap={0} style={styles.text}>
-        <AppText variant="cardTitle">{item.title[language]}</AppText>
-        <AppText variant="caption">{item.meaning[language]}</AppText>
+        <AppText
+          variant={width < NARROW_CARD_WIDTH ? 'small' : 'cardTitle'}
+          weight="semiBold"
+          color={colors.text}
+        >
+          {item.title[language]}
+        </AppText>
+        <AppText variant="caption" style={styles.meaning}>
+          {item.meaning[language]}
+        </AppText>
         {isPracticeSafe(item, state) ? (
-          <AppText
-            variant="caption"
-            weight="semiBold"
-            color={colors.primary}
-            style={styles.footer}
-          >
+          <AppText variant="caption" weight="semiBold" color={colors.primary}>
             {`${tag} · ${t('common.minutes', { count: item.durationMinutes })}`}
           </AppText>
         ) : (
-          <Pill
-            label={t('library.skipForNow')}
-            icon={IconAlertTriangle}
-            tone={tones.warning}
-            style={styles.footer}
-          />
+          <Pill label={t('library.skipForNow')} tone={tones.warning} />
         )}
       </Column>
     </Card>
@@ -78,6 +78,6 @@ export function PracticeCard({
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
   image: { width: '100%', backgroundColor: colors.cream },
-  text: { padding: 12, paddingTop: 10 },
-  footer: { marginTop: 4 },
+  text: { flexGrow: 1, padding: 12, paddingTop: 10 },
+  meaning: { flexGrow: 1, marginBottom: 4 },
 });

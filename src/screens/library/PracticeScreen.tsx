@@ -77,6 +77,9 @@ function PracticeView({ item }: { item: LibraryItem }): ReactNode {
               item={item}
               activeContraindications={activeContraindications}
             />
+            {item.breathPattern && activeContraindications.length === 0 && (
+              <BreathGuideLink item={item} pattern={item.breathPattern} />
+            )}
             <Column
               role="radiogroup"
               aria-label={t('library.practice.steps')}
@@ -101,9 +104,6 @@ function PracticeView({ item }: { item: LibraryItem }): ReactNode {
                 </View>
               ))}
             </Column>
-            {item.breathPattern && activeContraindications.length === 0 && (
-              <BreathGuideLink item={item} pattern={item.breathPattern} />
-            )}
             <PracticeNotes item={item} />
           </Column>
         </View>
@@ -173,8 +173,12 @@ function BreathGuideLink({
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.cream },
-  image: { alignSelf: 'center' },
+  screen: { flex: 1, backgroundColor: colors.page },
+  image: {
+    alignSelf: 'center',
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+  },
   sheet: {
     marginTop: -radii.hero,
     paddingTop: 18,
