@@ -1,6 +1,7 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  type InitialState,
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -31,11 +32,11 @@ const NAVIGATION_THEME: Theme = {
   },
 };
 
-const INITIAL_ROUTES: Record<OnboardingStage, keyof StackRoutes> = {
-  welcome: 'Welcome',
-  assessment: 'Assessment',
-  result: 'AssessmentResult',
-  finished: 'Tabs',
+const INITIAL_STATES: Record<OnboardingStage, InitialState> = {
+  welcome: { routes: [{ name: 'Welcome' }] },
+  assessment: { routes: [{ name: 'Welcome' }, { name: 'Assessment' }] },
+  result: { routes: [{ name: 'AssessmentResult' }] },
+  finished: { routes: [{ name: 'Tabs' }] },
 };
 
 export function RootNavigator({
@@ -46,9 +47,12 @@ export function RootNavigator({
   const hasProfile = stage === 'result' || stage === 'finished';
   return (
     // The key discards the history when the profile is created or deleted.
-    <NavigationContainer key={String(hasProfile)} theme={NAVIGATION_THEME}>
+    <NavigationContainer
+      key={String(hasProfile)}
+      initialState={INITIAL_STATES[stage]}
+      theme={NAVIGATION_THEME}
+    >
       <Stack.Navigator
-        initialRouteName={INITIAL_ROUTES[stage]}
         screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
       >
         <Stack.Screen name="Assessment" component={AssessmentScreen} />

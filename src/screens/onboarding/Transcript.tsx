@@ -1,0 +1,83 @@
+import { Fragment, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { AppBubble, UserBubble } from '../../components/ChatBubble';
+import { FadeInView } from '../../components/FadeInView';
+import type {
+  AssessmentAnswers,
+  QuestionId,
+} from '../../domain/profile/assessment';
+import { useFormats } from '../../hooks/useFormats';
+import { useScreenPadding } from '../../hooks/useScreenPadding';
+import { colors } from '../../theme';
+import {
+  getAnswerText,
+  getQuestionHint,
+  getQuestionText,
+} from './questionText';
+
+interface TranscriptProps {
+  greeting: string;
+  answeredIds: readonly QuestionId[];
+  currentId: QuestionId;
+  answers: AssessmentAnswers;
+}
+
+export function Transcript({
+  greeting,
+  answeredIds,
+  currentId,
+  answers,
+}: TranscriptProps): ReactNode {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { gutter } = useScreenPadding();
+  const scrollView = useRef<ScrollView>(null);
+  const scrollToQuestion = (): void =>
+    scrollView.current?.scrollToEnd({ animated: false });
+  const hint = getQuestionHint(currentId, t);
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      tabIndex={0}
+      onContentSizeChange={scrollToQuestion}
+      onLayout={scrollToQuestion}
+      style={styles.transcript}
+      contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
+    >
+      <AppBubble>
+        <AppText>{greeting}</AppText>
+      </AppBubble>
+      {answeredIds.map(id => (
+        <Fragment key={id}>
+          <AppBubble>
+            <AppText weight="medium" color={colors.text}>
+              {getQuestionText(id, t)}
+            </AppText>
+          </AppBubble>
+          <UserBubble text={getAnswerText(id, answers, t, formats)} />
+        </Fragment>
+      ))}
+      <FadeInView key={currentId} aria-live="polite">
+        <AppBubble>
+          <AppText role="heading" variant="section">
+            {getQuestionText(currentId, t)}
+          </AppText>
+          {hint !== undefined && <AppText variant="small">{hint}</AppText>}
+        </AppBubble>
+      </FadeInView>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  transcript: { flex: 1, minHeight: 130 },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: 10,
+    paddingVertical: 14,
+  },
+});
