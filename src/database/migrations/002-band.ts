@@ -10,7 +10,7 @@ export const bandMigration: Migration = [
     paired_at INTEGER NOT NULL,
     import_from INTEGER NOT NULL,
     sync_positions TEXT NOT NULL,
-    last_sync_at INTEGER,
+    last_sync_at INTEGER NOT NULL,
     last_reading_at INTEGER,
     last_misdated_at INTEGER
   )`,

@@ -29,8 +29,7 @@ function selectSyncNotice(
   if (band.lastMisdatedAt !== null && now - band.lastMisdatedAt < DAY_MS) {
     return { kind: 'wrongDate' };
   }
-  const silenceMs =
-    (band.lastSyncAt ?? band.pairedAt) - (band.lastReadingAt ?? band.pairedAt);
+  const silenceMs = band.lastSyncAt - (band.lastReadingAt ?? band.pairedAt);
   if (silenceMs >= NO_DATA_AFTER_MS) {
     return { kind: 'noData' };
   }
@@ -38,10 +37,10 @@ function selectSyncNotice(
 }
 
 function selectMemoryNotice(
-  { memoryDays, lastSyncAt, pairedAt }: PairedBand,
+  { memoryDays, lastSyncAt }: PairedBand,
   now: Timestamp,
 ): BandNotice | null {
-  const oldestUnsyncedDate = toIsoDate(lastSyncAt ?? pairedAt);
+  const oldestUnsyncedDate = toIsoDate(lastSyncAt);
   const dayCount =
     memoryDays - 1 - countDaysBetween(oldestUnsyncedDate, toIsoDate(now));
   if (memoryDays === 0 || dayCount > MEMORY_WARNING_DAYS) {

@@ -30,7 +30,7 @@ export interface PairedBand {
   importFrom: Timestamp;
   /** The time up to which each series is stored. */
   syncPositions: Partial<Record<BandSeries, Timestamp>>;
-  lastSyncAt: Timestamp | null;
+  lastSyncAt: Timestamp;
   lastReadingAt: Timestamp | null;
   /** When data was last dropped because the band's date was wrong. */
   lastMisdatedAt: Timestamp | null;

@@ -54,7 +54,10 @@ function findEarliestDataAt({
 export function inspectBand(
   context: ServiceContext,
   band: DiscoveredBand,
-  listeners?: { onRetry(): void; onProgress(fraction: number): void },
+  listeners?: {
+    onRetry(retryCount: number): void;
+    onProgress(fraction: number): void;
+  },
 ): Promise<BandInspection> {
   return runBandTask(context, async signal => {
     const { bandLink, clock } = context;
@@ -98,7 +101,7 @@ function createPairedBand(
       pairedAt: readAt,
       importFrom,
       syncPositions: {},
-      lastSyncAt: null,
+      lastSyncAt: readAt,
       lastReadingAt: null,
       lastMisdatedAt: null,
     },
@@ -132,8 +135,8 @@ export async function pairBand(
       const now = context.clock.getTime();
       await storeHistory(sql, band, history, { readAt, now });
     });
-    runtime.candidate = null;
     await updateDailyInsights(context);
+    runtime.candidate = null;
     updateBandState(context, { problem: null });
     await startBackgroundMonitor(context);
   });

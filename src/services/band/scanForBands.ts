@@ -6,12 +6,12 @@ export const SCAN_TIMEOUT_MS = 15 * SECOND_MS;
 
 /**
  * Asks for permission, then scans until the timeout or until `signal` aborts.
- * `onBands` receives all devices so far: recognized ones first, and otherwise
- * in order of discovery, so that a row never moves while she aims at it.
+ * `onBands` receives all devices so far in order of discovery, so that a row
+ * never moves while she aims at it.
  */
 export async function scanForBands(
   { bandLink }: ServiceContext,
-  listeners: { onStart(): void; onBands(bands: DiscoveredBand[]): void },
+  onBands: (bands: DiscoveredBand[]) => void,
   signal: AbortSignal,
 ): Promise<void> {
   if ((await bandLink.requestPermission()) !== 'granted') {
@@ -25,15 +25,10 @@ export async function scanForBands(
   const stopScan = (): void => scanController.abort();
   const timeout = setTimeout(stopScan, SCAN_TIMEOUT_MS);
   signal.addEventListener('abort', stopScan);
-  listeners.onStart();
   try {
     await bandLink.scan(band => {
       bands.set(band.id, band);
-      const all = [...bands.values()];
-      listeners.onBands([
-        ...all.filter(({ isRecognized }) => isRecognized),
-        ...all.filter(({ isRecognized }) => !isRecognized),
-      ]);
+      onBands([...bands.values()]);
     }, scanController.signal);
   } finally {
     clearTimeout(timeout);

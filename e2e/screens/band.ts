@@ -1,0 +1,3 @@
+import type { ScreenState } from './types';
+
+export const bandStates: ScreenState[] = [];

@@ -1,0 +1,24 @@
+import {
+  loadBandStatus,
+  type BandStatus,
+} from '../../services/band/loadBandStatus';
+import { syncBand } from '../../services/band/syncBand';
+import { unpairBand } from '../../services/band/unpairBand';
+import { callService, serviceApi } from '../serviceApi';
+
+export const {
+  useBandStatusQuery,
+  useSyncBandMutation,
+  useUnpairBandMutation,
+} = serviceApi.injectEndpoints({
+  endpoints: build => ({
+    bandStatus: build.query<BandStatus, void>({
+      queryFn: callService(loadBandStatus),
+      providesTags: ['band'],
+    }),
+    syncBand: build.mutation<void, void>({ queryFn: callService(syncBand) }),
+    unpairBand: build.mutation<void, void>({
+      queryFn: callService(unpairBand),
+    }),
+  }),
+});
