@@ -188,6 +188,18 @@ describe('an excluded practice', () => {
       screen.getByText('Lie on your belly with your legs long.'),
     ).toBeOnTheScreen();
   });
+
+  it('opens the suggested alternative without a warning', async () => {
+    await openLibrary({ lifeStage: 'pregnant' });
+    await pressControl(/Cobra pose/);
+
+    await pressControl(/^\w+, \d min$/);
+
+    expect(screen.queryByText('Please skip this one for now')).toBeNull();
+    expect(
+      screen.getByRole('button', { name: 'Play voice guide' }),
+    ).toBeOnTheScreen();
+  });
 });
 
 describe('the breath guide', () => {
