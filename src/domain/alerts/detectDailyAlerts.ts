@@ -4,8 +4,14 @@ import { detectMultipleVitals } from './detectMultipleVitals';
 import { detectRhrHigh } from './detectRhrHigh';
 import { detectSleepLow } from './detectSleepLow';
 import { recordActiveDay, recordQuietDay } from './episodes';
-import type { DailyRule } from './runs';
-import type { DailyAlert, Episode, EpisodeKind, OpenEpisodes } from './types';
+import { selectRun, type DailyRule } from './runs';
+import {
+  COMBINED_VITAL_KEYS,
+  type DailyAlert,
+  type Episode,
+  type EpisodeKind,
+  type OpenEpisodes,
+} from './types';
 
 interface EpisodeDefinition {
   detect: DailyRule;
@@ -15,9 +21,8 @@ interface EpisodeDefinition {
 
 const EPISODE_DEFINITIONS: Record<EpisodeKind, EpisodeDefinition> = {
   vitals: {
-    detect: (...parameters) =>
-      detectMultipleVitals(...parameters) ?? detectRhrHigh(...parameters),
-    keys: ['rhr', 'skinTemp', 'respRate', 'hrv'],
+    detect: run => detectMultipleVitals(run) ?? detectRhrHigh(run),
+    keys: COMBINED_VITAL_KEYS,
   },
   sleep: { detect: detectSleepLow, keys: ['sleepMin'] },
 };
@@ -32,7 +37,7 @@ function advanceEpisode(
   if (keys.every(key => day[key] === undefined)) {
     return { episode: previous, alerts: [] };
   }
-  const detection = detect(day, history, previous);
+  const detection = detect(selectRun(day, history, previous));
   if (!detection) {
     return { episode: previous && recordQuietDay(previous), alerts: [] };
   }

@@ -1,28 +1,40 @@
-import { computeBaseline, computeZScore } from '../baseline/computeBaseline';
+import { computeZScore } from '../baseline/computeBaseline';
+import { computeGuardedBaseline, resemblesLutealRise } from './lutealGuard';
 import {
   listMeasurements,
-  selectRun,
+  RUN_DAY_COUNT,
   SPEC_Z_LIMIT,
   toDeparture,
   type DailyRule,
+  type Measurement,
 } from './runs';
 
-const RUN_DAY_COUNT = 3;
+function isHighThroughout(measurements: readonly Measurement[]): boolean {
+  return (
+    measurements.length === RUN_DAY_COUNT &&
+    measurements.every(
+      ({ value, baseline }) => computeZScore(value, baseline) > SPEC_Z_LIMIT,
+    )
+  );
+}
 
 /** Resting heart rate above mean + 1.5 sd on 3 consecutive days. */
-export const detectRhrHigh: DailyRule = (day, history, episode) => {
-  const run = selectRun(day, history, episode, RUN_DAY_COUNT);
-  const highDays = listMeasurements(run, 'rhr', computeBaseline).filter(
-    ({ value, baseline }) => computeZScore(value, baseline) > SPEC_Z_LIMIT,
-  );
-  if (highDays.length < RUN_DAY_COUNT) {
+export const detectRhrHigh: DailyRule = run => {
+  const measurements = listMeasurements(run, 'rhr');
+  if (!isHighThroughout(measurements)) {
+    return null;
+  }
+  const isEarlyLutealRise =
+    resemblesLutealRise(run) &&
+    !isHighThroughout(listMeasurements(run, 'rhr', computeGuardedBaseline));
+  if (isEarlyLutealRise) {
     return null;
   }
   return {
     finding: {
       rule: 'rhrHigh',
-      departure: toDeparture('rhr', highDays),
-      isLuteal: highDays.every(({ baseline }) => baseline.isLuteal),
+      departure: toDeparture('rhr', measurements),
+      isLuteal: measurements.every(({ baseline }) => baseline.isLuteal),
     },
     startDate: run.startDate,
   };

@@ -1,31 +1,37 @@
 import {
   computeBaseline,
   computeShiftedBaseline,
+  computeZScore,
 } from '../baseline/computeBaseline';
-import type { Baseline, ObservedDay } from '../baseline/types';
-import type { VitalKey } from '../vitals/types';
+import { computeSum } from '../statistics';
+import { listMeasurements, type BaselineSelector, type Run } from './runs';
 
-/** True when `day` may be luteal or not, whatever the calendar estimates. */
-function isOvulationUncertain(day: ObservedDay): boolean {
-  return day.canOvulate && day.cycle?.source !== 'temp';
+/**
+ * Returns the luteal-shifted baseline for a day whose cycle has no confirmed
+ * ovulation, since the calendar can be wrong; otherwise the phase baseline.
+ */
+export const computeGuardedBaseline: BaselineSelector = (key, day, days) => {
+  const isUnconfirmed = day.canOvulate && day.cycle?.source !== 'temp';
+  return (
+    (isUnconfirmed ? computeShiftedBaseline(key, days) : null) ??
+    computeBaseline(key, day, days)
+  );
+};
+
+function computeDistance(run: Run, getBaseline: BaselineSelector): number {
+  const squares = (['skinTemp', 'respRate', 'hrv'] as const)
+    .flatMap(key => listMeasurements(run, key, getBaseline))
+    .map(({ value, baseline }) => computeZScore(value, baseline) ** 2);
+  return computeSum(squares);
 }
 
 /**
- * Returns the phase baseline or, while ovulation is unconfirmed, the
- * luteal-shifted one if a departure from that is harder to reach.
+ * True when ovulation is unconfirmed but the run's temperature, breathing and
+ * HRV are nearer to the luteal-shifted baseline than to the phase baseline.
  */
-export function computeGuardedBaseline(
-  key: VitalKey,
-  day: ObservedDay,
-  baselineDays: readonly ObservedDay[],
-): Baseline | null {
-  const baseline = computeBaseline(key, day, baselineDays);
-  if (!baseline || !isOvulationUncertain(day)) {
-    return baseline;
-  }
-  const shifted = computeShiftedBaseline(key, baselineDays);
-  const direction = key === 'hrv' ? -1 : 1;
-  return shifted && direction * (shifted.mean - baseline.mean) > 0
-    ? shifted
-    : baseline;
+export function resemblesLutealRise(run: Run): boolean {
+  return (
+    computeDistance(run, computeGuardedBaseline) <
+    computeDistance(run, computeBaseline)
+  );
 }

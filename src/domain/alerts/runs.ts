@@ -1,4 +1,5 @@
 import { listBaselineDays } from '../baseline/baselineWindow';
+import { computeBaseline } from '../baseline/computeBaseline';
 import type { Baseline, ObservedDay } from '../baseline/types';
 import { addDays, type IsoDate } from '../dates';
 import { computeMean } from '../statistics';
@@ -9,9 +10,12 @@ import type { DailyFinding, Departure, Episode } from './types';
 /** The spec's limit for resting heart rate and sleep, in sd. */
 export const SPEC_Z_LIMIT = 1.5;
 
-/** Consecutive dates that a rule judges together. */
+export const RUN_DAY_COUNT = 3;
+
+/** The three consecutive dates that a rule judges together. */
 export interface Run {
   startDate: IsoDate;
+  lastDate: IsoDate;
   /** The dates that have data, oldest first. */
   days: ObservedDay[];
   /** They end before `startDate`, so the run cannot move its own threshold. */
@@ -24,12 +28,9 @@ export interface Detection {
   startDate: IsoDate;
 }
 
-/** `history` holds the days before `day`; `episode` is the open one of the rule's kind. */
-export type DailyRule = (
-  day: ObservedDay,
-  history: readonly ObservedDay[],
-  episode: Episode | null,
-) => Detection | null;
+export type DailyRule = (run: Run) => Detection | null;
+
+export type BaselineSelector = typeof computeBaseline;
 
 export interface Measurement {
   date: IsoDate;
@@ -37,17 +38,17 @@ export interface Measurement {
   baseline: Baseline;
 }
 
-/** Returns the run of `dayCount` dates that ends on `day`. */
+/** Returns the run that ends on `day`. `history` holds the days before it. */
 export function selectRun(
   day: ObservedDay,
   history: readonly ObservedDay[],
   episode: Episode | null,
-  dayCount: number,
 ): Run {
-  const startDate = addDays(day.date, 1 - dayCount);
+  const startDate = addDays(day.date, 1 - RUN_DAY_COUNT);
   const baselineDays = listBaselineDays(history, startDate);
   return {
     startDate,
+    lastDate: day.date,
     days: [...history.filter(({ date }) => date >= startDate), day],
     baselineDays: excludeEpisodeDays(baselineDays, episode, day.date),
   };
@@ -57,11 +58,7 @@ export function selectRun(
 export function listMeasurements(
   run: Run,
   key: VitalKey,
-  getBaseline: (
-    key: VitalKey,
-    day: ObservedDay,
-    baselineDays: readonly ObservedDay[],
-  ) => Baseline | null,
+  getBaseline: BaselineSelector = computeBaseline,
 ): Measurement[] {
   return run.days.flatMap(day => {
     const value = day[key];
@@ -76,10 +73,13 @@ export function listMeasurements(
 export function toDeparture<Key extends VitalKey>(
   key: Key,
   measurements: readonly Measurement[],
+  getUsualValue = (baseline: Baseline): number => baseline.mean,
 ): Departure<Key> {
   return {
     key,
     value: computeMean(measurements.map(({ value }) => value)),
-    usualValue: computeMean(measurements.map(({ baseline }) => baseline.mean)),
+    usualValue: computeMean(
+      measurements.map(({ baseline }) => getUsualValue(baseline)),
+    ),
   };
 }

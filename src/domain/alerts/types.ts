@@ -10,7 +10,14 @@ export interface Departure<Key extends VitalKey = VitalKey> {
   usualValue: number;
 }
 
-export type CombinedVitalKey = 'rhr' | 'skinTemp' | 'respRate' | 'hrv';
+/** The vitals that `multipleVitals` judges together. */
+export const COMBINED_VITAL_KEYS = [
+  'rhr',
+  'skinTemp',
+  'respRate',
+  'hrv',
+] as const;
+export type CombinedVitalKey = (typeof COMBINED_VITAL_KEYS)[number];
 
 /** What a daily rule found. It is stored instead of text, so it follows the language. */
 export type DailyFinding =
@@ -22,7 +29,7 @@ export type DailyFinding =
     }
   | {
       rule: 'multipleVitals';
-      /** Two or more, the largest first. */
+      /** Two or more. */
       departures: Departure<CombinedVitalKey>[];
       isLuteal: boolean;
     }

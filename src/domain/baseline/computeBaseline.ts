@@ -1,6 +1,6 @@
 import type { CyclePhase } from '../cycle/types';
 import type { InputKey } from '../scores/types';
-import { computeMean, computeSampleSd } from '../statistics';
+import { computeMean, computeMedian, computeSampleSd } from '../statistics';
 import type { DailyVitals, VitalKey } from '../vitals/types';
 import type { Baseline, ObservedDay } from './types';
 
@@ -32,6 +32,9 @@ const LUTEAL_SHIFTS: Partial<Record<VitalKey, (value: number) => number>> = {
   respRate: value => value + 0.4,
 };
 
+/** The ratio of sd to median absolute deviation in a normal distribution. */
+const MAD_TO_SD = 1.4826;
+
 export const MIN_BASELINE_VALUES = 4;
 const MIN_PHASE_VALUES = 5;
 /** Luteal values take this many days to subside once a period starts. */
@@ -44,6 +47,7 @@ export function describeValues(
   isLuteal = false,
 ): Baseline {
   return {
+    values,
     mean: computeMean(values),
     sd: Math.max(computeSampleSd(values), SD_FLOORS[key]),
     isLuteal,
@@ -52,6 +56,20 @@ export function describeValues(
 
 export function computeZScore(value: number, baseline: Baseline): number {
   return (value - baseline.mean) / baseline.sd;
+}
+
+/**
+ * Returns the z-score from the median and the median absolute deviation, which
+ * a few unusual nights in the baseline do not inflate.
+ */
+export function computeRobustZScore(
+  key: VitalKey,
+  value: number,
+  { values }: Baseline,
+): number {
+  const median = computeMedian(values);
+  const deviation = computeMedian(values.map(item => Math.abs(item - median)));
+  return (value - median) / Math.max(deviation * MAD_TO_SD, SD_FLOORS[key]);
 }
 
 export function listValues(

@@ -17,13 +17,13 @@ export function observeDays(
   return days.map(day => {
     const stage = findStageOn(lifeStageChanges, day.date);
     return {
-      ...day,
       cycle: phasesByDate.get(day.date) ?? null,
       canOvulate:
         stage !== undefined &&
         hasMenstrualCycles(stage.lifeStage) &&
         !stage.usesHormonalContraception,
       bandIndex: bandChangeDates.filter(date => date <= day.date).length,
+      ...day,
     };
   });
 }

@@ -12,6 +12,8 @@ export interface ObservedDay extends DailyVitals {
 }
 
 export interface Baseline {
+  /** The values that `mean` and `sd` describe. */
+  values: readonly number[];
   mean: number;
   /** Never below the input's floor, so always positive. */
   sd: number;

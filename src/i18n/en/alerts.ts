@@ -4,11 +4,6 @@ export const alerts = {
   new: 'New',
   earlier: 'Earlier',
   dismiss: 'Dismiss',
-  dismissLabel: 'Dismiss: {{title}}',
-  todayAt: 'Today, {{time}}',
-  yesterday: 'Yesterday',
-  yesterdayAt: 'Yesterday, {{time}}',
-  dateAt: '{{date}}, {{time}}',
   showAll: 'See all alerts',
   footnote:
     'Readings are checked each time your band syncs. If you feel unwell, see a doctor even without an alert.',
@@ -22,33 +17,27 @@ export const alerts = {
     recovery: 'See recovery',
     sleep: 'See sleep',
     respiratory: 'See breathing',
-    temperature: 'See temperature',
   },
   lutealNote: 'This already allows for the usual rise before a period.',
   rhrHigh: {
-    title: 'Resting heart rate is raised',
+    title: 'Resting heart rate was raised',
     figures:
       'For 3 days your resting heart rate was about {{value}} beats a minute. Your usual is {{usual}}.',
     causes: 'Stress, short sleep, heat or too little water can do this.',
-    action: 'Keep exercise light and rest more today.',
+    action: 'Keep exercise light and rest more for a day or two.',
   },
   multipleVitals: {
-    title: 'Your body is working harder',
-    figures: 'Over two nights, these changed together:',
+    title: 'Your body was working harder',
+    figures: 'On two or more nights, these changed together:',
     causes: 'Hard exercise, stress, travel or feeling run down can do this.',
-    action: 'Take today slowly and drink enough water.',
+    action: 'Go slowly for a day or two. If you feel unwell, see a doctor.',
     names: {
       rhr: 'Resting heart rate',
       skinTemp: 'Skin temperature',
       respRate: 'Breaths a minute',
       hrv: 'Heartbeat variation',
     },
-    values: {
-      rhr: '{{value}}',
-      skinTemp: '{{value}} °C',
-      respRate: '{{value}}',
-      hrv: '{{value}}',
-    },
+    celsius: '{{value}} °C',
     usual: 'usually {{usual}}',
   },
   sleepMin: {
@@ -56,7 +45,7 @@ export const alerts = {
     figures:
       'On at least 2 of 3 nights you slept about {{value}}. You usually get {{usual}}.',
     causes: 'Late nights, worry or screens in bed can do this.',
-    action: 'Try going to bed half an hour earlier tonight.',
+    action: 'Try going to bed half an hour earlier.',
   },
   sleepEfficiency: {
     title: 'More broken sleep than usual',
@@ -73,7 +62,7 @@ export const alerts = {
       'Your band read about {{value}}% oxygen for {{minutes}} minutes, which is below 92%.',
     causes: 'A loose band, cold hands or lying on that arm can do this.',
     action:
-      'Sit up and measure again. If it stays low, see a doctor today. If you are short of breath, call 112.',
+      'Sit up and measure again. If it stays low, see a doctor the same day. If you are short of breath, call 112.',
   },
   followUp: {
     vitalsTitle: 'Still not back to your usual',
@@ -116,4 +105,4 @@ export const alerts = {
     allow: 'Turn on',
     decline: 'Not now',
   },
-};
+} as const;
