@@ -24,6 +24,11 @@ export const planScenarios: Scenarios = {
   'plan-first-day': context => seedProfile(context, REVERSAL_PROFILE),
   'plan-underway': context => seedDayTwelve(context, 2),
   'plan-all-done': context => seedDayTwelve(context, 5),
+  'plan-last-day': context =>
+    seedPlanHistory(context, {
+      pastDayCount: 41,
+      profile: { ...REVERSAL_PROFILE, lifeStage: 'pregnant' },
+    }),
   'plan-night-shift': context =>
     seedPlanHistory(context, {
       pastDayCount: 7,

@@ -25,6 +25,7 @@ export const planStates: ScreenState[] = [
     'plan-first-day',
     'plan-underway',
     'plan-all-done',
+    'plan-last-day',
     'plan-night-shift',
     'plan-low-recovery',
     'plan-safety-notice',

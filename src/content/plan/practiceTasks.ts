@@ -29,6 +29,15 @@ const GOAL_THEMES: Record<PracticeGoal, WeekTheme> = {
   breath: 'rhythm',
 };
 
+const BEDTIME_PRACTICE_IDS: readonly PracticeId[] = [
+  'shavasana',
+  'baddhaKonasana',
+  'bhramari',
+  'dirghaRechaka',
+  'udgeeth',
+  'chandraBhedana',
+];
+
 const EXCEPT_WINTER: readonly Season[] = ['summer', 'monsoon', 'autumn'];
 const EXCEPT_SUMMER: readonly Season[] = ['monsoon', 'autumn', 'winter'];
 
@@ -52,7 +61,9 @@ function toTemplate(
   return {
     id: practiceId,
     practiceId,
-    timing: goalTags.includes('sleep') ? bedTiming : wakingTiming,
+    timing: BEDTIME_PRACTICE_IDS.includes(practiceId)
+      ? bedTiming
+      : wakingTiming,
     minLevel: INTENSITY_LEVELS[intensity],
     seasons: PRACTICE_SEASONS[practiceId],
     themes: goalTags.map(goal => GOAL_THEMES[goal]),

@@ -26,7 +26,7 @@ export const PROGRAMMES: Record<PlanType, readonly PlanWeek[]> = {
     {
       theme: 'rest',
       level: 1,
-      reflectionId: 'shaucha',
+      reflectionId: 'ishvaraPranidhana',
       title: { hi: 'चैन की नींद', en: 'deeper rest' },
       introduction: {
         hi: 'अब ध्यान सोने से पहले के घंटों पर है: हल्का खाना, धीमी रोशनी और लंबी साँसें।',

@@ -273,10 +273,10 @@ export const SLEEP_TASKS: readonly HabitTemplate[] = [
     id: 'briskWalk',
     title: { hi: 'अभी सैर, फिर अच्छी नींद', en: 'Walk now, sleep later' },
     instruction: {
-      hi: 'पंद्रह मिनट ऐसी चाल से चलें कि बात भी कर सकें। जागते समय शरीर चलता रहे तो नींद गहरी आती है।',
-      en: 'Walk for fifteen minutes at a pace at which you can still talk. Moving while you are awake deepens your sleep.',
+      hi: 'घर में या किसी सुरक्षित जगह पंद्रह मिनट ऐसी चाल से चलें कि बात भी कर सकें। जागते समय शरीर चलता रहे तो नींद गहरी आती है।',
+      en: 'Walk for fifteen minutes, indoors or somewhere safe, at a pace at which you can still talk. Moving while you are awake deepens your sleep.',
     },
-    timing: { afterWakingMin: 540 },
+    timing: { beforeBedMin: 300 },
     minLevel: 2,
     isDemanding: true,
     themes: ['strength'],

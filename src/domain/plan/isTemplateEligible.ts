@@ -9,13 +9,14 @@ import {
   type Routine,
 } from './routine';
 import type { FoodTrait, TaskTemplate } from './taskTemplate';
+import type { TaskCategory } from './types';
 
 const EXCLUDED_FOOD_TRAITS: Record<Diet, readonly FoodTrait[]> = {
   nonVegetarian: [],
   eggs: ['meat'],
   vegetarian: ['meat', 'egg'],
   vegan: ['meat', 'egg', 'dairy'],
-  jain: ['meat', 'egg', 'root', 'fermented', 'sprouted', 'afterSunset'],
+  jain: ['meat', 'egg', 'root', 'fermented', 'sprouted'],
 };
 
 function isAllowed<Value>(
@@ -37,12 +38,24 @@ function fitsRoutine(
   );
 }
 
-function fitsDiet({ foodTraits = [] }: TaskTemplate, diet: Diet): boolean {
+function fitsDiet(
+  { foodTraits = [], timing }: TaskTemplate,
+  { diet, routine }: DayConditions,
+): boolean {
+  // Jain practice is to eat only between sunrise and sunset.
+  if (
+    diet === 'jain' &&
+    timing &&
+    !isDaylight(resolveTiming(timing, routine))
+  ) {
+    return false;
+  }
   return !foodTraits.some(trait => EXCLUDED_FOOD_TRAITS[diet].includes(trait));
 }
 
 export function isTemplateEligible(
   template: TaskTemplate,
+  category: TaskCategory,
   day: DayConditions,
 ): boolean {
   return (
@@ -51,7 +64,7 @@ export function isTemplateEligible(
     isAllowed(template.lifeStages, day.practitioner.lifeStage) &&
     isAllowed(template.phases, day.phase) &&
     isAllowed(template.seasons, day.season) &&
-    fitsDiet(template, day.diet) &&
+    (category !== 'nutrition' || fitsDiet(template, day)) &&
     fitsRoutine(template, day.routine) &&
     (!('practiceId' in template) ||
       isPracticeSafe(LIBRARY_ITEMS[template.practiceId], day.practitioner))

@@ -292,6 +292,17 @@ describe('personalisation', () => {
     );
   });
 
+  it('sets no Jain meal after sunset', () => {
+    const tasks = runPlan(buildPlan(), buildUserConditions({ diet: 'jain' }));
+
+    expect(
+      tasks.filter(
+        ({ category, time }) =>
+          category === 'nutrition' && time !== null && time > '17:30',
+      ),
+    ).toEqual([]);
+  });
+
   it('sends nobody into daylight after sunset', () => {
     const routine = { wakeTime: '19:00', sleepTime: '11:00' };
 

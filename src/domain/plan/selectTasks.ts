@@ -56,7 +56,7 @@ function selectTask(
 ): Task {
   const unusedDays = countUnusedDays(history, category, date);
   const { template, matches } = TASK_CATALOGUE[category]
-    .filter(candidate => isTemplateEligible(candidate, day))
+    .filter(candidate => isTemplateEligible(candidate, category, day))
     .map(candidate => {
       const candidateMatches = listTemplateMatches(candidate, day);
       const weight =

@@ -6,7 +6,7 @@ import type { Season, TaskLevel, WeekTheme } from './types';
 
 /** What some diet excludes. `root` includes onion, garlic and ginger. */
 export type FoodTrait =
-  'dairy' | 'egg' | 'meat' | 'root' | 'fermented' | 'sprouted' | 'afterSunset';
+  'dairy' | 'egg' | 'meat' | 'root' | 'fermented' | 'sprouted';
 
 export type TaskTiming = { afterWakingMin: number } | { beforeBedMin: number };
 

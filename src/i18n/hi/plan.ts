@@ -2,18 +2,18 @@ import type { plan as source } from '../en/plan';
 import type { Translation } from '../translation';
 
 export const plan: Translation<typeof source> = {
-  title: 'आपकी योजना',
+  title: 'योजना',
   names: { reversal42: 'संतुलन योजना', enhancement21: 'निखार योजना' },
   descriptions: {
     reversal42: 'नींद, ताक़त और दिनचर्या सँवारने के 42 दिन, हर हफ़्ते एक नया विषय।',
     enhancement21: 'जो अच्छा चल रहा है, उसे और निखारने के 21 दिन।',
   },
   disclaimer: 'यह योजना रोज़ की अच्छी आदतों के लिए है, यह कोई इलाज नहीं है।',
-  dayOfTotal: '{{total}} में से दिन {{day}}',
+  dayOfTotal: 'दिन {{day}} / {{total}}',
   day: 'दिन {{day}}',
   days: 'योजना के दिन',
   week: 'हफ़्ता {{week}}: {{title}}',
-  aboutWeek: 'हफ़्ता {{week}} के बारे में',
+  aboutWeek: 'हफ़्ता {{week}}: क्या ख़ास है',
   weekThought: 'साथ रखने के लिए एक विचार:',
   todayTasks: 'आज के काम',
   doneCount: '{{total}} में से {{done}} पूरे',
@@ -51,7 +51,7 @@ export const plan: Translation<typeof source> = {
     lowEnergy: 'फुर्ती के लिए',
     irregularPeriods: 'नियमित दिनचर्या के लिए',
     cramps: 'ऐंठन में आराम के लिए',
-    stress: 'तनाव में राहत के लिए',
+    stress: 'सुकून के लिए',
     moodSwings: 'अच्छे मन के लिए',
     bloating: 'पेट के आराम के लिए',
     headache: 'सिर के आराम के लिए',

@@ -1,3 +1,4 @@
+import IconDeviceWatch from '@tabler/icons-react-native/IconDeviceWatch';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -82,7 +83,10 @@ export function CompletedPlan({
       <SectionHeader title={t('plan.summary.habitsTitle')} />
       <HabitsCard categories={summary.categories} dayCount={total} />
       <NextPlanOffer suggestedType={nextPlanType} />
-      {!hasVitalChanges && <InfoNote text={t('plan.summary.noChanges')} />}
+      {!hasVitalChanges && (
+        <InfoNote icon={IconDeviceWatch} text={t('plan.summary.noChanges')} />
+      )}
+      <InfoNote text={t('plan.disclaimer')} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import IconConfetti from '@tabler/icons-react-native/IconConfetti';
-import IconFeather from '@tabler/icons-react-native/IconFeather';
+import IconLeaf from '@tabler/icons-react-native/IconLeaf';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FadeInView } from '../../components/FadeInView';
@@ -22,7 +22,7 @@ export function CurrentTasks({
     <>
       {user.gentleReason && (
         <InfoNote
-          icon={IconFeather}
+          icon={IconLeaf}
           tone={
             user.gentleReason === 'safetyNotice' ? tones.warning : tones.primary
           }

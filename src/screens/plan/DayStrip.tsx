@@ -2,7 +2,7 @@ import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import IconCircleCheckFilled from '@tabler/icons-react-native/IconCircleCheckFilled';
 import IconLock from '@tabler/icons-react-native/IconLock';
 import IconMinus from '@tabler/icons-react-native/IconMinus';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -91,9 +91,18 @@ export function DayStrip({
   const { gutter } = useScreenPadding();
   const width = CELL_WIDTH * Math.max(useWindowDimensions().fontScale, 1);
   const length = width + CELL_GAP;
-  const todayIndex = days.findIndex(day => day.state === 'today');
+  const listRef = useRef<FlatList<DayProgress>>(null);
+  const selectedIndex = days.findIndex(day => day.date === selectedDate);
+  const firstVisibleIndex = Math.max(selectedIndex - LEADING_DAY_COUNT, 0);
+  const [initialIndex] = useState(firstVisibleIndex);
+
+  useEffect(() => {
+    listRef.current?.scrollToIndex({ index: firstVisibleIndex });
+  }, [firstVisibleIndex]);
+
   return (
     <FlatList
+      ref={listRef}
       horizontal
       role="radiogroup"
       aria-label={t('plan.days')}
@@ -101,7 +110,7 @@ export function DayStrip({
       data={days}
       keyExtractor={day => day.date}
       getItemLayout={(_, index) => ({ index, length, offset: index * length })}
-      initialScrollIndex={Math.max(todayIndex - LEADING_DAY_COUNT, 0)}
+      initialScrollIndex={initialIndex}
       renderItem={({ item: day }) => (
         <DayCell
           day={day}

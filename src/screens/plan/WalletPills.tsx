@@ -2,6 +2,7 @@ import IconCoins from '@tabler/icons-react-native/IconCoins';
 import IconFlame from '@tabler/icons-react-native/IconFlame';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Stack';
 import type { Wallet } from '../../domain/plan/wallet';
@@ -18,7 +19,7 @@ export function WalletPills({
   const { formatNumber } = useFormats();
   const shownCoins = useCountUp(coins);
   return (
-    <Row gap={6}>
+    <Row gap={6} justify="flex-end" isWrapping style={styles.pills}>
       <Pill
         accessible
         role="img"
@@ -38,3 +39,8 @@ export function WalletPills({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text the pills stack, so that the title beside them stays whole.
+  pills: { maxWidth: '65%' },
+});
