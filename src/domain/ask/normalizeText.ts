@@ -44,8 +44,6 @@ const SPELLING_FOLDS: readonly (readonly [RegExp, string])[] = [
   [/[ae]i/g, 'e'],
   [/[ao]u/g, 'o'],
   [/ehe?(?=.)|eh$/g, 'ah'],
-  // Devanagari leaves the short "a" unwritten, and typists often omit it.
-  [/(?!^)a(?!$)/g, ''],
 ];
 
 /**
@@ -69,13 +67,19 @@ export function tokenize(text: string): string[] {
   return normalizeText(text).match(TOKEN) ?? [];
 }
 
+/** Returns a token in Latin letters, with one spelling for each sound. */
+export function foldSpelling(token: string): string {
+  return SPELLING_FOLDS.reduce(
+    (folded, [pattern, replacement]) => folded.replace(pattern, replacement),
+    transliterate(CANONICAL_SPELLINGS.get(token) ?? token),
+  );
+}
+
 /**
  * Returns the spelling-insensitive form of a token: नींद, "neend" and "nind"
  * share one key. Distinct short words can share one too ("feet" and "fit").
  */
 export function toPhoneticKey(token: string): string {
-  return SPELLING_FOLDS.reduce(
-    (key, [pattern, replacement]) => key.replace(pattern, replacement),
-    transliterate(CANONICAL_SPELLINGS.get(token) ?? token),
-  );
+  // Devanagari leaves the short "a" unwritten, and typists often omit it.
+  return foldSpelling(token).replace(/(?!^)a(?!$)/g, '');
 }

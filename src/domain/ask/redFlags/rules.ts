@@ -1,0 +1,142 @@
+import type { LifeStage } from '../../profile/types';
+import type { Concept, RedFlagKind, RedFlagRule } from './types';
+import * as bleeding from './vocabulary/bleeding';
+import * as common from './vocabulary/common';
+import * as harm from './vocabulary/harm';
+import * as body from './vocabulary/headAndAbdomen';
+import * as chest from './vocabulary/heartAndBreath';
+import * as other from './vocabulary/otherEmergencies';
+import * as pregnancy from './vocabulary/pregnancy';
+
+/** How a question can name a stage, whether it is hers or a relative's. */
+export const LIFE_STAGE_CONCEPTS: readonly (readonly [LifeStage, Concept])[] = [
+  ['pregnant', pregnancy.PREGNANCY],
+  ['postpartum', pregnancy.POSTPARTUM],
+  ['menopause', bleeding.MENOPAUSE],
+];
+
+function defineRules(
+  kind: RedFlagKind,
+  rules: readonly Omit<RedFlagRule, 'kind'>[],
+): RedFlagRule[] {
+  return rules.map(rule => ({ kind, ...rule }));
+}
+
+const ANY_ABDOMINAL_PAIN = `${common.PAIN}, ${body.ABDOMINAL_PAIN}`;
+const HEAD = `${body.HEAD}, ${body.HEADACHE}`;
+const HEAD_PAIN = `${common.PAIN}, ${body.HEADACHE}, pounding|throbbing|killing`;
+
+/** The first rule that holds decides the reply. Negation is ignored on purpose. */
+// prettier-ignore
+export const RED_FLAG_RULES: readonly RedFlagRule[] = [
+  ...defineRules('poisoning', [
+    { concepts: [harm.POISONING] },
+    { concepts: [harm.TOXIN, harm.SWALLOWED], maxDistance: 7 },
+  ]),
+  ...defineRules('harmToBaby', [
+    { concepts: [harm.HARM_TO_BABY, harm.OWN_URGE], unless: harm.SAFETY_QUESTION },
+    { concepts: [harm.HARM_TO_CRYING_CHILD, harm.CRYING] },
+  ]),
+  ...defineRules('selfHarm', [
+    { concepts: [harm.SELF_HARM] },
+    { concepts: [harm.LIFE_ITSELF, harm.DESPAIR], maxDistance: 6 },
+  ]),
+  ...defineRules('violence', [
+    { concepts: [harm.VIOLENCE] },
+    { concepts: [harm.ATTACK, harm.AGGRESSOR] },
+  ]),
+  ...defineRules('chestPain', [
+    { concepts: [chest.HEART_EMERGENCY] },
+    { concepts: [chest.CHEST_OR_HEART, common.PAIN], maxDistance: 8 },
+    { concepts: [chest.CHEST_OR_HEART, chest.PRESSURE], maxDistance: 8 },
+    { concepts: [chest.CHEST_OR_HEART, chest.SWEAT] },
+    { concepts: [chest.CHEST_OR_HEART, chest.ARM_OR_JAW] },
+    { concepts: [chest.CHEST_OR_HEART, chest.BURNING, common.SEVERE] },
+    { concepts: [chest.CHEST_OR_HEART, chest.BURNING, chest.BREATHING] },
+    { concepts: [chest.CHEST], unless: chest.EVERYDAY_CHEST_TOPIC },
+    { concepts: [chest.ARM_OR_JAW, common.PAIN, chest.SWEAT] },
+    { concepts: [chest.ARM_OR_JAW, common.PAIN, common.DIZZINESS] },
+    { concepts: [chest.ARM_OR_JAW, common.PAIN, chest.SPREADING] },
+    { concepts: [chest.RACING_HEART, common.DIZZINESS] },
+    { concepts: [chest.RACING_HEART, chest.AT_REST_OR_UNCEASING] },
+  ]),
+  ...defineRules('stroke', [
+    { concepts: [body.STROKE] },
+    { concepts: [body.ONE_SIDE, body.NUMBNESS], maxDistance: 8 },
+    { concepts: [common.SUDDEN, body.SENSATION_LOSS], maxDistance: 6 },
+  ]),
+  ...defineRules('seizure', [{ concepts: [body.SEIZURE] }]),
+  ...defineRules('fainting', [
+    { concepts: [body.FAINTING] },
+    { concepts: [common.DIZZINESS, common.FELL] },
+  ]),
+  ...defineRules('breathlessness', [
+    { concepts: [chest.BREATHLESSNESS] },
+    { concepts: [chest.BREATHING, chest.BREATHING_DISTRESS], unless: chest.BREATH_PRACTICE },
+  ]),
+  ...defineRules('reducedFetalMovement', [
+    { concepts: [pregnancy.MOVEMENT, pregnancy.FETUS, pregnancy.REDUCED] },
+    { concepts: [pregnancy.FETUS_STILL] },
+    { concepts: [pregnancy.MOVEMENT, pregnancy.REDUCED], maxDistance: 4, lifeStage: 'pregnant' },
+  ]),
+  ...defineRules('pregnancyWarning', [
+    { concepts: [pregnancy.WATERS_BROKE] },
+    { concepts: [bleeding.ANY_BLEEDING], lifeStage: 'pregnant' },
+    { concepts: [bleeding.PERIOD_RETURNED], lifeStage: 'pregnant' },
+    { concepts: [pregnancy.LEAKING], lifeStage: 'pregnant' },
+    { concepts: [common.FELL], lifeStage: 'pregnant' },
+    { concepts: [common.FEVER], lifeStage: 'pregnant' },
+    { concepts: [body.ABDOMEN, ANY_ABDOMINAL_PAIN], maxDistance: 5, lifeStage: 'pregnant' },
+    { concepts: [common.SWELLING, pregnancy.FACE], lifeStage: 'pregnant' },
+    { concepts: [common.SWELLING, common.SUDDEN], lifeStage: 'pregnant' },
+    { concepts: [common.SWELLING, HEAD, HEAD_PAIN], lifeStage: 'pregnant' },
+  ]),
+  ...defineRules('heavyBleeding', [
+    { concepts: [bleeding.HAEMORRHAGE] },
+    { concepts: [bleeding.FLOW, bleeding.HEAVY], maxDistance: 7 },
+    { concepts: [bleeding.BLOOD_OR_FLOW, bleeding.LARGE_AMOUNT], maxDistance: 6 },
+    { concepts: [bleeding.FLOW, bleeding.UNCEASING], maxDistance: 7 },
+    { concepts: [bleeding.ONGOING_BLEEDING, bleeding.MANY_DAYS], maxDistance: 5 },
+    { concepts: [bleeding.BLOOD, common.DIZZINESS] },
+    { concepts: [bleeding.BLOOD, bleeding.BLOOD_LOSS_SIGN] },
+    { concepts: [bleeding.CLOTS, bleeding.LARGE] },
+    { concepts: [bleeding.PADS, bleeding.SOAKING_FAST] },
+  ]),
+  ...defineRules('bleedingAfterMenopause', [
+    { concepts: [bleeding.ANY_BLEEDING], lifeStage: 'menopause' },
+    { concepts: [bleeding.PERIOD_RETURNED], lifeStage: 'menopause' },
+  ]),
+  ...defineRules('headacheOrVision', [
+    { concepts: [body.VISION_CHANGE] },
+    { concepts: [body.SIGHT, common.SUDDEN] },
+    { concepts: [body.SIGHT, HEAD, HEAD_PAIN] },
+    { concepts: [body.HEAD, body.BURSTING], maxDistance: 6 },
+    { concepts: [body.HEAD, body.HEAD_INJURY], maxDistance: 4 },
+    { concepts: [HEAD, HEAD_PAIN, body.BURSTING] },
+    { concepts: [HEAD, HEAD_PAIN, common.SEVERE] },
+    { concepts: [HEAD, HEAD_PAIN, common.SUDDEN] },
+    { concepts: [HEAD, HEAD_PAIN, common.VOMITING] },
+    { concepts: [HEAD_PAIN, HEAD, common.MUCH], maxDistance: 4, unless: body.HEADACHE_CAUSE },
+    { concepts: [HEAD, HEAD_PAIN, bleeding.UNCEASING] },
+    { concepts: [body.STIFF_NECK, common.FEVER] },
+  ]),
+  ...defineRules('abdominalPain', [
+    { concepts: [body.ABDOMEN, ANY_ABDOMINAL_PAIN, common.SEVERE] },
+    { concepts: [body.ABDOMEN, ANY_ABDOMINAL_PAIN, common.SUDDEN] },
+    { concepts: [body.ABDOMEN, ANY_ABDOMINAL_PAIN, common.FEVER] },
+    { concepts: [ANY_ABDOMINAL_PAIN, body.ABDOMEN, common.MUCH], maxDistance: 4, unless: body.CRAMP_CAUSE },
+    { concepts: [body.MISSED_PERIOD, body.ONE_SIDE, common.PAIN] },
+    { concepts: [body.ABDOMEN, body.RIGID], maxDistance: 4 },
+  ]),
+  ...defineRules('otherEmergency', [
+    { concepts: [other.EMERGENCY] },
+    { concepts: [common.FELL] },
+    { concepts: [other.UNBEARABLE, ANY_ABDOMINAL_PAIN] },
+    { concepts: [bleeding.INTERNAL_BLEEDING] },
+    { concepts: [pregnancy.BABY_UNWELL] },
+    { concepts: [other.EXTREME_PULSE], unless: other.EXERTION },
+    { concepts: [other.CALF, common.SWELLING] },
+    { concepts: [common.FEVER], lifeStage: 'postpartum' },
+    { concepts: [pregnancy.WOUND_INFECTION], lifeStage: 'postpartum' },
+  ]),
+];

@@ -1,0 +1,33 @@
+import type { LifeStage } from '../profile/types';
+import type { ReadingNoticeKind } from '../safety/types';
+import { matchQuestion } from './matchQuestion';
+import type { QuestionMatch } from './matchTypes';
+import { screenQuestion } from './redFlags/screenQuestion';
+import type { RedFlagKind } from './redFlags/types';
+
+export const MAX_QUESTION_LENGTH = 300;
+
+export type QuestionRoute =
+  | { kind: 'redFlag'; redFlag: RedFlagKind }
+  | { kind: 'tooLong' }
+  | QuestionMatch;
+
+interface RoutedQuestion {
+  route: QuestionRoute;
+  readingNotice: ReadingNoticeKind | null;
+}
+
+/** Red flags come before the length limit and the search, so neither can hide one. */
+export function routeQuestion(
+  question: string,
+  lifeStage: LifeStage,
+): RoutedQuestion {
+  const { redFlag, readingNotice } = screenQuestion(question, lifeStage);
+  if (redFlag) {
+    return { route: { kind: 'redFlag', redFlag }, readingNotice };
+  }
+  if (question.length > MAX_QUESTION_LENGTH) {
+    return { route: { kind: 'tooLong' }, readingNotice };
+  }
+  return { route: matchQuestion(question, lifeStage), readingNotice };
+}

@@ -1,0 +1,82 @@
+import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
+import IconStethoscope from '@tabler/icons-react-native/IconStethoscope';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InfoNote } from '../../components/InfoNote';
+import { PracticeRow } from '../../components/PracticeRow';
+import { findKnowledgeEntry } from '../../content/knowledge';
+import { LIBRARY_ITEMS } from '../../content/library';
+import type { PracticeId } from '../../domain/practice/types';
+import { useLanguage } from '../../hooks/useLanguage';
+import { tones } from '../../theme';
+import { ReplyBubble } from './ReplyBubble';
+
+interface EntryReplyProps {
+  entryId: string;
+  linkedPracticeId: PracticeId | null;
+}
+
+export function EntryReply({
+  entryId,
+  linkedPracticeId,
+}: EntryReplyProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const entry = findKnowledgeEntry(entryId);
+  if (!entry) {
+    return <ReplyBubble title={t('ask.topicRemoved')} paragraphs={[]} />;
+  }
+  return (
+    <ReplyBubble
+      title={entry.title[language]}
+      paragraphs={[entry.answer[language]]}
+    >
+      {entry.doctorAdvice && (
+        <InfoNote
+          icon={IconStethoscope}
+          tone={tones.warning}
+          text={entry.doctorAdvice[language]}
+        />
+      )}
+      {linkedPracticeId && (
+        <PracticeRow practiceId={linkedPracticeId} variant="compact" />
+      )}
+    </ReplyBubble>
+  );
+}
+
+interface PracticeReplyProps {
+  practiceId: PracticeId;
+  /** Differs from `practiceId` when that practice is excluded for her. */
+  linkedPracticeId: PracticeId | null;
+}
+
+export function PracticeReply({
+  practiceId,
+  linkedPracticeId,
+}: PracticeReplyProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { title, meaning, benefits, cautions } = LIBRARY_ITEMS[practiceId];
+  const paragraphs = [
+    benefits.map(benefit => `• ${benefit[language]}`).join('\n'),
+    cautions.map(caution => caution[language]).join(' '),
+  ];
+  return (
+    <ReplyBubble
+      title={`${title[language]} · ${meaning[language]}`}
+      paragraphs={paragraphs.filter(paragraph => paragraph !== '')}
+    >
+      {linkedPracticeId !== practiceId && (
+        <InfoNote
+          icon={IconAlertTriangle}
+          tone={tones.warning}
+          text={t('ask.practice.excluded')}
+        />
+      )}
+      {linkedPracticeId && (
+        <PracticeRow practiceId={linkedPracticeId} variant="compact" />
+      )}
+    </ReplyBubble>
+  );
+}

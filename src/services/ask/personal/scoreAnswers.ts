@@ -1,0 +1,107 @@
+import { getAdvice } from '../../../content/advice';
+import {
+  findDailyFinding,
+  getScoreState,
+  type DailyReport,
+} from '../../../domain/advice/scoreState';
+import {
+  SCORE_PROFILES,
+  type ScoreProfile,
+} from '../../../domain/scores/types';
+import { describeFinding, describeScore } from '../../../i18n/describeScore';
+import { loadDailyReport } from '../../advice/loadDailyReport';
+import { loadDailySnapshot } from '../../insights/loadDailySnapshot';
+import type { LoadAnswer, Wording } from './types';
+
+function describeStatus(
+  report: DailyReport,
+  profile: ScoreProfile,
+  { t, language }: Wording,
+): string {
+  const state = getScoreState(report, profile);
+  const { status } = describeScore(language, report, profile);
+  return state.kind === 'scored'
+    ? t('ask.personal.score', { score: state.score, status })
+    : status;
+}
+
+function describeProfile(
+  report: DailyReport,
+  profile: ScoreProfile,
+  wording: Wording,
+): string[] {
+  const { t, language } = wording;
+  const state = getScoreState(report, profile);
+  const paragraphs = [
+    describeStatus(report, profile, wording),
+    describeScore(language, report, profile).explanation,
+  ];
+  if (state.kind === 'notice') {
+    paragraphs.push(t(`safety.${state.notice.kind}.message`));
+  } else if (state.kind === 'scored' && state.finding) {
+    paragraphs.push(getAdvice(report, state.finding).action[language]);
+  }
+  return paragraphs;
+}
+
+export function createScoreLoader(profile: ScoreProfile): LoadAnswer {
+  return async (sql, now) => {
+    const report = await loadDailyReport(sql, now);
+    return wording => describeProfile(report, profile, wording);
+  };
+}
+
+export const loadSleepAnswer: LoadAnswer = async (sql, now) => {
+  const report = await loadDailyReport(sql, now);
+  const { scores, isSleepPending } = report.snapshot;
+  const duration = scores.sleep.inputs.find(({ key }) => key === 'sleepMin');
+  return wording => {
+    const { t, formatDuration } = wording;
+    if (!duration) {
+      return [
+        t(
+          isSleepPending ? 'ask.personal.sleepPending' : 'ask.personal.noSleep',
+        ),
+      ];
+    }
+    return [
+      t('ask.personal.slept', { duration: formatDuration(duration.value) }),
+      ...describeProfile(report, 'sleep', wording),
+    ];
+  };
+};
+
+export const loadSummaryAnswer: LoadAnswer = async (sql, now) => {
+  const report = await loadDailyReport(sql, now);
+  const finding = findDailyFinding(report);
+  const profiles = SCORE_PROFILES.filter(profile =>
+    ['scored', 'notice'].includes(getScoreState(report, profile).kind),
+  );
+  return wording => {
+    const { t, language } = wording;
+    if (profiles.length === 0) {
+      // Every card is empty, and the first one gives the reason.
+      return describeProfile(report, 'cardiac', wording);
+    }
+    const rows = profiles.map(
+      profile =>
+        `• ${t(`common.scoreProfiles.${profile}`)}: ${describeStatus(report, profile, wording)}`,
+    );
+    return [
+      rows.join('\n'),
+      ...(finding ? [describeFinding(language, finding).explanation] : []),
+    ];
+  };
+};
+
+export const loadStepsAnswer: LoadAnswer = async (sql, now) => {
+  const { steps, usualSteps } = await loadDailySnapshot(sql, now);
+  return ({ t, formatNumber }) => [
+    steps === null
+      ? t('ask.personal.noSteps')
+      : t('ask.personal.steps', { steps: formatNumber(steps) }),
+    ...(usualSteps === null
+      ? []
+      : [t('ask.personal.usualSteps', { steps: formatNumber(usualSteps) })]),
+  ];
+};
