@@ -65,13 +65,11 @@ export async function insertConfirmedLongCycle(
   ]);
 }
 
-export async function isConfirmedLongCycle(
+export async function listConfirmedLongCycles(
   sql: SqlExecutor,
-  startDate: IsoDate,
-): Promise<boolean> {
-  const rows = await sql.execute(
-    'SELECT 1 FROM confirmed_long_cycles WHERE start_date = ?',
-    [startDate],
+): Promise<IsoDate[]> {
+  const rows = await sql.execute<{ startDate: IsoDate }>(
+    'SELECT start_date AS startDate FROM confirmed_long_cycles',
   );
-  return rows.length > 0;
+  return rows.map(row => row.startDate);
 }

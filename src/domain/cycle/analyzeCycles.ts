@@ -1,5 +1,5 @@
 import { addDays, countDaysBetween, type IsoDate } from '../dates';
-import { isCycleDate, listStagesBetween } from './lifeStages';
+import { hasContraceptionBetween, isCycleDate } from './lifeStages';
 import { estimateOvulation } from './ovulation/estimateOvulation';
 import { MAX_ANALYZED_DAYS, selectNights } from './ovulation/selectNights';
 import { getPeriodEndDate } from './periods';
@@ -7,10 +7,11 @@ import type {
   Cycle,
   CycleHistory,
   DateRange,
+  ObservedCycle,
   Ovulation,
   Period,
 } from './types';
-import { estimateUsualLength, listObservedLengths } from './usualLength';
+import { estimateUsualLength, listObservedCycles } from './usualLength';
 
 /**
  * Returns the cycles that overlap `firstDate` to `lastDate`, oldest first, as
@@ -37,7 +38,7 @@ export function analyzeCycles(
       analyzeCycle(
         history,
         period,
-        listObservedLengths(history, index),
+        listObservedCycles(history, index),
         nextStartDate,
         today,
       ) ?? []
@@ -80,7 +81,7 @@ export function findCurrentCycle(
 function analyzeCycle(
   history: CycleHistory,
   period: Period,
-  observedLengths: readonly number[],
+  observedCycles: readonly ObservedCycle[],
   nextStartDate: IsoDate | null,
   today: IsoDate,
 ): Cycle | null {
@@ -101,7 +102,7 @@ function analyzeCycle(
     lengthDays: nextStartDate
       ? countDaysBetween(startDate, nextStartDate)
       : null,
-    usualLength: estimateUsualLength(observedLengths, history.profile),
+    usualLength: estimateUsualLength(observedCycles, history.profile),
   };
   return { ...cycle, ovulation: findOvulation(history, cycle) };
 }
@@ -115,12 +116,13 @@ function findOvulation(
     countDaysBetween(startDate, lastDate) + 1,
     MAX_ANALYZED_DAYS,
   );
-  const stages = listStagesBetween(
-    lifeStageChanges,
-    startDate,
-    addDays(startDate, dayCount - 1),
-  );
-  if (stages.some(stage => stage.usesHormonalContraception)) {
+  if (
+    hasContraceptionBetween(
+      lifeStageChanges,
+      startDate,
+      addDays(startDate, dayCount - 1),
+    )
+  ) {
     return null;
   }
   // After a pregnancy or months without a log, the next period says nothing about this ovulation.

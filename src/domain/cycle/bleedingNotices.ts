@@ -6,7 +6,7 @@ import {
 } from '../profile/types';
 import type { BleedingNoticeKind, SafetyNotice } from '../safety/types';
 import { findStageOn, isCycleDate } from './lifeStages';
-import type { CycleLog, Period } from './types';
+import type { CycleLog, FlowLog, Period } from './types';
 
 const MAX_USUAL_PERIOD_DAYS = 8;
 export const ABSENT_PERIOD_DAYS = 90;
@@ -14,7 +14,7 @@ export const ABSENT_PERIOD_DAYS = 90;
 /** How many days after its log a notice stays active. */
 const ACTIVE_DAYS = {
   heavyFlow: 1,
-  bleedingInPregnancy: 3,
+  bleedingInPregnancy: 7,
   longPeriod: 7,
   bleedingAfterMenopause: 14,
 } satisfies Partial<Record<BleedingNoticeKind, number>>;
@@ -25,6 +25,16 @@ const BLEEDING_KIND_BY_STAGE: Partial<Record<LifeStage, LogNoticeKind>> = {
   pregnant: 'bleedingInPregnancy',
   menopause: 'bleedingAfterMenopause',
 };
+
+/** The question about heavy flow concerns the present, so an older log is not asked it. */
+export function needsHeavyFlowQuestion(
+  { date, flow }: FlowLog,
+  today: IsoDate,
+): boolean {
+  return (
+    flow === 'heavy' && countDaysBetween(date, today) <= ACTIVE_DAYS.heavyFlow
+  );
+}
 
 /** Returns the date of the oldest log that can raise a notice on `today`. */
 export function getFirstNoticeDate(today: IsoDate): IsoDate {
@@ -42,12 +52,7 @@ export function detectBleedingNotices(
   if (!lifeStage) {
     return [];
   }
-  const bleedingLog = logs
-    .filter(
-      ({ date, flow }) =>
-        flow !== 'none' && findStageOn(changes, date)?.lifeStage === lifeStage,
-    )
-    .at(-1);
+  const bleedingLog = logs.filter(log => log.flow !== 'none').at(-1);
   const heavyLog = logs
     .filter(log => log.flow === 'heavy' && log.hasHeavyFlowWarning)
     .at(-1);
@@ -70,15 +75,15 @@ function detectPeriodNotices(
   { startDate, lastFlowDate }: Period,
   today: IsoDate,
 ): SafetyNotice[] {
-  if (countDaysBetween(startDate, lastFlowDate) + 1 > MAX_USUAL_PERIOD_DAYS) {
-    const notices = listIfActive('longPeriod', lastFlowDate, today);
-    if (notices.length > 0) {
-      return notices;
-    }
-  }
-  return countDaysBetween(startDate, today) >= ABSENT_PERIOD_DAYS
+  const periodDays = countDaysBetween(startDate, lastFlowDate) + 1;
+  const longNotices =
+    periodDays > MAX_USUAL_PERIOD_DAYS
+      ? listIfActive('longPeriod', lastFlowDate, today)
+      : [];
+  return longNotices.length === 0 &&
+    countDaysBetween(startDate, today) >= ABSENT_PERIOD_DAYS
     ? [{ kind: 'absentPeriod', date: startDate }]
-    : [];
+    : longNotices;
 }
 
 function listIfActive(

@@ -5,7 +5,7 @@ import { hasMenstrualCycles, type LifeStageChange } from '../profile/types';
 const MAX_STAGE_UPDATE_DELAY_DAYS = 45;
 
 /** Returns the changes that are in effect on any day from `firstDate` to `lastDate`. */
-export function listStagesBetween(
+function listStagesBetween(
   changes: readonly LifeStageChange[],
   firstDate: IsoDate,
   lastDate: IsoDate,
@@ -24,6 +24,16 @@ export function findStageOn(
   date: IsoDate,
 ): LifeStageChange | undefined {
   return listStagesBetween(changes, date, date)[0];
+}
+
+export function hasContraceptionBetween(
+  changes: readonly LifeStageChange[],
+  firstDate: IsoDate,
+  lastDate: IsoDate,
+): boolean {
+  return listStagesBetween(changes, firstDate, lastDate).some(
+    stage => stage.usesHormonalContraception,
+  );
 }
 
 /**

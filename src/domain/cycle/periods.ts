@@ -4,7 +4,7 @@ import type { Flow, FlowLog, Period } from './types';
 export const MIN_DAYS_BETWEEN_STARTS = 10;
 export const ASSUMED_PERIOD_DAYS = 5;
 const MIN_GAP_BEFORE_START_DAYS = 3;
-export const MAX_BRIDGED_GAP_DAYS = 3;
+const MAX_BRIDGED_GAP_DAYS = 3;
 
 export function isPeriodFlow(flow: Flow): boolean {
   return flow === 'light' || flow === 'medium' || flow === 'heavy';

@@ -17,6 +17,15 @@ function getPhase(
   return date === ovulation.date ? 'ovulation' : 'luteal';
 }
 
+/** Without an ovulation, the days after the period have no phase to show. */
+export function findVisiblePhase(
+  cycle: Cycle,
+  date: IsoDate,
+): CyclePhase | null {
+  const phase = getPhase(cycle, date);
+  return cycle.ovulation || phase === 'menstruation' ? phase : null;
+}
+
 export function getPhaseDay(cycle: Cycle, date: IsoDate): PhaseDay {
   const phase = getPhase(cycle, date);
   const { ovulation } = cycle;

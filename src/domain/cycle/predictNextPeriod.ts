@@ -12,7 +12,7 @@ const LUTEAL_SPREAD_DAYS = 3;
  * A confirmed ovulation moves the date when her usual length would leave an
  * implausible luteal phase.
  */
-export function computeDueRange({
+function computeDueRange({
   startDate,
   usualLength,
   ovulation,
@@ -47,6 +47,11 @@ export function predictNextPeriod(
     expectedDate: range.expectedDate < today ? today : range.expectedDate,
     lastDate: range.lastDate,
   };
+}
+
+export function countLateDays(cycle: Cycle, today: IsoDate): number {
+  const range = computeDueRange(cycle);
+  return range ? Math.max(0, countDaysBetween(range.lastDate, today)) : 0;
 }
 
 function buildRange(

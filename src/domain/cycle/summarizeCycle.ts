@@ -3,12 +3,13 @@ import { hasMenstrualCycles, type Symptom } from '../profile/types';
 import { analyzeCycles, findCurrentCycle } from './analyzeCycles';
 import { findStageOn } from './lifeStages';
 import { isPeriodFlow } from './periods';
-import { getPhaseDay } from './phases';
-import { predictNextPeriod } from './predictNextPeriod';
+import { findVisiblePhase, getPhaseDay } from './phases';
+import { countLateDays, predictNextPeriod } from './predictNextPeriod';
 import type {
   Cycle,
   CycleHistory,
   CycleLog,
+  CyclePhase,
   PeriodPrediction,
   PhaseDay,
 } from './types';
@@ -16,17 +17,52 @@ import type {
 /** Symptoms logged on today and the two days before still count as current. */
 export const RECENT_LOG_DAYS = 3;
 
-export interface CycleSummary {
+/** The phase as she sees it: `between` has no ovulation to divide it, and `late` is past the due range. */
+export type CycleStatus = CyclePhase | 'between' | 'late';
+
+export interface CycleState {
   /** Null without a known period, and in a life stage without cycles. */
   cycle: Cycle | null;
   today: PhaseDay | null;
+  status: CycleStatus | null;
   lastPeriodStart: IsoDate | null;
   /** Null when the period is late or her cycle length is unknown. */
   nextPeriod: PeriodPrediction | null;
+  /** The days since the end of the due range; 0 when the period is not late. */
+  lateDays: number;
   usualLengthDays: number | null;
   usesHormonalContraception: boolean;
+}
+
+export interface CycleSummary extends CycleState {
   isMenstruating: boolean;
   recentSymptoms: Symptom[];
+}
+
+export function getCycleState(
+  history: CycleHistory,
+  today: IsoDate,
+): CycleState {
+  const stage = findStageOn(history.lifeStageChanges, today);
+  const cycle = findCurrentCycle(
+    history,
+    analyzeCycles(history, today, today),
+    today,
+  );
+  const lateDays = cycle ? countLateDays(cycle, today) : 0;
+  return {
+    cycle,
+    today: cycle && getPhaseDay(cycle, today),
+    status: cycle && getStatus(cycle, today, lateDays),
+    lastPeriodStart: cycle?.startDate ?? null,
+    nextPeriod: cycle && predictNextPeriod(cycle, today),
+    lateDays,
+    usualLengthDays: cycle?.usualLength?.days ?? null,
+    usesHormonalContraception:
+      stage !== undefined &&
+      hasMenstrualCycles(stage.lifeStage) &&
+      stage.usesHormonalContraception,
+  };
 }
 
 export function summarizeCycle(
@@ -34,27 +70,22 @@ export function summarizeCycle(
   recentLogs: readonly CycleLog[],
   today: IsoDate,
 ): CycleSummary {
-  const stage = findStageOn(history.lifeStageChanges, today);
-  const cycle = findCurrentCycle(
-    history,
-    analyzeCycles(history, today, today),
-    today,
-  );
-  const phaseDay = cycle && getPhaseDay(cycle, today);
+  const state = getCycleState(history, today);
   const hasFlowToday = recentLogs.some(
     ({ date, flow }) => date === today && isPeriodFlow(flow),
   );
   return {
-    cycle,
-    today: phaseDay,
-    lastPeriodStart: cycle?.startDate ?? null,
-    nextPeriod: cycle && predictNextPeriod(cycle, today),
-    usualLengthDays: cycle?.usualLength?.days ?? null,
-    usesHormonalContraception:
-      stage !== undefined &&
-      hasMenstrualCycles(stage.lifeStage) &&
-      stage.usesHormonalContraception,
-    isMenstruating: hasFlowToday || phaseDay?.phase === 'menstruation',
+    ...state,
+    isMenstruating: hasFlowToday || state.status === 'menstruation',
     recentSymptoms: [...new Set(recentLogs.flatMap(log => log.symptoms))],
   };
+}
+
+function getStatus(
+  cycle: Cycle,
+  today: IsoDate,
+  lateDays: number,
+): CycleStatus {
+  const phase = findVisiblePhase(cycle, today) ?? 'between';
+  return lateDays > 0 && phase !== 'menstruation' ? 'late' : phase;
 }

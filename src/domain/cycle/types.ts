@@ -5,7 +5,13 @@ import type { DailyVitals } from '../vitals/types';
 export const FLOWS = ['none', 'spotting', 'light', 'medium', 'heavy'] as const;
 export type Flow = (typeof FLOWS)[number];
 
-export type CyclePhase = 'menstruation' | 'follicular' | 'ovulation' | 'luteal';
+export const CYCLE_PHASES = [
+  'menstruation',
+  'follicular',
+  'ovulation',
+  'luteal',
+] as const;
+export type CyclePhase = (typeof CYCLE_PHASES)[number];
 export type PhaseSource = 'temp' | 'calendar';
 
 export interface CycleLog {
@@ -36,6 +42,11 @@ export interface CycleHistory {
   nights: readonly NightVitals[];
   /** The dates on which a different band replaced the previous one. */
   bandChangeDates: readonly IsoDate[];
+}
+
+export interface ObservedCycle {
+  startDate: IsoDate;
+  lengthDays: number;
 }
 
 export interface UsualLength {

@@ -1,7 +1,7 @@
 import { countDaysBetween } from '../dates';
 import { clamp, computeMean, computeMedian } from '../statistics';
 import { isWithinOneCyclingStage } from './lifeStages';
-import type { CycleHistory, UsualLength } from './types';
+import type { CycleHistory, ObservedCycle, UsualLength } from './types';
 
 const USUAL_CYCLE_COUNT = 6;
 
@@ -19,12 +19,12 @@ const MIN_CYCLES_FOR_SPREAD = 3;
 /** The mean absolute deviation times this covers about three cycles in four. */
 const SPREAD_PER_DEVIATION = 1.5;
 
-/** Returns the lengths of the cycles before `periods[periodIndex]`, oldest first. */
-export function listObservedLengths(
+/** Returns the cycles before `periods[periodIndex]` that lie within one life stage, oldest first. */
+export function listObservedCycles(
   { periods, lifeStageChanges }: CycleHistory,
   periodIndex: number,
-): number[] {
-  const lengths: number[] = [];
+): ObservedCycle[] {
+  const cycles: ObservedCycle[] = [];
   const firstIndex = Math.max(0, periodIndex - LOOKBACK_PERIOD_COUNT);
   for (let index = firstIndex; index < periodIndex; index++) {
     const startDate = periods[index]?.startDate;
@@ -34,32 +34,45 @@ export function listObservedLengths(
       nextStartDate &&
       isWithinOneCyclingStage(lifeStageChanges, startDate, nextStartDate)
     ) {
-      lengths.push(countDaysBetween(startDate, nextStartDate));
+      cycles.push({
+        startDate,
+        lengthDays: countDaysBetween(startDate, nextStartDate),
+      });
     }
   }
-  return lengths;
+  return cycles;
 }
 
-/** Returns a test for lengths near twice her median, which suggest a period that was not logged. */
-export function createMissedLogTest(
-  observedLengths: readonly number[],
-): (lengthDays: number) => boolean {
-  if (observedLengths.length < MIN_CYCLES_FOR_MISSED_LOG) {
-    return () => false;
+/** Returns the cycles near twice her median length, which suggest a period that was not logged. */
+export function listDoubleCycles(
+  cycles: readonly ObservedCycle[],
+): ObservedCycle[] {
+  if (cycles.length < MIN_CYCLES_FOR_MISSED_LOG) {
+    return [];
   }
-  const median = computeMedian(observedLengths.slice(-USUAL_CYCLE_COUNT));
-  return lengthDays =>
-    Math.abs(lengthDays / median - 2) <= DOUBLE_LENGTH_TOLERANCE;
+  const median = computeMedian(
+    cycles.slice(-USUAL_CYCLE_COUNT).map(cycle => cycle.lengthDays),
+  );
+  return cycles.filter(
+    ({ lengthDays }) =>
+      Math.abs(lengthDays / median - 2) <= DOUBLE_LENGTH_TOLERANCE,
+  );
+}
+
+/** Returns the lengths behind her usual length, oldest first. */
+export function listCountedLengths(cycles: readonly ObservedCycle[]): number[] {
+  const doubleCycles = listDoubleCycles(cycles);
+  return cycles
+    .filter(cycle => !doubleCycles.includes(cycle))
+    .slice(-USUAL_CYCLE_COUNT)
+    .map(cycle => cycle.lengthDays);
 }
 
 export function estimateUsualLength(
-  observedLengths: readonly number[],
+  cycles: readonly ObservedCycle[],
   { cycleLengthDays, isIrregular }: CycleHistory['profile'],
 ): UsualLength | null {
-  const suggestsMissedLog = createMissedLogTest(observedLengths);
-  const lengths = observedLengths
-    .filter(length => !suggestsMissedLog(length))
-    .slice(-USUAL_CYCLE_COUNT);
+  const lengths = listCountedLengths(cycles);
   const minSpreadDays =
     isIrregular && lengths.length < MIN_CYCLES_FOR_SPREAD
       ? IRREGULAR_SPREAD_DAYS
