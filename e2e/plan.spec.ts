@@ -13,12 +13,16 @@ test('a tick earns coins, and its toast opens the practice', async ({
   await expect(app.getControl('Parvatasana', 'heading')).toBeVisible();
 });
 
-test('the day strip opens on today', async ({ app }) => {
-  await app.loadScenario('plan-underway');
+test('the day strip opens on the last day on a small phone', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.loadScenario('plan-last-day');
 
   await app.openTab('Plan');
 
-  await expect(app.getControl('Day 12, today', 'radio')).toBeInViewport({
+  await expect(app.getControl('Day 42, today', 'radio')).toBeInViewport({
     ratio: 1,
   });
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, useWindowDimensions } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import { PRACTICE_THUMBNAILS } from '../../assets/illustrations';
 import { AppText } from '../../components/AppText';
 import { HeroPanel } from '../../components/HeroPanel';
@@ -8,9 +8,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Column, Row } from '../../components/Stack';
 import type { PlanType } from '../../domain/plan/types';
 import { colors, radii } from '../../theme';
-
-const PICTURE_WIDTH_FRACTION = 0.23;
-const MAX_PICTURE_SIZE = 96;
+import { useIsNarrow } from './useIsNarrow';
 
 interface PlanHeroProps {
   type: PlanType;
@@ -29,10 +27,7 @@ export function PlanHero({
   children,
 }: PlanHeroProps): ReactNode {
   const { t } = useTranslation();
-  const size = Math.min(
-    useWindowDimensions().width * PICTURE_WIDTH_FRACTION,
-    MAX_PICTURE_SIZE,
-  );
+  const isNarrow = useIsNarrow();
   return (
     <HeroPanel>
       <Row>
@@ -53,11 +48,13 @@ export function PlanHero({
             style={styles.progress}
           />
         </Column>
-        <Image
-          aria-hidden
-          source={PRACTICE_THUMBNAILS.vrikshasana}
-          style={[styles.picture, { width: size, height: size }]}
-        />
+        {!isNarrow && (
+          <Image
+            aria-hidden
+            source={PRACTICE_THUMBNAILS.vrikshasana}
+            style={styles.picture}
+          />
+        )}
       </Row>
       {children}
     </HeroPanel>
@@ -66,5 +63,5 @@ export function PlanHero({
 
 const styles = StyleSheet.create({
   progress: { marginTop: 10 },
-  picture: { borderRadius: radii.pill },
+  picture: { width: 88, height: 88, borderRadius: radii.pill },
 });

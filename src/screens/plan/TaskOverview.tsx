@@ -14,8 +14,7 @@ import { useFormats } from '../../hooks/useFormats';
 import { useLanguage } from '../../hooks/useLanguage';
 import { colors, radii } from '../../theme';
 import { CATEGORY_STYLES } from './categoryStyles';
-
-const PICTURE_SIZE = 64;
+import { useIsNarrow } from './useIsNarrow';
 
 function getMinutes(template: TaskTemplate, { level }: Task): number | null {
   if ('practiceId' in template) {
@@ -33,6 +32,7 @@ export function TaskOverview({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { formatTime, formatDuration } = useFormats();
+  const size = useIsNarrow() ? 48 : 64;
   const template = getTaskTemplate(task);
   const minutes = getMinutes(template, task);
   const details = joinParts([
@@ -45,10 +45,10 @@ export function TaskOverview({ task }: { task: Task }): ReactNode {
         <Image
           aria-hidden
           source={PRACTICE_THUMBNAILS[template.practiceId]}
-          style={styles.picture}
+          style={[styles.picture, { width: size, height: size }]}
         />
       ) : (
-        <IconTile {...CATEGORY_STYLES[task.category]} size={PICTURE_SIZE} />
+        <IconTile {...CATEGORY_STYLES[task.category]} size={size} />
       )}
       <Column gap={0} isFlexible>
         <AppText variant="caption" weight="semiBold" color={colors.primary}>
@@ -66,8 +66,6 @@ export function TaskOverview({ task }: { task: Task }): ReactNode {
 
 const styles = StyleSheet.create({
   picture: {
-    width: PICTURE_SIZE,
-    height: PICTURE_SIZE,
     borderRadius: radii.tile,
   },
 });

@@ -189,6 +189,7 @@ it('scans neither tasks nor their totals to open the plan and tick a task', asyn
   await seedProfile(context);
   databaseFile.statements.length = 0;
   await completeTasks(context, 1);
+  // Reading the last row by key is reported as a scan, but stops at that row.
   const statements = databaseFile.statements.filter(
     statement =>
       /\btask(s|_totals)\b/.test(statement) && !statement.endsWith('LIMIT 1'),
