@@ -35,6 +35,8 @@ export const planStates: ScreenState[] = [
     'plan-completed-no-band',
     'plan-completed-unused',
   ].map(name => buildPlanState(name)),
+  { name: 'plan-home-tasks', scenario: 'plan-underway' },
+  { name: 'plan-home-completed', scenario: 'plan-completed-no-band' },
   buildPlanState('plan-past-day', 'plan-underway', app => selectDay(app, 9)),
   buildPlanState('plan-missed-day', 'plan-night-shift', app =>
     selectDay(app, 5),

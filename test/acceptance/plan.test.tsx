@@ -124,3 +124,14 @@ it('starts the Reversal Plan when she accepts the suggestion', async () => {
 
   expect(await screen.findByText('Day 1 of 42')).toBeOnTheScreen();
 });
+
+it('shows a task that was ticked on Home as done on Plan', async () => {
+  const context = await createTestContext();
+  await planScenarios['plan-first-day']!(context);
+  renderApp(context);
+
+  await pressControl(FIRST_TASK, 'checkbox');
+  await pressControl('Plan', 'tab');
+
+  expect(await screen.findByText('1 of 5 done')).toBeOnTheScreen();
+});

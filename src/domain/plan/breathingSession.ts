@@ -1,7 +1,7 @@
 import type { BreathingTemplate } from './taskTemplate';
 import type { TaskLevel } from './types';
 
-export interface BreathingSession {
+interface BreathingSession {
   inhaleSeconds: number;
   exhaleSeconds: number;
   roundCount: number;

@@ -3,7 +3,7 @@ import type { DayConditions } from './dayConditions';
 import type { TaskTemplate } from './taskTemplate';
 import type { TaskReason, WeekTheme } from './types';
 
-export interface TemplateMatch {
+interface TemplateMatch {
   /** Null for a match that is too loose to be shown to her. */
   reason: TaskReason | null;
   weight: number;

@@ -10,7 +10,7 @@ export const PLAN_LENGTH_DAYS: Record<PlanType, number> = {
   enhancement21: 21,
 };
 
-export type PlanStatus = 'active' | 'completed' | 'abandoned';
+type PlanStatus = 'active' | 'completed' | 'abandoned';
 
 export interface Plan {
   id: number;

@@ -8,7 +8,7 @@ import type { ObservedDay } from '../baseline/types';
 import { computeMean } from '../statistics';
 
 const COMPARED_KEYS = ['sleepMin', 'sleepEfficiency', 'rhr', 'hrv'] as const;
-export type ComparedKey = (typeof COMPARED_KEYS)[number];
+type ComparedKey = (typeof COMPARED_KEYS)[number];
 
 const PHASE_DEPENDENT_KEYS: readonly ComparedKey[] = ['rhr', 'hrv'];
 const MAX_LUTEAL_DAY_DIFFERENCE = 2;
