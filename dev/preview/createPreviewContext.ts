@@ -62,7 +62,7 @@ export async function createPreviewContext(
     { databaseFile, AudioPlayer: BrowserAudioPlayer },
     scenario ? SCENARIO_TIME : Date.now() + (saved?.clockOffsetMs ?? 0),
   );
-  context.events.on('error', console.error);
+  context.events.on('error', console.warn);
   saved?.settings.forEach((value, key) =>
     context.settingsStore.items.set(key, value),
   );

@@ -36,5 +36,5 @@ export const onboardingStates: ScreenState[] = [
     scenario: 'new-user',
     open: app => answerAssessment(app),
   },
-  { name: 'onboarding-newer-database', scenario: 'newer-database' },
+  { name: 'startup-newer-database', scenario: 'newer-database' },
 ];

@@ -17,7 +17,7 @@ export function SegmentedControl<Value extends string>({
   onSelect,
 }: SegmentedControlProps<Value>): ReactNode {
   return (
-    <Row role="tablist" gap={8} align="stretch">
+    <Row role="tablist" gap={6} align="stretch" isWrapping>
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
@@ -45,9 +45,8 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
-    flexShrink: 1,
     justifyContent: 'center',
-    paddingHorizontal: 8,
+    paddingHorizontal: 6,
     paddingVertical: 4,
     borderWidth: 1,
     borderColor: colors.controlBorder,

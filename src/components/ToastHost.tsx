@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { useScreenPadding } from '../hooks/useScreenPadding';
 import { colors, radii, shadows, sizes } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -45,9 +45,14 @@ function renderToast({
 }
 
 export function ToastHost(): ReactNode {
-  const { top } = useScreenPadding();
+  const insets = useSafeAreaInsets();
   return (
-    <Toast type="message" config={{ message: renderToast }} topOffset={top} />
+    <Toast
+      type="message"
+      config={{ message: renderToast }}
+      position="bottom"
+      bottomOffset={insets.bottom + sizes.tabBarClearance}
+    />
   );
 }
 

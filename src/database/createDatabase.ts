@@ -26,16 +26,21 @@ export function createDatabase(file: DatabaseFile): Database {
     return connection;
   }
 
+  async function closeConnection(): Promise<void> {
+    await connection?.close();
+    connection = null;
+  }
+
   return {
     read: work => mutex.runExclusive(async () => work(await getConnection())),
     write: work =>
       mutex.runExclusive(async () =>
         runInTransaction(await getConnection(), work),
       ),
+    close: () => mutex.runExclusive(closeConnection),
     erase: () =>
       mutex.runExclusive(async () => {
-        await connection?.close();
-        connection = null;
+        await closeConnection();
         await file.remove();
       }),
   };

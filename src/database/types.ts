@@ -28,6 +28,8 @@ export interface Database {
   read<Result>(work: (sql: SqlExecutor) => Promise<Result>): Promise<Result>;
   /** Runs `work` in a transaction, which rolls back when it rejects. */
   write<Result>(work: (sql: SqlExecutor) => Promise<Result>): Promise<Result>;
+  /** Closes the connection; the next access opens the file again. */
+  close(): Promise<void>;
   /** Removes the file; the next access creates an empty one. */
   erase(): Promise<void>;
 }

@@ -9,7 +9,7 @@ export function computeMean(values: readonly number[]): number {
 
 /** `values` must not be empty. */
 export function computeMedian(values: readonly number[]): number {
-  const sorted = Float64Array.from(values).sort();
+  const sorted = new Float64Array(values).sort();
   const lower = sorted[(sorted.length - 1) >> 1] ?? NaN;
   const upper = sorted[sorted.length >> 1] ?? NaN;
   return (lower + upper) / 2;

@@ -3,14 +3,12 @@ import { use } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '../theme';
-
-/** The tab bar, its margin and the raised part of its centre disc. */
-const TAB_BAR_CLEARANCE = sizes.tabBar + 44;
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 interface ScreenPadding {
   gutter: number;
   top: number;
-  /** Clears the home bar and, on a tab, the floating tab bar. */
+  /** Clears the home bar and, on a tab, the floating tab bar; the keyboard hides both. */
   bottom: number;
 }
 
@@ -18,9 +16,11 @@ export function useScreenPadding(): ScreenPadding {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const clearance = insets.bottom + (isTab ? sizes.tabBarClearance : 16);
+  const isKeyboardVisible = useIsKeyboardVisible();
   return {
     gutter: width < 360 ? 16 : 20,
     top: insets.top + 12,
-    bottom: insets.bottom + (isTab ? TAB_BAR_CLEARANCE : 16),
+    bottom: isKeyboardVisible ? 8 : clearance,
   };
 }

@@ -42,13 +42,13 @@ export interface Formats {
   formatNumber(value: number, fractionDigits?: number): string;
 }
 
-function getDayPeriod(
-  hour: number,
-): 'lateNight' | 'morning' | 'afternoon' | 'evening' | 'night' {
-  if (hour < 4) return 'lateNight';
+export function getDayPeriod(
+  minuteOfDay: number,
+): 'morning' | 'afternoon' | 'evening' | 'night' {
+  const hour = minuteOfDay / 60;
+  if (hour < 4 || hour >= 20) return 'night';
   if (hour < 12) return 'morning';
-  if (hour < 16) return 'afternoon';
-  return hour < 20 ? 'evening' : 'night';
+  return hour < 16 ? 'afternoon' : 'evening';
 }
 
 export function createFormats(language: Language): Formats {
@@ -72,8 +72,9 @@ export function createFormats(language: Language): Formats {
       typeof time === 'string' ? parseClockTime(time) : getMinuteOfDay(time);
     const hour = Math.floor(minuteOfDay / 60);
     const minute = String(minuteOfDay % 60).padStart(2, '0');
-    return t(`common.times.${getDayPeriod(hour)}`, {
+    return t(`common.times.${getDayPeriod(minuteOfDay)}`, {
       time: `${hour % 12 || 12}:${minute}`,
+      meridiem: hour < 12 ? 'am' : 'pm',
     });
   };
 

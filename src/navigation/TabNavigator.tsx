@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useAlertNavigation } from '../hooks/useAlertNavigation';
 import { AskScreen } from '../screens/ask/AskScreen';
 import { CycleScreen } from '../screens/cycle/CycleScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -11,6 +12,7 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactNode {
+  useAlertNavigation();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

@@ -240,7 +240,8 @@ export const sizes = {
   cardPadding: 16,
   button: 52,
   touchTarget: 44,
-  tabBar: 64,
+  /** The tab bar, its margin and the raised part of its centre disc. */
+  tabBarClearance: 108,
   tabDisc: 60,
 } as const;
 

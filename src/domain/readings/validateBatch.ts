@@ -9,15 +9,16 @@ import type {
 } from './types';
 
 /** Inclusive. The steps limit only rejects corrupt counters. */
-const PHYSICAL_RANGES: Record<BandMetric, { min: number; max: number }> = {
-  hr: { min: 30, max: 220 },
-  rhr: { min: 30, max: 220 },
-  hrv: { min: 1, max: 300 },
-  spo2: { min: 70, max: 100 },
-  skinTemp: { min: 30, max: 40 },
-  respRate: { min: 4, max: 60 },
-  steps: { min: 0, max: 200_000 },
-};
+export const PHYSICAL_RANGES: Record<BandMetric, { min: number; max: number }> =
+  {
+    hr: { min: 30, max: 220 },
+    rhr: { min: 30, max: 220 },
+    hrv: { min: 1, max: 300 },
+    spo2: { min: 70, max: 100 },
+    skinTemp: { min: 30, max: 40 },
+    respRate: { min: 4, max: 60 },
+    steps: { min: 0, max: 200_000 },
+  };
 
 const MAX_CLOCK_LEAD_MS = 5 * MINUTE_MS;
 const MAX_AGE_MS = 90 * DAY_MS;

@@ -23,11 +23,10 @@ export const common = {
   hours_other: '{{count}} h',
   minutes: '{{count}} min',
   times: {
-    lateNight: '{{time}} am',
-    morning: '{{time}} am',
-    afternoon: '{{time}} pm',
-    evening: '{{time}} pm',
-    night: '{{time}} pm',
+    morning: '{{time}} {{meridiem}}',
+    afternoon: '{{time}} {{meridiem}}',
+    evening: '{{time}} {{meridiem}}',
+    night: '{{time}} {{meridiem}}',
   },
   disclaimer:
     'Ritulaya is for general wellness. It is not a medical device and gives no diagnosis or treatment.',

@@ -1,1 +1,71 @@
-export const home = {} as const;
+export const home = {
+  greetings: {
+    morning: 'Good morning',
+    afternoon: 'Good afternoon',
+    evening: 'Good evening',
+    night: 'Namaste',
+  },
+  alertsUnread: 'Alerts, {{count}} new',
+  settings: 'Settings',
+  snapshot: 'Today’s snapshot',
+  learning: {
+    day: 'Day {{day}} of {{total}}',
+    title: 'Getting to know your rhythm',
+    message:
+      'Wear the band for at least 12 hours a day, and while you sleep. Then every score is measured against your own normal.',
+    worn: 'Worn {{duration}} today',
+    notWorn: 'Not worn yet today',
+    uncounted:
+      'Yesterday did not count: the band was worn for {{duration}}, and a day needs 12 hours.',
+    uncountedUnworn:
+      'Yesterday did not count, because the band has no readings from it.',
+  },
+  waiting: {
+    title: 'Waiting for your next sleep',
+    message:
+      'Today’s scores appear after you have slept with the band on and it has synced.',
+  },
+  noBand: {
+    message:
+      'Pair a band to see your heart, sleep, recovery, breathing and temperature against your own normal. Everything else works without one.',
+    pair: 'Pair a band',
+  },
+  steps: {
+    count: '{{steps}} steps today',
+    usual: 'You usually take {{steps}} in a whole day',
+  },
+  addReading: {
+    title: 'Add a reading',
+    subtitle: 'Blood pressure, sugar, pulse and more',
+  },
+  recheck: 'Add a new reading',
+  detail: {
+    outOf: 'of 100',
+    usualRange: 'Your usual: {{low}} to {{high}}',
+    enteredOn: 'You entered this: {{date}}',
+    notCompared: 'Too few earlier readings to compare with yet',
+    noValue: 'No reading yet today',
+    noEntry: 'No reading in the last 7 days',
+    unsupported: 'Your band does not measure this',
+    help: 'What can help',
+    keepGoing: 'One thing for today',
+    lastDays: 'Last 7 days',
+    noScore: 'No score',
+    meaning:
+      'A score shows how close you are to your own usual. It does not say whether you are healthy.',
+    about: {
+      cardiac:
+        'Heartbeat flexibility is the tiny change in time between one beat and the next. It is higher when your body is rested.',
+      sleep:
+        'Deep sleep restores the body, and dream sleep refreshes the mind. Naps count towards your time asleep.',
+      recovery:
+        'Recovery joins your pulse, your sleep and how well your body relaxed, to show how ready you are for the day.',
+      respiratory:
+        'A band measures these while you sleep. A loose fit or cold hands can lower the oxygen reading.',
+      temperature:
+        'Skin is cooler than the inside of the body, so this is not a fever reading. The room and your blanket change it too.',
+      circulatory:
+        'These come from readings that you add yourself, from a home meter or a clinic.',
+    },
+  },
+} as const;

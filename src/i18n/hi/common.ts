@@ -26,7 +26,6 @@ export const common: Translation<typeof source> = {
   hours_other: '{{count}} घंटे',
   minutes: '{{count}} मिनट',
   times: {
-    lateNight: 'रात {{time}}',
     morning: 'सुबह {{time}}',
     afternoon: 'दोपहर {{time}}',
     evening: 'शाम {{time}}',

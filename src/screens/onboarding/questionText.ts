@@ -108,7 +108,7 @@ export function getAnswerText(
 ): string {
   switch (id) {
     case 'ageYears':
-      return t('onboarding.years', { count: answers.ageYears });
+      return t('onboarding.years', { count: answers.ageYears ?? 0 });
     case 'wakeTime':
     case 'sleepTime':
       return formats.formatTime(answers[id] ?? '');

@@ -1,0 +1,87 @@
+import { i18n } from '.';
+import { getDirection, type Finding } from '../domain/advice/findings';
+import { getScoreState, type DailyReport } from '../domain/advice/scoreState';
+import type { Language } from '../domain/language';
+import type { ScoreProfile } from '../domain/scores/types';
+import type { advice } from './en/advice';
+import { formatInputValue } from './formatInputValue';
+import { createFormats } from './formats';
+
+interface FindingText {
+  /** Fits a Home card. */
+  summary: string;
+  /** Gives her figure beside her usual one. */
+  explanation: string;
+}
+
+export interface ScoreText extends FindingText {
+  status: string;
+}
+
+export function describeFinding(
+  language: Language,
+  { input, comparison }: Finding,
+): FindingText {
+  const t = i18n.getFixedT(language);
+  const formats = createFormats(language);
+  const { key, value } = input;
+  const direction = getDirection(value, comparison) === 'high' ? 'High' : 'Low';
+  // A finding exists only for the directions that have a text.
+  const textKey = `${key}${direction}` as keyof typeof advice.findings;
+  const figures = {
+    value: formatInputValue(formats, key, value),
+    usual: formatInputValue(formats, key, comparison.usualValue),
+    difference: formatInputValue(
+      formats,
+      key,
+      Math.abs(value - comparison.usualValue),
+    ),
+  };
+  return {
+    summary: t(`advice.findings.${textKey}.short`, figures),
+    explanation: t(`advice.findings.${textKey}.full`, figures),
+  };
+}
+
+export function describeScore(
+  language: Language,
+  report: DailyReport,
+  profile: ScoreProfile,
+): ScoreText {
+  const t = i18n.getFixedT(language);
+  const state = getScoreState(report, profile);
+  const buildText = (status: string, sentence: string): ScoreText => ({
+    status,
+    summary: sentence,
+    explanation: sentence,
+  });
+
+  if (state.kind === 'notice') {
+    return buildText(
+      t('advice.needsAttention'),
+      t(`safety.${state.notice.kind}.title`),
+    );
+  }
+  if (state.kind !== 'scored') {
+    return buildText(
+      t(`advice.states.${state.kind}.status`),
+      t(`advice.states.${state.kind}.message`),
+    );
+  }
+  if (state.finding) {
+    const status =
+      state.level === 'usual'
+        ? t('advice.mostlyUsual')
+        : t(`common.scoreLevels.${state.level}`);
+    return { status, ...describeFinding(language, state.finding) };
+  }
+  const isLutealWarmth =
+    profile === 'temperature' &&
+    report.snapshot.scores.temperature.inputs.some(
+      ({ comparison }) => comparison?.isLutealBaseline,
+    );
+  return buildText(
+    t('common.scoreLevels.usual'),
+    t(isLutealWarmth ? 'advice.usualLutealWarmth' : `advice.usual.${profile}`),
+  );
+}

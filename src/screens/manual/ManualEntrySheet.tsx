@@ -1,0 +1,131 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { SafetyNoticeCard } from '../../components/SafetyNoticeCard';
+import { SaveError } from '../../components/SaveError';
+import { Sheet } from '../../components/Sheet';
+import { TextField } from '../../components/TextField';
+import { showToast } from '../../components/ToastHost';
+import {
+  isDangerouslyLowOxygen,
+  parseManualEntry,
+  type EntryErrors,
+  type FieldError,
+  type ManualEntry,
+} from '../../domain/manual/parseManualEntry';
+import type { LifeStage } from '../../domain/profile/types';
+import { findReadingNotice } from '../../domain/safety/findReadingNotice';
+import type { ReadingNoticeKind } from '../../domain/safety/types';
+import { useAddManualReadingMutation } from '../../store/slices/manualReadingsSlice';
+
+interface ManualEntrySheetProps {
+  /** Held by the screen, so that closing the sheet loses no typed text. */
+  entry: ManualEntry;
+  lifeStage: LifeStage;
+  onChange: (entry: ManualEntry) => void;
+  onClose: () => void;
+}
+
+export function ManualEntrySheet({
+  entry,
+  lifeStage,
+  onChange,
+  onClose,
+}: ManualEntrySheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [addReading, { isLoading, error: saveError }] =
+    useAddManualReadingMutation();
+  const [errors, setErrors] = useState<EntryErrors>({});
+  const [savedNotice, setSavedNotice] = useState<ReadingNoticeKind | null>(
+    null,
+  );
+  const { kind } = entry;
+  const title = t(`manual.kinds.${kind}`);
+  const unit = t(`manual.units.${kind}`);
+
+  function describeError(error: FieldError | undefined): string | undefined {
+    if (error?.cause === 'outOfRange') {
+      const key = kind === 'vo2max' ? 'fitnessOutOfRange' : 'outOfRange';
+      return t(`manual.errors.${key}`, { min: error.min, max: error.max });
+    }
+    return error && t(`manual.errors.${error.cause}`);
+  }
+
+  async function saveEntry(): Promise<void> {
+    Keyboard.dismiss();
+    const parsed = parseManualEntry(entry);
+    setErrors('errors' in parsed ? parsed.errors : {});
+    if ('errors' in parsed || (await addReading(parsed.measurement)).error) {
+      return;
+    }
+    onChange({ kind, valueText: '', diastolicText: '' });
+    const notice = findReadingNotice(parsed.measurement, lifeStage);
+    if (notice) {
+      setSavedNotice(notice);
+    } else {
+      onClose();
+      showToast({ message: t('manual.saved') });
+    }
+  }
+
+  if (savedNotice) {
+    return (
+      <Sheet
+        title={title}
+        onClose={onClose}
+        footer={
+          <Button
+            label={t('common.done')}
+            variant="secondary"
+            onPress={onClose}
+          />
+        }
+      >
+        <SafetyNoticeCard kind={savedNotice} caption={t('manual.saved')} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('common.save')}
+          isBusy={isLoading}
+          onPress={saveEntry}
+        />
+      }
+    >
+      <AppText>{t(`manual.instructions.${kind}`)}</AppText>
+      <TextField
+        label={t(
+          kind === 'bloodPressure'
+            ? 'manual.fields.systolic'
+            : 'manual.fields.value',
+        )}
+        unit={unit}
+        inputMode="decimal"
+        value={entry.valueText}
+        error={describeError(errors.value)}
+        onChangeText={valueText => onChange({ ...entry, valueText })}
+      />
+      {kind === 'bloodPressure' && (
+        <TextField
+          label={t('manual.fields.diastolic')}
+          unit={unit}
+          inputMode="decimal"
+          value={entry.diastolicText}
+          error={describeError(errors.diastolic)}
+          onChangeText={diastolicText => onChange({ ...entry, diastolicText })}
+        />
+      )}
+      {isDangerouslyLowOxygen(kind, errors) && (
+        <SafetyNoticeCard kind="spo2VeryLow" />
+      )}
+      <SaveError error={saveError} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,14 @@
+import type { DailyReport } from '../../domain/advice/scoreState';
+import { loadDailyReport } from '../../services/advice/loadDailyReport';
+import { callService, serviceApi } from '../serviceApi';
+
+export const { useDailyReportQuery } = serviceApi.injectEndpoints({
+  endpoints: build => ({
+    dailyReport: build.query<DailyReport, void>({
+      queryFn: callService(({ database, clock }) =>
+        database.read(sql => loadDailyReport(sql, clock.getTime())),
+      ),
+      providesTags: ['insights', 'manualReadings', 'cycle', 'profile'],
+    }),
+  }),
+});
