@@ -7,7 +7,7 @@
     android:viewportHeight="208">
     <group android:translateX="54" android:translateY="54">
         <path
-            android:pathData="M50 82C33 66 33 38 50 16C67 38 67 66 50 82Z M39 39C33 33 26 30 19 29C16 54 28 76 50 82 M61 39C67 33 74 30 81 29C84 54 72 76 50 82 M22 54C16 52 10 52 4 53C10 73 28 85 50 82 M78 54C84 52 90 52 96 53C90 73 72 85 50 82"
+            android:pathData="M50 82C33 66 33 38 50 16C67 38 67 66 50 82Z M39 39C33 33 26 30 19 29C16 54 28 76 50 82 M61 39C67 33 74 30 81 29C84 54 72 76 50 82 M21 53.7C16 52 10 52 4 53C10 73 28 85 50 82 M79 53.7C84 52 90 52 96 53C90 73 72 85 50 82"
             android:strokeColor="#D4A84B"
             android:strokeWidth="4"
             android:strokeLineCap="round"
