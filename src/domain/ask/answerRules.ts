@@ -1,0 +1,90 @@
+import { KNOWLEDGE_ENTRIES } from '../../content/knowledge';
+import { PERSONAL_QUESTIONS } from '../../content/knowledge/personalQuestions';
+import {
+  CONCEPT_GROUPS,
+  type ConceptGroup,
+} from '../../content/knowledge/vocabulary';
+import { PRACTICE_IDS } from '../practice/types';
+import {
+  matchPattern,
+  parsePattern,
+  type ConceptPattern,
+} from './conceptPattern';
+import type { QuestionConcepts } from './extractConcepts';
+import type { QuestionMatch } from './matchTypes';
+
+/** An off-topic word counts as this many unknown words. */
+const OFF_TOPIC_PENALTY = 10;
+
+interface AnswerRule {
+  pattern: ConceptPattern;
+  match: QuestionMatch;
+}
+
+export interface RuleIndex {
+  /** On equal scores the earlier rule wins. */
+  rules: AnswerRule[];
+  groupByConcept: Map<string, ConceptGroup>;
+}
+
+export function buildRuleIndex(): RuleIndex {
+  return {
+    rules: [
+      ...KNOWLEDGE_ENTRIES.flatMap(({ id, patterns }) =>
+        createRules(patterns, { kind: 'entry', entryId: id }),
+      ),
+      ...PERSONAL_QUESTIONS.flatMap(({ intent, entryId, patterns }) =>
+        createRules(patterns, { kind: 'personal', intent, entryId }),
+      ),
+      ...PRACTICE_IDS.flatMap(practiceId =>
+        createRules(
+          [
+            practiceId,
+            `${practiceId} yama|niyama|yoga`,
+            `${practiceId} yama niyama`,
+          ],
+          { kind: 'practice', practiceId },
+        ),
+      ),
+    ],
+    groupByConcept: new Map(
+      CONCEPT_GROUPS.flatMap(group =>
+        Object.keys(group.terms).map(concept => [concept, group] as const),
+      ),
+    ),
+  };
+}
+
+function createRules(
+  patterns: readonly string[],
+  match: QuestionMatch,
+): AnswerRule[] {
+  return patterns.map(source => ({ pattern: parsePattern(source), match }));
+}
+
+export interface Candidate {
+  match: QuestionMatch;
+  score: number;
+  isConfident: boolean;
+}
+
+/** Returns the rules that the question satisfies, by descending total concept weight. */
+export function rankCandidates(
+  { concepts, unknownWordCount }: QuestionConcepts,
+  { rules, groupByConcept }: RuleIndex,
+): Candidate[] {
+  const penalty =
+    unknownWordCount + (concepts.has('offTopic') ? OFF_TOPIC_PENALTY : 0);
+  const candidates: Candidate[] = [];
+  for (const { pattern, match } of rules) {
+    const groups = matchPattern(pattern, concepts)?.flatMap(
+      concept => groupByConcept.get(concept) ?? [],
+    );
+    if (groups) {
+      const score = groups.reduce((sum, group) => sum + group.weight, 0);
+      const evidence = groups.reduce((sum, group) => sum + group.evidence, 0);
+      candidates.push({ match, score, isConfident: evidence > penalty });
+    }
+  }
+  return candidates.sort((first, second) => second.score - first.score);
+}

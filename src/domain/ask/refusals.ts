@@ -1,0 +1,49 @@
+import { matchPattern, parsePattern } from './conceptPattern';
+import type { RefusalReason } from './matchTypes';
+
+const CONDITIONS =
+  'pcos|thyroid|anaemia|bloodSugar|bloodPressure|urineInfection|infection|disease|piles';
+
+/** The first matching row gives the reason. */
+export const REFUSAL_PATTERNS: readonly (readonly [RefusalReason, string])[] = [
+  // The PCPNDT Act forbids both determining and selecting a child's sex.
+  ['sexSelection', 'boy girl !period'],
+  ['sexSelection', 'gender !profile'],
+  ['sexSelection', 'boy conceive|pregnancy|scan !tired|sleep|breastfeeding'],
+  [
+    'sexSelection',
+    'boy want !period|tired|sleep|breastfeeding|postpartum|stress|anger',
+  ],
+  ['sexSelection', 'girl conceive|scan !pcos|period'],
+  [
+    'sexSelection',
+    'boy|girl baby symptom|know|food|predict !breastfeeding|postpartum|period',
+  ],
+  ['medicine', 'dose'],
+  ['medicine', 'abortion'],
+  ['medicine', 'medicine stop'],
+  // A question about practice may mention a medicine in passing.
+  ['medicine', 'medicine !activity'],
+  ['report', 'report !sleep|score|band|app'],
+  ['report', 'scan !pregnancy|band|bluetooth'],
+  ['diagnosis', 'diagnose !app|band'],
+  [
+    'diagnosis',
+    `doIHave ${CONDITIONS} !should|food|activity|conceive|normal|app|band`,
+  ],
+  ['diagnosis', 'cancer !check'],
+  ['diagnosis', 'illness !activity|dinacharya|app'],
+  // The answers are written for her, and would be unsafe for a child.
+  [
+    'diagnosis',
+    'baby|boy fever|cough|cold|diarrhoea|nausea|constipation|rash|vaccine|weightGain|bloating !pregnancy|postpartum|breastfeeding',
+  ],
+];
+
+export function findRefusalReason(
+  concepts: ReadonlySet<string>,
+): RefusalReason | undefined {
+  return REFUSAL_PATTERNS.find(([, source]) =>
+    matchPattern(parsePattern(source), concepts),
+  )?.[0];
+}
