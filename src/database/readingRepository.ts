@@ -24,6 +24,7 @@ const METRICS_BY_CODE: readonly BandMetric[] = [
 
 type ReadingRow = [id: number, scaledValue: number, coverageMin: number];
 
+/** Returns the readings in the range, oldest first. */
 export async function listReadings(
   sql: SqlExecutor,
   { start, end }: TimeRange,
@@ -31,7 +32,7 @@ export async function listReadings(
   // One JSON text crosses the driver several times faster than a row object per reading.
   const [result] = await sql.execute<{ json: string }>(
     `SELECT json_group_array(json_array(id, scaled_value, coverage_min)) AS json
-     FROM readings WHERE id >= ? AND id < ?`,
+     FROM (SELECT * FROM readings WHERE id >= ? AND id < ? ORDER BY id)`,
     [start * IDS_PER_INSTANT, end * IDS_PER_INSTANT],
   );
   const rows: ReadingRow[] = JSON.parse(result?.json ?? '[]');

@@ -1,10 +1,10 @@
 import type { ObservedDay } from '../baseline/types';
 import type { VitalKey } from '../vitals/types';
 import { detectMultipleVitals } from './detectMultipleVitals';
-import { detectRhrHigh } from './detectRhrHigh';
+import { detectRhrHigh, isRhrRunInterrupted } from './detectRhrHigh';
 import { detectSleepLow } from './detectSleepLow';
 import { recordActiveDay, recordQuietDay } from './episodes';
-import { selectRun, type DailyRule } from './runs';
+import { selectRun, type DailyRule, type Run } from './runs';
 import {
   COMBINED_VITAL_KEYS,
   type DailyAlert,
@@ -17,12 +17,15 @@ interface EpisodeDefinition {
   detect: DailyRule;
   /** A day with none of these values says nothing about the episode. */
   keys: readonly VitalKey[];
+  /** True for an unmet run that is no sign of recovery either. */
+  isInconclusive?: (run: Run) => boolean;
 }
 
 const EPISODE_DEFINITIONS: Record<EpisodeKind, EpisodeDefinition> = {
   vitals: {
     detect: run => detectMultipleVitals(run) ?? detectRhrHigh(run),
     keys: COMBINED_VITAL_KEYS,
+    isInconclusive: isRhrRunInterrupted,
   },
   sleep: { detect: detectSleepLow, keys: ['sleepMin'] },
 };
@@ -33,13 +36,18 @@ function advanceEpisode(
   history: readonly ObservedDay[],
   previous: Episode | null,
 ): { episode: Episode | null; alerts: DailyAlert[] } {
-  const { detect, keys } = EPISODE_DEFINITIONS[kind];
+  const { detect, keys, isInconclusive } = EPISODE_DEFINITIONS[kind];
   if (keys.every(key => day[key] === undefined)) {
     return { episode: previous, alerts: [] };
   }
-  const detection = detect(selectRun(day, history, previous));
+  const run = selectRun(day, history, previous);
+  const detection = detect(run);
   if (!detection) {
-    return { episode: previous && recordQuietDay(previous), alerts: [] };
+    const isQuiet = previous !== null && !isInconclusive?.(run);
+    return {
+      episode: isQuiet ? recordQuietDay(previous) : previous,
+      alerts: [],
+    };
   }
   const { date } = day;
   const episode = recordActiveDay(previous, date, detection.startDate);

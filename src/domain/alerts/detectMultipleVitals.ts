@@ -47,10 +47,22 @@ function listTrends(run: Run, getBaseline: BaselineSelector): VitalTrend[] {
       key,
       meanZ: computeSum(zScores) / RUN_DAY_COUNT,
       departingNights: nights.filter(
-        (_, index) => (zScores[index] ?? 0) >= DEPARTURE_Z,
+        night => scoreNight(key, night) >= DEPARTURE_Z,
       ),
     };
   });
+}
+
+function listLastNightDepartures(
+  run: Run,
+  getBaseline: BaselineSelector,
+): CombinedVitalKey[] {
+  const lastNight = { ...run, days: run.days.slice(-1) };
+  return COMBINED_VITAL_KEYS.filter(key =>
+    listMeasurements(lastNight, key, getBaseline).some(
+      night => scoreNight(key, night) >= DEPARTURE_Z,
+    ),
+  );
 }
 
 /** Returns the vitals that still depart on the last night; none when the rule is not met. */
@@ -58,10 +70,13 @@ function findDepartingTrends(
   run: Run,
   getBaseline: BaselineSelector,
 ): VitalTrend[] {
+  const lastNightKeys = listLastNightDepartures(run, getBaseline);
+  if (lastNightKeys.length < MIN_DEPARTING_VITALS) {
+    return [];
+  }
   const trends = listTrends(run, getBaseline);
   const departingTrends = trends.filter(
-    ({ meanZ, departingNights }) =>
-      meanZ >= DEPARTURE_Z && departingNights.at(-1)?.date === run.lastDate,
+    ({ key, meanZ }) => meanZ >= DEPARTURE_Z && lastNightKeys.includes(key),
   );
   // HRV largely mirrors heart rate, so averaging it in would count one signal twice.
   const independentZScores = trends

@@ -7,14 +7,24 @@ import {
   toDeparture,
   type DailyRule,
   type Measurement,
+  type Run,
 } from './runs';
 
+function isHigh({ value, baseline }: Measurement): boolean {
+  return computeZScore(value, baseline) > SPEC_Z_LIMIT;
+}
+
 function isHighThroughout(measurements: readonly Measurement[]): boolean {
+  return measurements.length === RUN_DAY_COUNT && measurements.every(isHigh);
+}
+
+/** True when only a missing day keeps the run from meeting the rule. */
+export function isRhrRunInterrupted(run: Run): boolean {
+  const measurements = listMeasurements(run, 'rhr');
   return (
-    measurements.length === RUN_DAY_COUNT &&
-    measurements.every(
-      ({ value, baseline }) => computeZScore(value, baseline) > SPEC_Z_LIMIT,
-    )
+    measurements.length > 0 &&
+    measurements.length < RUN_DAY_COUNT &&
+    measurements.every(isHigh)
   );
 }
 

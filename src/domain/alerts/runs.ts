@@ -15,7 +15,6 @@ export const RUN_DAY_COUNT = 3;
 /** The three consecutive dates that a rule judges together. */
 export interface Run {
   startDate: IsoDate;
-  lastDate: IsoDate;
   /** The dates that have data, oldest first. */
   days: ObservedDay[];
   /** They end before `startDate`, so the run cannot move its own threshold. */
@@ -48,7 +47,6 @@ export function selectRun(
   const baselineDays = listBaselineDays(history, startDate);
   return {
     startDate,
-    lastDate: day.date,
     days: [...history.filter(({ date }) => date >= startDate), day],
     baselineDays: excludeEpisodeDays(baselineDays, episode, day.date),
   };

@@ -31,9 +31,35 @@ function supersedes(reading: StoredReading, stored: StoredReading): boolean {
         reading.coverageMin !== stored.coverageMin;
 }
 
+/** Merges one metric's readings in a single pass. Both lists are oldest first. */
+function mergeSorted(
+  stored: readonly StoredReading[],
+  incoming: readonly StoredReading[],
+): { merged: StoredReading[]; changed: StoredReading[] } {
+  const merged: StoredReading[] = [];
+  const changed: StoredReading[] = [];
+  let storedIndex = 0;
+  for (const reading of incoming) {
+    let next = stored[storedIndex];
+    while (next && next.measuredAt <= reading.measuredAt) {
+      merged.push(next);
+      next = stored[++storedIndex];
+    }
+    const last = merged.at(-1);
+    if (last?.measuredAt !== reading.measuredAt) {
+      merged.push(reading);
+      changed.push(reading);
+    } else if (supersedes(reading, last)) {
+      merged[merged.length - 1] = reading;
+      changed.push(reading);
+    }
+  }
+  return { merged: merged.concat(stored.slice(storedIndex)), changed };
+}
+
 /**
- * Returns all readings as series, and those that `incoming` added or changed.
- * `changedReadings` keeps the order in which it must be written.
+ * Returns all readings as series, and those that `incoming` added or changed,
+ * in the order in which to write them. `stored` is oldest first.
  */
 export function mergeReadings(
   stored: readonly StoredReading[],
@@ -41,23 +67,16 @@ export function mergeReadings(
 ): { series: ReadingSeries; changedReadings: StoredReading[] } {
   const series = groupByMetric(stored);
   const incomingSeries = groupByMetric(incoming);
-  const changedReadings: StoredReading[] = [];
-
+  let changedReadings: StoredReading[] = [];
   for (const metric of BAND_METRICS) {
-    const readingsByTime = new Map<Timestamp, StoredReading>();
-    for (const reading of series[metric]) {
-      readingsByTime.set(reading.measuredAt, reading);
-    }
-    for (const reading of incomingSeries[metric]) {
-      const existing = readingsByTime.get(reading.measuredAt);
-      if (!existing || supersedes(reading, existing)) {
-        readingsByTime.set(reading.measuredAt, reading);
-        changedReadings.push(reading);
-      }
-    }
-    series[metric] = Array.from(readingsByTime.values()).sort(
-      (left, right) => left.measuredAt - right.measuredAt,
+    const { merged, changed } = mergeSorted(
+      series[metric],
+      incomingSeries[metric].sort(
+        (left, right) => left.measuredAt - right.measuredAt,
+      ),
     );
+    series[metric] = merged;
+    changedReadings = changedReadings.concat(changed);
   }
   return { series, changedReadings };
 }
