@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
+import { Linking } from 'react-native';
 import { App } from '../../src/App';
 import { startServices } from '../../src/services/lifecycle';
 import { createPreviewContext } from './createPreviewContext';
@@ -10,6 +11,10 @@ function mountElement(containerId: string, element: ReactNode): void {
     element,
   );
 }
+
+// react-native-web lacks this method, and a browser has no app settings to open.
+Linking.openSettings = async () =>
+  alert('On a phone, this opens the system settings.');
 
 const context = await createPreviewContext(
   new URLSearchParams(location.search),

@@ -31,6 +31,8 @@ function measureScrollOverflow(page: Page) {
       .filter(
         element =>
           getComputedStyle(element).overflowY === 'auto' &&
+          // A chat is scrolled to its end, and stays as she sees it.
+          element.scrollTop === 0 &&
           !element.closest('[aria-hidden="true"]'),
       )
       .map(element => element.scrollHeight - element.clientHeight);

@@ -7,6 +7,7 @@ import { SCREEN_STATES } from '../screens';
 import type { ScreenState } from '../screens/types';
 import { AppPage } from '../support/AppPage';
 import { LAUNCH_OPTIONS } from '../support/launchOptions';
+import { listTextFaults } from '../support/layoutFaults';
 import { servePreview } from '../support/servePreview';
 import { captureScreen } from './captureScreen';
 
@@ -48,6 +49,9 @@ async function captureState(
       textScale: Number(options['text-scale']),
       isFullHeight: !options['viewport-only'],
     });
+    app.problems.push(
+      ...(await listTextFaults(page)).map(fault => `${width} wide: ${fault}`),
+    );
     writeFileSync(
       path.join(options.output, `${state.name}.${language}.${width}.png`),
       image,

@@ -73,7 +73,13 @@ export function describeScore(
       state.level === 'usual'
         ? t('advice.mostlyUsual')
         : t(`common.scoreLevels.${state.level}`);
-    return { status, ...describeFinding(language, state.finding) };
+    const { summary, explanation } = describeFinding(language, state.finding);
+    // Recovery shares its inputs with two other cards, and would repeat their sentence.
+    return {
+      status,
+      summary: profile === 'recovery' ? t('advice.lowRecovery') : summary,
+      explanation,
+    };
   }
   const isLutealWarmth =
     profile === 'temperature' &&

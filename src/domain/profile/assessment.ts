@@ -98,12 +98,14 @@ export function applyAnswer(
   const otherSymptoms = (answers.symptoms ?? []).filter(
     symptom => symptom !== 'irregularPeriods',
   );
+  const symptoms: Symptom[] = answer.isIrregular
+    ? ['irregularPeriods', ...otherSymptoms]
+    : otherSymptoms;
+  // An empty list would preselect "None of these".
   return {
     ...answers,
     ...answer,
-    symptoms: answer.isIrregular
-      ? ['irregularPeriods', ...otherSymptoms]
-      : otherSymptoms,
+    symptoms: symptoms.length > 0 ? symptoms : undefined,
   };
 }
 

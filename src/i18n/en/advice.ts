@@ -110,10 +110,11 @@ export const advice = {
     cardiac: 'Your heart rested as it usually does.',
     sleep: 'You slept as well as you usually do.',
     recovery: 'Your body has recharged as usual.',
-    respiratory: 'Your breathing was as steady as usual.',
-    temperature: 'Your skin was as warm as it usually is.',
+    respiratory: 'You breathed as you usually do.',
+    temperature: 'Your skin was as warm as usual.',
     circulatory: 'Close to your earlier readings.',
   },
+  lowRecovery: 'Not fully recharged. Keep exercise light.',
   usualLutealWarmth: 'Warmth like this is usual before a period.',
   lutealNote:
     'After ovulation the body runs a little warmer and the pulse a little faster. Your usual range allows for that.',

@@ -32,7 +32,7 @@ export const home = {
   },
   steps: {
     count: '{{steps}} steps today',
-    usual: 'You usually take {{steps}} in a whole day',
+    usual: 'Your usual full day: {{steps}}',
   },
   addReading: {
     title: 'Add a reading',

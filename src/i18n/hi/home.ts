@@ -34,7 +34,7 @@ export const home: Translation<typeof source> = {
   },
   steps: {
     count: 'आज {{steps}} कदम',
-    usual: 'पूरे दिन में आप आम तौर पर {{steps}} कदम चलती हैं',
+    usual: 'पूरे दिन में आम तौर पर {{steps}}',
   },
   addReading: {
     title: 'रीडिंग जोड़ें',

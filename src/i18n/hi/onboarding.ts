@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const onboarding: Translation<typeof source> = {
   welcome: {
     eyebrow: 'आयुर्वेद, आपके हिसाब से',
-    title: 'अपने शरीर की लय को जानें',
+    title: 'अपने शरीर की लय पहचानें',
     message:
       'हर दिन सरल सलाह, आपके अपने सामान्य के हिसाब से। इंटरनेट नहीं चाहिए, और सब कुछ इसी फ़ोन में रहता है।',
     consent:

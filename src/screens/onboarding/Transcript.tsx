@@ -1,9 +1,10 @@
 import { Fragment, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { AppBubble, UserBubble } from '../../components/ChatBubble';
 import { FadeInView } from '../../components/FadeInView';
+import { Lotus } from '../../components/Lotus';
 import type {
   AssessmentAnswers,
   QuestionId,
@@ -47,6 +48,9 @@ export function Transcript({
       style={styles.transcript}
       contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
     >
+      <View style={styles.mark}>
+        <Lotus size={72} strokeWidth={3} />
+      </View>
       <AppBubble>
         <AppText>{greeting}</AppText>
       </AppBubble>
@@ -74,9 +78,9 @@ export function Transcript({
 
 const styles = StyleSheet.create({
   transcript: { flex: 1, minHeight: 130 },
+  mark: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   content: {
     flexGrow: 1,
-    justifyContent: 'flex-end',
     gap: 10,
     paddingVertical: 14,
   },
