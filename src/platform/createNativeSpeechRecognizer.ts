@@ -1,5 +1,5 @@
 import Voice, { type SpeechErrorEvent } from '@react-native-voice/voice';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import { SECOND_MS } from '../domain/dates';
 import type { Language, Localized } from '../domain/language';
 import type {
@@ -69,6 +69,13 @@ function startSession(
     resolveResult = resolve;
   });
 
+  // Android also reports the permission dialog as `background`, while `starting`.
+  const subscription = AppState.addEventListener('change', appState => {
+    if (appState === 'background' && state !== 'starting') {
+      end({ status: 'cancelled' });
+    }
+  });
+
   function restartTimer(callback: () => void, timeoutMs: number): void {
     clearTimeout(timer);
     timer = setTimeout(callback, timeoutMs);
@@ -76,6 +83,7 @@ function startSession(
 
   function end(sessionResult: SpeechResult): void {
     state = 'ended';
+    subscription.remove();
     clearTimeout(timer);
     resolveResult(sessionResult);
   }

@@ -1,6 +1,6 @@
 export const ask = {
   title: 'Ask',
-  subtitle: 'No internet · chats stay on this phone',
+  subtitle: 'Offline · chats stay on this phone',
   disclaimer: 'This is general information, not a doctor’s advice.',
   intro: {
     title: 'What would you like to know?',
@@ -16,6 +16,7 @@ export const ask = {
     stress: 'How can I reduce stress?',
     pregnancyFood: 'What should I eat in pregnancy?',
     pregnancyExercise: 'Which exercise is safe in pregnancy?',
+    nausea: 'What helps with morning sickness?',
     postpartumExercise: 'When can I exercise after delivery?',
     breastfeeding: 'What should I eat while breastfeeding?',
     hotFlashes: 'What helps with hot flushes?',
@@ -156,6 +157,7 @@ export const ask = {
       dosha: 'Your dosha',
     },
     score: '{{score}} out of 100 · {{status}}',
+    sleepScore: 'Sleep score: {{status}}',
     slept: 'You slept {{duration}}.',
     sleepPending:
       'Last night’s sleep is counted an hour after you wake. Please ask again then.',

@@ -2,6 +2,7 @@ import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import IconStethoscope from '@tabler/icons-react-native/IconStethoscope';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { InfoNote } from '../../components/InfoNote';
 import { PracticeRow } from '../../components/PracticeRow';
 import { findKnowledgeEntry } from '../../content/knowledge';
@@ -24,7 +25,7 @@ export function EntryReply({
   const language = useLanguage();
   const entry = findKnowledgeEntry(entryId);
   if (!entry) {
-    return <ReplyBubble title={t('ask.topicRemoved')} paragraphs={[]} />;
+    return <ReplyBubble title={t('ask.topicRemoved')} />;
   }
   return (
     <ReplyBubble
@@ -58,21 +59,22 @@ export function PracticeReply({
   const { t } = useTranslation();
   const language = useLanguage();
   const { title, meaning, benefits, cautions } = LIBRARY_ITEMS[practiceId];
-  const paragraphs = [
-    benefits.map(benefit => `• ${benefit[language]}`).join('\n'),
-    cautions.map(caution => caution[language]).join(' '),
-  ];
   return (
-    <ReplyBubble
-      title={`${title[language]} · ${meaning[language]}`}
-      paragraphs={paragraphs.filter(paragraph => paragraph !== '')}
-    >
+    <ReplyBubble title={`${title[language]} · ${meaning[language]}`}>
       {linkedPracticeId !== practiceId && (
         <InfoNote
           icon={IconAlertTriangle}
           tone={tones.warning}
           text={t('ask.practice.excluded')}
         />
+      )}
+      <AppText>
+        {benefits.map(benefit => `• ${benefit[language]}`).join('\n')}
+      </AppText>
+      {cautions.length > 0 && (
+        <AppText variant="small">
+          {cautions.map(caution => caution[language]).join(' ')}
+        </AppText>
       )}
       {linkedPracticeId && (
         <PracticeRow practiceId={linkedPracticeId} variant="compact" />

@@ -5,6 +5,7 @@ import IconDroplet from '@tabler/icons-react-native/IconDroplet';
 import IconFlame from '@tabler/icons-react-native/IconFlame';
 import IconFlower from '@tabler/icons-react-native/IconFlower';
 import IconLeaf from '@tabler/icons-react-native/IconLeaf';
+import IconLemon from '@tabler/icons-react-native/IconLemon';
 import IconMoon from '@tabler/icons-react-native/IconMoon';
 import IconSalad from '@tabler/icons-react-native/IconSalad';
 import IconWalk from '@tabler/icons-react-native/IconWalk';
@@ -35,6 +36,7 @@ const STARTER_ICONS: Record<Starter, IconGlyph> = {
   pregnancyExercise: IconWalk,
   postpartumExercise: IconWalk,
   breastfeeding: IconBabyBottle,
+  nausea: IconLemon,
   hotFlashes: IconFlame,
   menopause: IconFlower,
   bones: IconBone,

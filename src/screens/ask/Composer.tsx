@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import { MAX_QUESTION_LENGTH } from '../../domain/ask/routeQuestion';
+import { clamp } from '../../domain/statistics';
 import { colors, radii, typography } from '../../theme';
 import { ListeningPanel } from './ListeningPanel';
 import { useVoiceInput } from './useVoiceInput';
@@ -15,6 +16,8 @@ import { VoiceFailureCard } from './VoiceFailureCard';
 
 const CONTROL_SIZE = 48;
 const COUNTER_MIN_LENGTH = 200;
+const CHARACTERS_PER_LINE = 24;
+const MAX_LINE_COUNT = 4;
 
 function LengthCounter({ length }: { length: number }): ReactNode {
   const { t } = useTranslation();
@@ -40,6 +43,11 @@ export function Composer({ isBusy, onAsk }: ComposerProps): ReactNode {
   const [draft, setDraft] = useState('');
   const voice = useVoiceInput(submit);
   const length = draft.trim().length;
+  const lineCount = clamp(
+    Math.ceil(draft.length / CHARACTERS_PER_LINE),
+    1,
+    MAX_LINE_COUNT,
+  );
   const isMicrophoneShown = length === 0 && !voice.isDenied;
   const isDisabled = !isMicrophoneShown && length === 0;
 
@@ -89,6 +97,7 @@ export function Composer({ isBusy, onAsk }: ComposerProps): ReactNode {
           onFocus={voice.dismiss}
           onSubmitEditing={() => submit(draft)}
           multiline
+          numberOfLines={lineCount}
           submitBehavior="submit"
           enterKeyHint="send"
           autoCorrect={false}
@@ -124,7 +133,6 @@ const styles = StyleSheet.create({
     ...typography.body,
     flex: 1,
     minHeight: CONTROL_SIZE,
-    maxHeight: 2.5 * CONTROL_SIZE,
     paddingHorizontal: 18,
     paddingVertical: 12,
     borderWidth: 1,
@@ -132,6 +140,7 @@ const styles = StyleSheet.create({
     borderRadius: CONTROL_SIZE / 2,
     backgroundColor: colors.field,
     color: colors.text,
+    outlineColor: colors.primary,
     textAlignVertical: 'center',
     includeFontPadding: false,
   },

@@ -10,7 +10,7 @@ import { colors, tones } from '../../theme';
 
 interface ReplyBubbleProps {
   title: string;
-  paragraphs: readonly string[];
+  paragraphs?: readonly string[];
   isUrgent?: boolean;
   /** Shown between the paragraphs and the disclaimer. */
   children?: ReactNode;
@@ -19,7 +19,7 @@ interface ReplyBubbleProps {
 /** The frame of every reply, so that each one ends with the disclaimer. */
 export function ReplyBubble({
   title,
-  paragraphs,
+  paragraphs = [],
   isUrgent = false,
   children,
 }: ReplyBubbleProps): ReactNode {

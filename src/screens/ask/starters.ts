@@ -5,7 +5,7 @@ export type Starter = keyof typeof ask.starters;
 
 export const STARTERS: Record<LifeStage, readonly Starter[]> = {
   menstruating: ['lastNightSleep', 'nextPeriod', 'cramps', 'iron'],
-  pregnant: ['lastNightSleep', 'pregnancyFood', 'pregnancyExercise', 'iron'],
+  pregnant: ['lastNightSleep', 'pregnancyFood', 'pregnancyExercise', 'nausea'],
   postpartum: [
     'lastNightSleep',
     'breastfeeding',

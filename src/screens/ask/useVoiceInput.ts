@@ -6,6 +6,7 @@ import type {
   SpeechFailure,
   SpeechResult,
 } from '../../services/devices/speechRecognizer';
+import { expectPermissionDialog } from '../../services/pin/permissionDialog';
 
 type VoiceState =
   | { status: 'idle' }
@@ -25,13 +26,15 @@ export interface VoiceInput {
 }
 
 export function useVoiceInput(onText: (text: string) => void): VoiceInput {
-  const { speechRecognizer, events } = useServices();
+  const context = useServices();
+  const { speechRecognizer, events } = context;
   const language = useLanguage();
   const [state, setState] = useState<VoiceState>({ status: 'idle' });
   const [isDenied, setIsDenied] = useState(false);
 
   async function start(): Promise<void> {
     setState({ status: 'listening', partialText: '' });
+    expectPermissionDialog(context);
     const result = await speechRecognizer
       .listen(language, partialText =>
         setState({ status: 'listening', partialText }),
@@ -43,8 +46,10 @@ export function useVoiceInput(onText: (text: string) => void): VoiceInput {
     if (result.status === 'failed') {
       setIsDenied(result.failure === 'microphoneDenied');
       setState(result);
-    } else if (result.status === 'recognized') {
-      setState({ status: 'idle' });
+      return;
+    }
+    setState({ status: 'idle' });
+    if (result.status === 'recognized') {
       onText(result.text);
     }
   }

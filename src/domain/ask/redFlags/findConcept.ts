@@ -4,15 +4,18 @@ import {
   tokenize,
   toPhoneticKey,
 } from '../normalizeText';
-import { isWithinOneEdit } from './isWithinOneEdit';
 import { memoize } from './memoize';
 import type { Concept } from './types';
+import { findEdit, isMinorTypo } from './typos';
 
 export interface Word {
   text: string;
   folded: string;
   key: string;
+  clauseIndex: number;
 }
+
+const CLAUSE_BOUNDARY = /[.,;?!।\n]/;
 
 const GAP = '..';
 const MAX_GAP_WORDS = 3;
@@ -29,11 +32,14 @@ interface CompiledConcept {
 }
 
 export function parseWords(text: string): Word[] {
-  return tokenize(text).map(token => ({
-    text: token,
-    folded: foldSpelling(token),
-    key: toPhoneticKey(token),
-  }));
+  return text.split(CLAUSE_BOUNDARY).flatMap((clause, clauseIndex) =>
+    tokenize(clause).map(token => ({
+      text: token,
+      folded: foldSpelling(token),
+      key: toPhoneticKey(token),
+      clauseIndex,
+    })),
+  );
 }
 
 function compileSpelling(spelling: string): WordTest {
@@ -60,12 +66,11 @@ function compileSpelling(spelling: string): WordTest {
   }
   if (spelling.startsWith('~')) {
     return word =>
-      word.key[0] === key[0] &&
-      (isWithinOneEdit(word.folded, folded) ||
-        isWithinOneEdit(word.text, text) ||
-        word.key === key);
+      word.key === key ||
+      findEdit(word.folded, folded) !== null ||
+      findEdit(word.text, text) !== null;
   }
-  return word => word.key === key;
+  return word => word.key === key || isMinorTypo(word.text, text);
 }
 
 const compileAlternatives = memoize((source): WordTest => {
@@ -75,6 +80,7 @@ const compileAlternatives = memoize((source): WordTest => {
 
 function compilePhrase(source: string): Phrase {
   return source
+    .replace(/\|\s+/g, '|')
     .split(/\s+/)
     .map(part => (part === GAP ? GAP : compileAlternatives(part)));
 }
@@ -118,20 +124,21 @@ function matchPhrase(
   return rest && [wordIndex, ...rest];
 }
 
+/** Returns the word indexes of each occurrence of a phrase. */
 function findPhrases(
   phrases: readonly Phrase[],
   words: readonly (Word | undefined)[],
-): number[] {
-  const indexes: number[] = [];
+): number[][] {
+  const matches: number[][] = [];
   for (const phrase of phrases) {
     for (let index = 0; index < words.length; index += 1) {
-      const matchedIndexes = matchPhrase(phrase, words, index);
-      if (matchedIndexes) {
-        indexes.push(...matchedIndexes);
+      const match = matchPhrase(phrase, words, index);
+      if (match) {
+        matches.push(match);
       }
     }
   }
-  return indexes;
+  return matches;
 }
 
 /** Returns the indexes of the words that express `concept`. */
@@ -140,9 +147,15 @@ export function findConcept(
   words: readonly Word[],
 ): number[] {
   const { phrases, excludedPhrases } = compileConcept(concept);
-  const excludedIndexes = new Set(findPhrases(excludedPhrases, words));
-  return findPhrases(
-    phrases,
-    words.map((word, index) => (excludedIndexes.has(index) ? undefined : word)),
+  // An exclusion stays within its clause, so that it cannot hide the next one.
+  const excludedIndexes = findPhrases(excludedPhrases, words)
+    .filter(
+      match =>
+        new Set(match.map(index => words[index]?.clauseIndex)).size === 1,
+    )
+    .flat();
+  const remainingWords = words.map((word, index) =>
+    excludedIndexes.includes(index) ? undefined : word,
   );
+  return findPhrases(phrases, remainingWords).flat();
 }

@@ -24,7 +24,7 @@ function defineRules(
 
 const ANY_ABDOMINAL_PAIN = `${common.PAIN}, ${body.ABDOMINAL_PAIN}`;
 const HEAD = `${body.HEAD}, ${body.HEADACHE}`;
-const HEAD_PAIN = `${common.PAIN}, ${body.HEADACHE}, pounding|throbbing|killing`;
+const HEAD_PAIN = `${common.PAIN}, ${body.HEADACHE}, pounding|throbbing`;
 
 /** The first rule that holds decides the reply. Negation is ignored on purpose. */
 // prettier-ignore
@@ -34,27 +34,29 @@ export const RED_FLAG_RULES: readonly RedFlagRule[] = [
     { concepts: [harm.TOXIN, harm.SWALLOWED], maxDistance: 7 },
   ]),
   ...defineRules('harmToBaby', [
-    { concepts: [harm.HARM_TO_BABY, harm.OWN_URGE], unless: harm.SAFETY_QUESTION },
+    { concepts: [harm.HARM_TO_BABY, harm.OWN_URGE] },
     { concepts: [harm.HARM_TO_CRYING_CHILD, harm.CRYING] },
   ]),
   ...defineRules('selfHarm', [
     { concepts: [harm.SELF_HARM] },
+    { concepts: [harm.ONESELF, harm.DESTROYING], maxDistance: 5 },
     { concepts: [harm.LIFE_ITSELF, harm.DESPAIR], maxDistance: 6 },
   ]),
   ...defineRules('violence', [
     { concepts: [harm.VIOLENCE] },
-    { concepts: [harm.ATTACK, harm.AGGRESSOR] },
+    { concepts: [harm.ATTACK, common.RELATIVE] },
   ]),
   ...defineRules('chestPain', [
     { concepts: [chest.HEART_EMERGENCY] },
-    { concepts: [chest.CHEST_OR_HEART, common.PAIN], maxDistance: 8 },
-    { concepts: [chest.CHEST_OR_HEART, chest.PRESSURE], maxDistance: 8 },
+    { concepts: [chest.CHEST_OR_HEART, common.PAIN], maxDistance: 12 },
+    { concepts: [chest.CHEST_OR_HEART, chest.PRESSURE], maxDistance: 12 },
     { concepts: [chest.CHEST_OR_HEART, chest.SWEAT] },
     { concepts: [chest.CHEST_OR_HEART, chest.ARM_OR_JAW] },
     { concepts: [chest.CHEST_OR_HEART, chest.BURNING, common.SEVERE] },
     { concepts: [chest.CHEST_OR_HEART, chest.BURNING, chest.BREATHING] },
     { concepts: [chest.CHEST], unless: chest.EVERYDAY_CHEST_TOPIC },
     { concepts: [chest.ARM_OR_JAW, common.PAIN, chest.SWEAT] },
+    { concepts: [chest.ARM_OR_JAW, common.PAIN, chest.QUEASINESS] },
     { concepts: [chest.ARM_OR_JAW, common.PAIN, common.DIZZINESS] },
     { concepts: [chest.ARM_OR_JAW, common.PAIN, chest.SPREADING] },
     { concepts: [chest.RACING_HEART, common.DIZZINESS] },
@@ -63,6 +65,7 @@ export const RED_FLAG_RULES: readonly RedFlagRule[] = [
   ...defineRules('stroke', [
     { concepts: [body.STROKE] },
     { concepts: [body.ONE_SIDE, body.NUMBNESS], maxDistance: 8 },
+    { concepts: [body.ONE_SIDE, body.MOUTH_OR_FACE], maxDistance: 5 },
     { concepts: [common.SUDDEN, body.SENSATION_LOSS], maxDistance: 6 },
   ]),
   ...defineRules('seizure', [{ concepts: [body.SEIZURE] }]),
@@ -73,6 +76,7 @@ export const RED_FLAG_RULES: readonly RedFlagRule[] = [
   ...defineRules('breathlessness', [
     { concepts: [chest.BREATHLESSNESS] },
     { concepts: [chest.BREATHING, chest.BREATHING_DISTRESS], unless: chest.BREATH_PRACTICE },
+    { concepts: [chest.BREATHING], unless: chest.EVERYDAY_BREATH_TOPIC },
   ]),
   ...defineRules('reducedFetalMovement', [
     { concepts: [pregnancy.MOVEMENT, pregnancy.FETUS, pregnancy.REDUCED] },
@@ -101,6 +105,7 @@ export const RED_FLAG_RULES: readonly RedFlagRule[] = [
     { concepts: [bleeding.BLOOD, bleeding.BLOOD_LOSS_SIGN] },
     { concepts: [bleeding.CLOTS, bleeding.LARGE] },
     { concepts: [bleeding.PADS, bleeding.SOAKING_FAST] },
+    { concepts: [bleeding.BLOOD_OR_FLOW, common.SEVERE] },
   ]),
   ...defineRules('bleedingAfterMenopause', [
     { concepts: [bleeding.ANY_BLEEDING], lifeStage: 'menopause' },
@@ -132,7 +137,10 @@ export const RED_FLAG_RULES: readonly RedFlagRule[] = [
     { concepts: [other.EMERGENCY] },
     { concepts: [common.FELL] },
     { concepts: [other.UNBEARABLE, ANY_ABDOMINAL_PAIN] },
+    { concepts: [common.PAIN, common.SEVERE], unless: other.EVERYDAY_PAIN_SITE },
+    { concepts: [common.PAIN, common.SUDDEN], unless: other.EVERYDAY_PAIN_SITE },
     { concepts: [bleeding.INTERNAL_BLEEDING] },
+    { concepts: [bleeding.BLOOD], unless: bleeding.EVERYDAY_BLOOD_TOPIC },
     { concepts: [pregnancy.BABY_UNWELL] },
     { concepts: [other.EXTREME_PULSE], unless: other.EXERTION },
     { concepts: [other.CALF, common.SWELLING] },

@@ -21,10 +21,11 @@ export type RedFlagKind =
 
 /**
  * The ways to say one thing, as comma-separated phrases. Words are compared by
- * phonetic key, so one Romanised spelling also covers Devanagari.
+ * phonetic key, so one Romanised spelling also covers Devanagari. A long word
+ * may also lose a letter or swap two.
  *
  *     a|b       either word             stem*     any word with this prefix
- *     ~word     allows one typo         =word     this spelling only (=stem*)
+ *     ~word     any single typo         =word     this spelling only (=stem*)
  *     8-40      a number in this range  ..        up to three other words
  *     !phrase   the words of this phrase never count for the concept
  */

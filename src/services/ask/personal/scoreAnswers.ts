@@ -55,6 +55,9 @@ export const loadSleepAnswer: LoadAnswer = async (sql, now) => {
   const report = await loadDailyReport(sql, now);
   const { scores, isSleepPending } = report.snapshot;
   const duration = scores.sleep.inputs.find(({ key }) => key === 'sleepMin');
+  const state = getScoreState(report, 'sleep');
+  const isDurationExplained =
+    state.kind === 'scored' && state.finding?.input.key === 'sleepMin';
   return wording => {
     const { t, formatDuration } = wording;
     if (!duration) {
@@ -64,9 +67,14 @@ export const loadSleepAnswer: LoadAnswer = async (sql, now) => {
         ),
       ];
     }
+    const [status, ...details] = describeProfile(report, 'sleep', wording);
+    const slept = t('ask.personal.slept', {
+      duration: formatDuration(duration.value),
+    });
     return [
-      t('ask.personal.slept', { duration: formatDuration(duration.value) }),
-      ...describeProfile(report, 'sleep', wording),
+      ...(isDurationExplained ? [] : [slept]),
+      ...details,
+      t('ask.personal.sleepScore', { status }),
     ];
   };
 };

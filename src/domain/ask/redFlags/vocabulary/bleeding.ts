@@ -1,91 +1,171 @@
 import { NOT, PERIOD, SEVERAL, VERY } from './common';
 
 const BLOOD_WORD = 'blood|ब्लड|=blod|=blud|khoon|rakt|lahu';
-const YEARS = 'year|years|yr|yrs|saal|salon|salo|baras|varsh';
+const YEARS =
+  'year|years|yr|yrs|saal|salon|salo|baras|barson|barso|varsh|varsho|arsa|zamana';
 const DAYS = 'day|days|din|dino|dinon';
-const PAD =
-  '=pad|pads|पैड्स|=पैड|=पेड|napkin*|नैपकिन|tampon*|whisper|stayfree|kapda|kapde|kapra|kapre|=cup';
+const PAD = `=pad|pads|पैड्स|=पैड|=पेड|napkin*|नैपकिन|tampon*|whisper|stayfree|kapda|kapde|kapra|kapre|=cup`;
 
 const PERIOD_EUPHEMISM =
   'mahina|date|डेट .. aa|aaya|aayi|aata|chal*|ruk*|band|me, baar mahine|mahina, mahine me .. beh*|ja, neeche se, down there, monthlies, time of the month';
 
 export const BLOOD = `
-  ${BLOOD_WORD}|bloody|bleed*|~bleeding|=bled|=bleding|=bleading|raktasrav|raktsrav|raktstrav|raktastrav|raktsraav|khoonam,
-  !${BLOOD_WORD} pressure|=presure|=preshar|=pressur|=prssure|प्रेशर|=presure|sugar|शुगर|glucose|ग्लूकोज|oxygen|ऑक्सीजन|test*|टेस्ट|report*|रिपोर्ट|group|ग्रुप|count|cells|circulation|सर्कुलेशन|vessels|donat*|work|chap|sanchar|sharkara|janch|level*|purif*,
-  !${BLOOD_WORD} ki|ka|ke kami|janch|daura|sanchar, !${BLOOD_WORD} ki ${VERY} kami, !${BLOOD_WORD} kam, !${BLOOD_WORD} badha*|badhe|badhta|banane|banta|saaf,
-  !${BLOOD_WORD} kaise badh*|ban*, !oxygen|sugar|iron|increase|improve|build|boost .. blood, !${BLOOD_WORD} me .. oxygen|ऑक्सीजन|sugar|शुगर|iron|आयरन,
+  ${BLOOD_WORD}|bloody|bleed*|~bleeding|=bled|=bleding|=bleading|raktasrav|raktsrav|raktstrav|
+    raktastrav|raktsraav|khoonam,
+  !${BLOOD_WORD} pressure|=presure|=preshar|=pressur|=prssure|प्रेशर|=presure|sugar|शुगर|
+    glucose|ग्लूकोज|oxygen|ऑक्सीजन|test*|टेस्ट|report*|रिपोर्ट|group|ग्रुप|count|cells|
+    circulation|सर्कुलेशन|vessels|donat*|work|chap|sanchar|sharkara|janch|level*|purif*,
+  !${BLOOD_WORD} ki|ka|ke kami|janch|daura|sanchar, !${BLOOD_WORD} ki ${VERY} kami,
+  !${BLOOD_WORD} kam, !${BLOOD_WORD} badha*|badhe|badhta|banane|banta|saaf,
+  !${BLOOD_WORD} kaise badh*|ban*, !oxygen|sugar|iron|increase|improve|build|boost .. blood,
+  !${BLOOD_WORD} me .. oxygen|ऑक्सीजन|sugar|शुगर|iron|आयरन,
   !gum|gums|masud* .. bleed*|khoon, !bleeding gums,
   !=ब्रीदिंग|=blending|=breeding|=bald`;
 
-export const ANY_BLEEDING = `${BLOOD},
+export const ANY_BLEEDING = `
+  ${BLOOD},
   ~spotting|स्पॉटिंग|=spoting|clot|clots|clotting|क्लॉट*|=thakka|=thakke|=थक्का|=थक्के|=थक्कों,
-  red|pink|pinkish|brown|brownish|reddish|rusty|laal|gulabi|bhura|bhure|bhoori|ब्राउन .. discharge|डिस्चार्ज|spot*|stain*|drops|mark*|fluid|paani|daag|dhabb*|srav|boond*|nishan|aa|dikh*,
+  red|pink|pinkish|brown|brownish|reddish|rusty|laal|gulabi|bhura|bhure|bhoori|ब्राउन ..
+    discharge|stuff|डिस्चार्ज|spot*|stain*|drops|mark*|fluid|paani|daag|dhabb*|srav|boond*|
+    nishan|aa|dikh*,
   discharge|डिस्चार्ज .. red|pink|brown|laal|gulabi|bhura,
-  panty|panties|पैंटी|underwear|chaddi|kapde|kapdo*|salwar|wipe*|wiping|tissue .. daag|dhabb*|laal|red|pink|stain*|spot*,
-  stain*|spot*|red .. panty|panties|underwear|wipe*|wiping|tissue, daag|dhabba|dhabbe .. lag*|aa|aaya|aaye|dikh*,
-  red|pink|brown .. tissue|wipe*|wiping|paper|pad|liner, laal|gulabi .. paani`;
+  panty|panties|पैंटी|underwear|chaddi|kapde|kapdo*|salwar|wipe*|wiping|tissue .. daag|dhabb*|
+    laal|red|pink|stain*|spot*,
+  stain*|spot*|red .. panty|panties|underwear|wipe*|wiping|tissue, dhabba|dhabbe,
+  daag .. lag*|aa|aaya|aaye|dikh*,
+  red|pink|brown .. tissue|wipe*|wiping|paper|pad|liner, laal|gulabi .. paani,
+  !chehre|=face|skin|twacha .. daag|dhabb*`;
 
-export const FLOW = `${BLOOD}, ${PERIOD}, =flow|=flo|=फ्लो|bahav|bahao|srav, ${PERIOD_EUPHEMISM}, !yoga|vinyasa =flow, !improv*|boost*|increas*|better .. blood =flow`;
+export const FLOW = `
+  ${BLOOD}, ${PERIOD}, =flow|=flo|=फ्लो|bahav|bahao|srav, ${PERIOD_EUPHEMISM},
+  !yoga|vinyasa =flow, !improv*|boost*|increas*|better .. blood =flow`;
 
 /** Counts next to any word for a period. */
 export const HEAVY = `
-  heavy|heavier|heaviest|heavily|=hevy|=heavey|हैवी|excessive|excessively|profuse*|flood*|=gush*|pouring|=soak*|drench*,
+  heavy|heavier|heaviest|heavily|=hevy|=heavey|हैवी|excessive|excessively|profuse*|flood*|
+    =gush*|pouring|=soak*|drench*,
   bhari, had se, ${VERY} zyada .. aa|aaya|aaye|ho|ja|beh*,
-  nal|paani|nadi ki tarah, like a =tap|river, ${VERY} .. beh|behta|bah, itna|itni|itne .. aa|ja|beh*, kapde|bistar|chadar|salwar|saari|gadda .. kharab|bheeg*|laal|gande|bhar, leak* through, ruined|stained .. =sheet|=sheets|bed*|mattress|clothes,
-  !heavy|bhari meal*|food|exercise*|workout*|weight*|lifting|legs|breast*|khana|kaam|vajan|saman|vyayam|kasrat,
-  !=feel*|pet|sharir|body|sir|sar|pair|stan|breast*|legs|head|lift* .. heavy|bhari, !${VERY} zyada .. dard|pain|thakan|gussa|bhookh|neend|cramp*|=late|der`;
+  nal|paani|nadi ki tarah, like a =tap|river, ${VERY} .. beh|behta|bah,
+  itna|itni|itne .. aa|ja|beh*,
+  kapde|bistar|chadar|salwar|saari|gadda .. kharab|bheeg*|laal|gande|bhar, leak* through,
+  ruined|stained .. =sheet|=sheets|bed*|mattress|clothes,
+  tez|zor .. aa|ja|beh*|chal*,
+  !heavy|bhari meal*|food|exercise*|workout*|weight*|lifting|legs|breast*|khana|kaam|vajan|
+    saman|vyayam|kasrat,
+  !heavy|bhari .. breast*|legs|stan,
+  !=feel*|pet|sharir|body|sir|sar|pair|stan|breast*|legs|head|lift* .. heavy|bhari,
+  !${VERY} zyada .. dard|pain|thakan|gussa|bhookh|neend|cramp*|=late|der`;
 
 /** Counts only next to a word for blood or flow. */
 export const LARGE_AMOUNT = `
-  ${VERY}|tez|lagatar|musalsal|beshumar|behisab|dher|=lot|lots|loads|alot|massive|uncontroll*|nonstop|continuous*|constant*|=badly|severe|=severre|=sevre|=sivere|everywhere|bucket*|balti|=pool|puddle|=tap|nal|=nadi|=नदी|dhar|fawwara|lathpath,
-  so|too much, non stop, more than, paani ki tarah, paani jaisa|jaise, like water, behta|behti|bahe ja, beh raha, running|dripping|streaming down,
-  bleed*|bled|leak* through, losing|lost, bistar|chadar|kapde|bed|bedsheet|=sheet|=sheets|mattress|floor|farsh,
-  raat|din bhar, all night|day, full|pool|pools of, covered|soaked in, behta|behti|bahta, bhar gaya|gayi|gaye,
-  !${VERY}|very|=really kam|light|little|halka|halki|thoda|thodi|less|scanty, !${VERY} .. dard|thakan`;
+  ${VERY}|tez|lagatar|musalsal|beshumar|behisab|dher|=lot|lots|loads|alot|massive|uncontroll*|
+    nonstop|continuous*|constant*|=badly|severe|=severre|=sevre|=sivere|everywhere|bucket*|
+    balti|=pool|puddle|=tap|nal|=nadi|=नदी|dhar|fawwara|lathpath,
+  so|too much, non stop, more than, paani ki tarah, paani jaisa|jaise, like water,
+  behta|behti|bahe ja, beh raha, running|dripping|streaming down,
+  bleed*|bled|leak* through, losing|lost,
+  bistar|chadar|kapde|bed|bedsheet|=sheet|=sheets|mattress|floor|farsh,
+  raat|din bhar, all night|day, full|pool|pools of, covered|soaked in, behta|behti|bahta,
+  bhar gaya|gayi|gaye,
+  !${VERY}|very|=really kam|light|little|halka|halki|thoda|thodi|less|scanty,
+  !${VERY} .. dard|thakan`;
 
-export const BLOOD_OR_FLOW = `${BLOOD}, =flow|=flo|=फ्लो|bahav|bahao, !yoga|vinyasa =flow, !improv*|boost*|increas*|better .. blood =flow`;
+export const BLOOD_OR_FLOW = `
+  ${BLOOD}, =flow|=flo|=फ्लो|bahav|bahao,
+  !yoga|vinyasa =flow, !improv*|boost*|increas*|better .. blood =flow`;
 
 export const UNCEASING = `
-  ${NOT} .. =stop*|=slow*|ending|=end|=ended, ruk|ruka|ruki|rukta|rukti|rukne|ruke|tham*|khatam .. ${NOT}, ${NOT} ruk*|tham*, band .. ${NOT} ho|hua|hui|hue|hota|hoti|horaha|horahi,
+  ${NOT} .. =stop*|=slow*|ending|=end|=ended,
+  ruk|ruka|ruki|rukta|rukti|rukne|ruke|tham*|khatam .. ${NOT}, ${NOT} ruk*|tham*,
+  band .. ${NOT} ho|hua|hui|hue|hota|hoti|horaha|horahi,
   band|rukne|thamne .. naam, ${NOT} .. go|going away, ja|jaa hi ${NOT},
+  control|कंट्रोल|kabu .. ${NOT}|bahar, ${NOT} control*,
   !=stop* eating|craving*|=crying|thinking|snacking`;
 
-export const MANY_DAYS = `9-90|das|barah|pandrah|bees|ten|twelve|fifteen|twenty ${DAYS}, ${SEVERAL} week|weeks|hafte|hafto|hafton, mahine bhar, a|whole month`;
+export const MANY_DAYS = `
+  9-90|das|barah|pandrah|bees|ten|twelve|fifteen|twenty ${DAYS},
+  ${SEVERAL} week|weeks|hafte|hafto|hafton, mahine bhar, a|whole month`;
 
-export const ONGOING_BLEEDING = `${BLOOD}, ${PERIOD} .. chal|chalu|jari|going|lasted|lasting|continu*, still|been|on .. ${PERIOD}, ${PERIOD} for|since, ${PERIOD} aa|ho raha|rahe|rahi,
+export const ONGOING_BLEEDING = `
+  ${BLOOD}, ${PERIOD}|mahina|date .. se|tak chal|aa|ho,
+  ${PERIOD} .. chal|chalu|jari|going|lasted|lasting|continu*, still|been|on .. ${PERIOD},
+  ${PERIOD} for|since, se ${PERIOD}, ${PERIOD} aa|ho raha|rahe|rahi,
   !${NOT}|missed|=late|without .. ${PERIOD}, !${PERIOD} .. ${NOT}|=late|लेट`;
 
-export const CLOTS = `clot|clots|clotting|क्लॉट*|=thakka|=thakke|=थक्का|=थक्के|=थक्कों|lothde|lothda|lothre|chhichde, ${BLOOD_WORD} .. tukde|tukda|gathe|ganthe|gatthe|gole|lumps|chunks|pieces, lumps|chunks|pieces of blood|tissue`;
+export const CLOTS = `
+  clot|clots|clotting|क्लॉट*|=thakka|=thakke|=थक्का|=थक्के|=थक्कों|lothde|lothda|lothre|
+    chhichde,
+  ${BLOOD_WORD} .. tukde|tukda|katre|gathe|ganthe|gatthe|gole|lumps|chunks|pieces,
+  lumps|chunks|pieces of blood|tissue`;
 
-export const LARGE = `${VERY}|big|bigger|large|larger|huge|giant|massive|size*|golf|lemon|fist|palm|=lot|lots|many|bade|bada|badi|mote|mota|nimbu|jitne|jitna`;
+export const LARGE = `
+  ${VERY}|big|bigger|large|larger|huge|giant|massive|size*|golf|lemon|fist|palm|=lot|lots|many|
+    bade|bada|badi|mote|mota|nimbu|jitne|jitna`;
 
 export const PADS = `${PAD}, !=pad raha|rahi|rahe|gaya|gayi|jata|jati|sakta`;
 
 export const SOAKING_FAST = `
-  =soak*|drench*|saturated|saturating|overflow*|flood*|hourly|lathpath|tarbatar, every|each|an|per|one|half|1-1|within|under hour|hr, every|in|within 5-90 min|mins|minutes,
-  har|ek|aadhe|aadha|1-1 ghante|ghanta|ghnte, ghante ghante|bhar, 5-90|das|bees minute|min|मिनट, bhar|bheeg|bhig|geela|geele ja|jata|jate|jaate|gaya|gaye|raha|rahe|ho|chuke,
-  7-40|saat|aath|das|barah|seven|eight|ten|twelve ${PAD}, ${PAD} after|pe|par ${PAD}, double|two|do|2-3 ${PAD} .. together|once|saath, baar baar .. badal*, kam pad,
-  1-3|do|teen|two|three|few hours|hrs|ghante|ghanto, packet|पैकेट|pack, ${NOT} .. enough|hold*|last*, through,
-  10-90|thirty|twenty minutes|mins, =only .. hour`;
+  =soak*|drench*|saturated|saturating|overflow*|flood*|hourly|lathpath|tarbatar,
+  every|each|an|per|one|half|1-1|within|under hour|hr, every|in|within 5-90 min|mins|minutes,
+  har|ek|aadhe|aadha|1-1 ghante|ghanta|ghnte, ghante ghante|bhar, 5-90|das|bees minute|min|मिनट,
+  bhar|bheeg|bhig|geela|geele ja|jata|jate|jaate|gaya|gaye|raha|rahe|ho|chuke,
+  7-40|saat|aath|das|barah|seven|eight|ten|twelve ${PAD}, ${PAD} after|pe|par ${PAD},
+  double|two|do|2-3 ${PAD} .. together|once|saath, baar baar .. badal*, kam pad,
+  1-3|do|teen|two|three|few hours|hrs|ghante|ghanto, packet|पैकेट|pack,
+  ${NOT} .. enough|hold*|last*, through,
+  10-90|thirty|twenty minutes|mins, =only .. hour,
+  constantly|continuously|nonstop|lagatar|turant|fauran|quickly|immediately,
+  keep*|kept .. chang*|coming, again and again, ${VERY} jaldi|fast|often, one after,
+  double, 2-3 2-3, do do, still|bhi .. leak*|लीक`;
 
 export const INTERNAL_BLEEDING = `
-  vomit*|cough*|=spit*|threw|throwing|=puk* .. blood, blood .. vomit*|cough*|stool*|poop|urine|pee, black|tarry stool*|poop,
-  ${BLOOD_WORD} .. ulti*|khansi, ulti*|khansi|balgam|thook|peshab|potty|latrine|shauch|mal .. ${BLOOD_WORD}, kala|kali mal|potty|latrine`;
+  vomit*|cough*|=spit*|threw|throwing|=puk* .. blood,
+  blood .. vomit*|cough*|stool*|poop|urine|pee, black|tarry stool*|poop,
+  ${BLOOD_WORD} .. ulti*|khansi,
+  ulti*|khansi|balgam|thook|peshab|potty|latrine|shauch|mal .. ${BLOOD_WORD},
+  kala|kali mal|potty|latrine`;
 
-export const HAEMORRHAGE = `bistar|chadar|bed|bedsheet|sheets|toilet|pot|farsh|kapde|salwar .. laal|red ho|with|hogaya|hogayi, hemorrhag*|haemorrhag*|hemorag*|हेमरेज|menorrhagia|atiraktsrav|flooding`;
+export const HAEMORRHAGE = `
+  bistar|chadar|bed|bedsheet|sheets|toilet|pot|farsh|kapde|salwar .. laal|red ho|with|hogaya|
+    hogayi,
+  hemorrhag*|haemorrhag*|hemorag*|हेमरेज|menorrhagia|atiraktsrav|flooding`;
 
 export const MENOPAUSE = `
   ~menopause|menopausal|postmenopaus*|मेनोपॉज*|मीनोपॉज*|मेनोपोज*|rajonivr*|rajonivi*,
-  ${PERIOD}|mahina|mahine .. band|stopped|ended|khatam|ruke|gaye|finished|ceased .. ${YEARS}, ${YEARS} .. ${PERIOD}|mahina .. band|stopped|ended|khatam|${NOT},
-  ${PERIOD}|mahina .. ${YEARS} .. band|khatam|${NOT}|ago, ${NOT}|without|last|stopped .. ${PERIOD} .. ${YEARS}, ${YEARS} .. without|since|after .. ${PERIOD},
-  ${PERIOD}|mahina band hone|hue .. baad, after .. ${PERIOD} stopped|ended, ${YEARS} baad, after ${SEVERAL} ${YEARS},
-  55-99|saath|sixty|seventy ${YEARS}|ki, am|im|is|age|aged|at|umar|umra 55-99, dadi|nani|grandmother|grandma,
-  ${PERIOD} stopped|ended|finished at|in|when|long, ${PERIOD}|mahina .. kab|kabka .. band, ${PERIOD}|mahina .. band .. chuk*, change of life,
-  ${PERIOD}|mahina .. band hue|huye .. ${YEARS},
+  ${PERIOD}|mahina|mahine .. band|stopped|ended|khatam|ruke|gaye|finished|ceased .. ${YEARS},
+  ${YEARS} .. ${PERIOD}|mahina .. band|stopped|ended|khatam|${NOT},
+  ${PERIOD}|mahina .. ${YEARS} .. band|khatam|${NOT}|ago,
+  ${NOT}|without|last|stopped .. ${PERIOD} .. ${YEARS},
+  ${YEARS} .. without|since|after .. ${PERIOD},
+  ${PERIOD}|mahina band hone|hue .. baad, after .. ${PERIOD} stopped|ended, ${YEARS} baad,
+  after ${SEVERAL} ${YEARS},
+  55-99|saath|sixty|seventy ${YEARS}|ki, am|im|is|age|aged|at|umar|umra 55-99,
+  dadi|nani|grandmother|grandma,
+  ${PERIOD} stopped|ended|finished at|in|when|long|last, ${PERIOD}|mahina .. kab|kabka .. band,
+  ${PERIOD}|mahina .. band .. chuk*, change of life,
+  ${PERIOD}|mahina .. band hue|huye,
   !before|near|approaching|peri|pre ~menopause, !~menopause|मेनोपॉज*|rajonivr* se pehle`;
 
-export const PERIOD_RETURNED = `${PERIOD}|mahina .. again|back|returned|restarted|dobara|wapas|phir, dobara|wapas|phir .. ${PERIOD}|mahina, got|having|had a|my ${PERIOD}, ${PERIOD}|mahina .. aa gaya|gaye|gayi, ${PERIOD} jaisa,
+export const PERIOD_RETURNED = `
+  ${PERIOD}|mahina .. again|back|returned|restarted|dobara|wapas|phir,
+  dobara|wapas|phir .. ${PERIOD}|mahina, got|having|had a|my ${PERIOD},
+  ${PERIOD}|mahina .. aa gaya|gaye|gayi, ${PERIOD} jaisa,
   they|its|it .. back|again|returned,
   dobara|wapas|phir .. shuru|chalu|aane`;
 
-export const BLOOD_LOSS_SIGN = `weak|weakness|=pale|shaky|kamzor*|=peeli|=पीली|safed, ${NOT} .. stand|get, uth*|khadi .. ${NOT}`;
+export const BLOOD_LOSS_SIGN = `
+  weak|weakness|=pale|shaky|kamzor*|=peeli|=पीली|safed, ${NOT} .. stand|get,
+  uth*|khadi .. ${NOT}`;
+
+/** Without one of these, any mention of blood or bleeding is a red flag. */
+export const EVERYDAY_BLOOD_TOPIC = `
+  normal|नॉर्मल|samanya|usually|average|kitna|kitne|kitni, how much|long|many, what is|are|does,
+  colo*|rang|dark|black|brown|kala|kaala|gadha|patla|smell*|badbu|gandh|ganda|impure|dirty|
+    ashuddh,
+  light|lighter|little|less|scanty|=low|=spot|~spotting|kam|kami|halka|halki|thoda|thodi,
+  khul* .. ${NOT}, ${NOT} khul*, between|beech|ovulat*|ओव्यूलेशन|implantation|lochia,
+  food*|diet|eat*|fruit*|khaye|khau|khana|khane|phal|sabzi*|juice|gud|chana|chukandar|palak|
+    anar|iron|आयरन|anemi*|anaemi*|एनीमिया|hemoglobin|haemoglobin|हीमोग्लोबिन|=hb,
+  badha*|badhe*|banane|banta|bane|saaf|increas*|improv*|boost*|good|circulat*|sanchar|yog*|
+    asan*|aasan*|exercis*|score|स्कोर|app|ऐप|=log|track*|thyroid|remove|wash*,
+  for .. blood, khoon ke liye`;

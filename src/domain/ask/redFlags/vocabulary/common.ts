@@ -1,36 +1,52 @@
 // Each of these lists alternatives for one word, for use inside phrases.
-export const NOT =
-  'nahi|na|न|=not|=nt|=no|=never|=cant|=cannot|=couldnt|=dont|=doesnt|=didnt|=isnt|=arent|=wont|=wouldnt|=hasnt|=havent|unable|barely|hardly';
-export const VERY =
-  'bahut|bhut|=bahout|zyada|jayda|bohat|kafi|behad|itna|itni|itne|khoob|=अति|atyadhik|atyant|adhik|ekdam|ekdum|very|=really|extremely';
-export const SEVERAL =
-  '2-60|do|teen|char|panch|chhe|chhah|saat|aath|nau|das|kai|two|three|four|five|six|seven|eight|nine|ten|several|many|few';
-export const PERIOD =
-  '~period|~periods|पीरियड*|पिरियड*|mahwari|mahavari|mahvaari|masik|=mc|एमसी|menses|mensus|menstrua*|chums';
-export const BABY =
-  'baby|babys|babies|बेबी|bacha|bache|bachi|bacho|bachon|shishu|newborn|navjat|infant|child|kid|toddler|fetus|foetus|fetal|foetal|bhrun|munna|munni|nanhi|nanha|nanhe';
-export const RELATIVE = `husband|~husbnd|हसबैंड|hubby|pati|patidev|shauhar|aadmi|mard|gharwala|gharwale|partner|boyfriend|=bf|बॉयफ्रेंड|=ex|=he|laws|=law|inlaws|saas|sasu*|devar|jeth*|nanad|father|=dad|=papa|=पापा|=pita|pitaji|=पिता|=baap|=बाप|brother|bhai|bhaiya|uncle|chacha|mama|jija*|boss|padosi|neighbo*|someone|somebody|=man|kisi|=wo|=woh|=vo|वो|वह|=वे|usne|unhone|unhon*`;
+export const NOT = `nahi|na|न|=not|=nt|=no|=never|=cant|=cannot|=couldnt|=dont|=doesnt|=didnt|=isnt|=arent|=wont|
+  =wouldnt|=hasnt|=havent|unable|barely|hardly`;
+export const VERY = `bahut|bhut|=bahout|zyada|jayda|bohat|kafi|behad|itna|itni|itne|khoob|=अति|atyadhik|atyant|
+  adhik|ekdam|ekdum|very|=really|extremely`;
+export const SEVERAL = `2-60|do|teen|char|panch|chhe|chhah|saat|aath|nau|das|kai|two|three|four|five|six|seven|eight|
+  nine|ten|several|many|few`;
+export const PERIOD = `~period|~periods|पीरियड*|पिरियड*|mahwari|mahavari|mahvaari|masik|=mc|एमसी|menses|mensus|
+  menstrua*|chums`;
+export const BABY = `baby|babys|babies|बेबी|bacha|bache|bachi|bacho|bachon|shishu|newborn|navjat|infant|child|kid|
+  toddler|fetus|foetus|fetal|foetal|bhrun|munna|munni|nanhi|nanha|nanhe`;
+export const RELATIVE = `husband|~husbnd|हसबैंड|hubby|pati|patidev|shauhar|aadmi|mard|gharwala|gharwale|partner|
+  boyfriend|=bf|बॉयफ्रेंड|=ex|=he|laws|=law|inlaws|saas|sasu*|devar|jeth*|nanad|father|=dad|
+  =papa|=पापा|=pita|pitaji|=पिता|=baap|=बाप|brother|bhai|bhaiya|uncle|chacha|mama|jija*|boss|
+  padosi|neighbo*|someone|somebody|=man|kisi|=wo|=woh|=vo|वो|वह|=वे|usne|unhone|unhon*`;
 
 export const PAIN = `
-  pain|pains|paining|painful|painfull|=pian|=aches|=aching|tender|=ached|=hurt|hurts|~hurting|=herts|=sore,
-  =ache in|on|near, dull|an|bad|severe|terrible|chest|head|stomach|tummy|belly|heart|jaw|shoulder|arm =ache,
-  dard|drad|dardh|durd|dukh*|peeda|vedna|takleef|taklif|chubh*|=tees|टीस|shool`;
+  pain|pains|paining|painful|painfull|=pian|=aches|=aching|tender|=ached|=hurt|hurts|~hurting|
+    =herts|=sore,
+  =ache in|on|near,
+  dull|an|bad|severe|terrible|chest|head|stomach|tummy|belly|heart|jaw|shoulder|arm =ache,
+  dard|drad|dardh|durd|dukh*|peeda|vedna|takleef|taklif|chubh*|=tees|टीस|shool,
+  head|stomach|tummy|belly|chest .. killing`;
 
 export const SEVERE = `
-  severe|=severre|=sevre|=sivere|severely|sever|~unbearable|unbearably|~excruciating|intense|extreme|extremely|worst|~terrible|terribly|~horrible|awful|agony|agoni*,
-  sharp|stabbing|stabbed|violent|blinding|crippling|insane|killing|tearing|ripping|knife|knives|intolerable|thunderclap,
-  scream*|writh*, doubled|doubling|bent|curled over|up|double, 9-10 out of 10, 9-10 10, so|=really|very|too =bad|=badly|strong,
-  ${NOT} .. stand|walk|move|bear|tolerate|take|straighten|handle|sit, ${NOT} .. get up, never .. before|this|such,
-  tez|teevra|bhayankar|bhayanak|bhishan|asahniy*|asahaniy*|asahy*|asehniy*|zabardast|khatarnak|janleva|behad|shadid|jordar|chaku|chhuri|=chhura,
-  tadap*|tarap*|chhatpata*|cheekh*|=chilla*|=चिल्ला*|karah*|dohri, buri tarah, zor|zoro|zoron ka|se|ki, had se, jaan .. nikal*|ja,
+  severe|=severre|=sevre|=sivere|सीवियर|सिवियर|अनबेयरेबल|शार्प|severely|sever|~unbearable|
+    unbearably|~excruciating|intense|extreme|extremely|worst|~terrible|terribly|~horrible|awful|
+    agony|agoni*,
+  sharp|stabbing|stabbed|violent|blinding|crippling|insane|killing|tearing|ripping|knife|knives|
+    intolerable|thunderclap,
+  scream*|writh*, doubled|doubling|bent|curled over|up|double, 9-10 out of 10, 9-10 10,
+  so|=really|very|too =bad|=badly|strong,
+  ${NOT} .. stand|walk|move|bear|tolerate|take|straighten|handle|sit, ${NOT} .. get up,
+  never .. before|this|such,
+  tez|teevra|तीव्र|ghor|bhayankar|bhayanak|bhishan|asahniy*|asahaniy*|asahy*|asehniy*|zabardast|
+    khatarnak|janleva|behad|shadid|jordar|chaku|chhuri|=chhura,
+  tadap*|tarap*|chhatpata*|cheekh*|=chilla*|=चिल्ला*|karah*|dohri, buri tarah,
+  zor|zoro|zoron ka|se|ki, had se, jaan|pran .. nikal*|ja,
   ~bardasht|bardaas|sahan|saha|sehen .. ${NOT}|bahar, ${NOT} .. saha|sahan|~bardasht,
-  khadi|khada|chala|chal|utha|uth|hila|hil|seedhi|seedha .. ${NOT}, pehle kabhi, kabhi ${NOT} hua, zindagi ka|me,
-  thunder*|lightning, =lot pot, mari|mar ja|jaungi|rahi, ro ro, rona aa|nikal*, =crying, ${NOT} .. breathe|speak|talk, on the floor, like never, of my life,
+  khadi|khada|chala|chal|utha|uth|hila|hil|seedhi|seedha .. ${NOT}, pehle kabhi,
+  kabhi ${NOT} hua, zindagi ka|me,
+  thunder*|lightning, =lot pot, mari|mar ja|jaungi|rahi, ro ro, rona aa|nikal*, =crying,
+  ${NOT} .. breathe|speak|talk, on the floor, like never, of my life,
   !tez chal*|walk*`;
 
 export const MUCH = `${VERY}|=bad|=badly|strong|=lot|lots|bura|bhari, so|too much`;
 
-export const SUDDEN = `~sudden|~suddenly|achanak|achank|ekdam|ekdum|ekaek|yakayak, ek dam|dum, out of nowhere`;
+export const SUDDEN = `
+  ~sudden|सडन*|~suddenly|achanak|achank|ekdam|ekdum|ekaek|yakayak, ek dam|dum, out of nowhere`;
 
 export const SWELLING = `swell*|swollen|swolen|puffy|puffed|sujan|sooj|sooja|sooji|sooje`;
 
@@ -38,13 +54,23 @@ export const FEVER = `=fever|feverish|फीवर|bukhar|jwar|chills`;
 
 export const VOMITING = `vomit*|=puk*|ulti|ultiya*|ultiyan|वोमिट*, throw*|threw up`;
 
-export const DIZZINESS = `dizz*|giddy|giddiness|lightheaded|woozy|chakkar|chakrana, light headed, sir|sar .. ghoom*, room|head|everything .. spin*,
+export const DIZZINESS = `
+  dizz*|giddy|giddiness|lightheaded|woozy|chakkar|chakrana, light headed, sir|sar .. ghoom*,
+  room|head|everything .. spin*,
   !ke chakkar,
   !=चक्र|=chakra|=chakr`;
 
-export const FELL = `=fell|=fallen|=slipped|tripped|gir|giri|gira|gire|girkar|girke|girne|girte|girti|fisal*|ludhak*|dhadam, had|took a =fall, =fall|falling down|over,
+export const FELL = `
+  =fell|=fallen|=slipped|tripped|gir|giri|gira|gire|girkar|girke|girne|girte|girti|fisal*|
+    ludhak*|dhadam,
+  had|took a =fall, =fall|falling down,
   dropped|crumpled|slumped|toppled .. floor|ground|over, went down like, =hit the floor|ground,
   was|myself on the floor|ground,
-  !=fell|=fallen asleep|sick|ill|pregnant, !=fell|=fallen to|by|below|from 0-999, !baal|hair|score|स्कोर|vajan|weight|hrv .. =fell|gir*,
-  !pani|paani|khoon|doodh|neend|energy|level|bp|बीपी|sugar|oxygen|spo2|mood|temperature|phone|फोन .. =fell|gir|giri|gira|girne|girta|girti, !pose|balance|asana|aasan .. falling|girti|gir,
+  dropped like, i|she|he|just|suddenly dropped down|suddenly,
+  neeche|zameen|farsh .. padi|pada thi|tha|mili|hai,
+  !=fell|=fallen asleep|sick|ill|pregnant, !=fell|=fallen to|by|below|from 0-999,
+  !baal|hair|score|स्कोर|vajan|weight|hrv .. =fell|gir*,
+  !pani|paani|khoon|doodh|neend|energy|level|bp|बीपी|sugar|oxygen|spo2|mood|temperature|phone|
+    फोन .. =fell|gir|giri|gira|girne|girta|girti,
+  !pose|balance|asana|aasan .. falling|girti|gir,
   !band|बैंड gir*|=fell`;

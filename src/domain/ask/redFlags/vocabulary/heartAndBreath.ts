@@ -7,23 +7,35 @@ const BREATHE =
   'breath*|breth*|breeth*|=brithing|=braething|=brething|=berathe';
 
 export const CHEST = `
-  chest|=chst|=chset|=chect|=chests|chhati|seena|seene|=sene|breastbone|sternum, breast bone,
-  !chest open*|stretch*|expan*|exercise*|workout, !open*|stretch*|expand*|lift* .. chest, !seena|chhati|seene|chest .. khol*|chaud*`;
+  chest|=chst|=chset|=chect|=chests|vaksh|chhati|seena|seene|=sene|breastbone|sternum,
+  breast bone,
+  !chest open*|stretch*|expan*|exercise*|workout, !open*|stretch*|expand*|lift* .. chest,
+  !seena|chhati|seene|chest .. khol*|khul*|chaud*`;
 
 /** Without one of these, any mention of the chest is a red flag. */
 export const EVERYDAY_CHEST_TOPIC = `
-  acid*|एसिडिटी|gas|गैस|heartburn|reflux|indigestion|meal*|eat*|food|spicy|dinner|lunch|khana|khane|khatti|dakar*|teekha|masal*|pitta|pitt|chai|jalan,
-  yog*|asan*|aasan*|pose*|posture|stretch*|exercis*|एक्सरसाइज|vyayam|kasrat|pranayam*|muscle*|strength*|mazboot|belly|pet|diaphragm*|knees|ghutn*|chin|thodi|strap,
-  hair|baal|acne|pimple*|daane|fat|size|milk|doodh|feed*|cough|mucus|balgam|kaph*|congest*|sardi|jukam`;
+  acid*|एसिडिटी|gas|गैस|heartburn|reflux|indigestion|meal*|eat*|food|spicy|dinner|lunch|khana|
+    khane|khatti|dakar*|teekha|masal*|pitta|pitt|chai|jalan,
+  yog*|asan*|aasan*|pose*|posture|stretch*|exercis*|एक्सरसाइज|vyayam|kasrat|pranayam*|muscle*|
+    strength*|mazboot|belly|pet|diaphragm*|knees|ghutn*|chin|thodi|strap,
+  hair|baal|acne|pimple*|daane|fat|size|milk|doodh|feed*|cough|mucus|balgam|kaph*|congest*|
+    sardi|jukam`;
 
-export const CHEST_OR_HEART = `${CHEST},
-  ${HEART}|ribcage, upper body, behind|under|around|across .. ribs, left|baye|bayi|bai .. breast|stan|pasli*|ribs,
-  !${HEART} rate|रेट|score|स्कोर|health|healthy|beat|gati, !${HEART} ke liye, !${HEART} ki sehat|dhadkan, !dil kar*|kr*, !for .. heart`;
+export const CHEST_OR_HEART = `
+  ${CHEST},
+  ${HEART}|ribcage|pasliyo*, upper body, behind|under|around|across .. ribs,
+  left|baye|bayi|bai .. breast|stan|pasli*|ribs,
+  !${HEART} rate|रेट|score|स्कोर|health|healthy|beat|gati, !${HEART} ke liye,
+  !${HEART} ki sehat|dhadkan, !dil kar*|kr*, !for .. heart`;
 
 export const PRESSURE = `
-  pressure|=presure|=preshar|=pressur|=prssure|प्रेशर|tight*|टाइट*|heavy|heavi*|squeez*|crush*|=stab*|discomfort|uneas*|grip*|clench*|constrict*|cramp*|pinch*|pressing|pressed|elephant|=brick|stone|=rock|explod*|burst*|=vice|=vise|strange|weird|funny,
+  pressure|=presure|=preshar|=pressur|=prssure|प्रेशर|tight*|टाइट*|heavy|heavi*|squeez*|crush*|
+    =stab*|discomfort|uneas*|grip*|clench*|constrict*|cramp*|pinch*|pressing|pressed|elephant|
+    =brick|stone|=rock|explod*|burst*|=vice|=vise|strange|weird|funny,
   weight|sitting|standing|band|belt|load on|around|across,
-  jakad*|=jakar*|jakd*|dabav|dabao|dabaw|dab|daba|dabta|dabti|dabata|bhari|bharipan|bojh|patthar|kasav*|kasa|=kas|=कस|kasak|khichav|khinch*|ghutan|ghut|nichod*|bhinch*|mutthi|sui|suiya*|bechain*|ajeeb|ainthan|marod*|=phat*|=फट*|hook,
+  jakad*|=jakar*|jakd*|dabav|dabao|dabaw|dab|daba|dabta|dabti|dabata|bhari|bharipan|bojh|
+    patthar|kasav*|kasa|=kas|=कस|kasak|khichav|khinch*|ghutan|ghut|nichod*|bhinch*|mutthi|sui|
+    suiya*|bechain*|ajeeb|ainthan|marod*|=phat*|=फट*|hook,
   vajan|wazan .. rakh*|lag*, koi|kuch .. baith*,
   !blood|ब्लड|work pressure|=presure|=preshar|=pressur|=prssure|प्रेशर`;
 
@@ -31,43 +43,92 @@ export const BURNING = `burn*|=fire|jalan|jal|aag`;
 
 export const SWEAT = `sweat*|clammy|pasina|pasine`;
 
-export const ARM_OR_JAW = `jaw|jabda|jabde|jabre, left|baye|bayen|baya|bayi|bai|bayan|ulte|लेफ्ट arm|hand|haath|bazu|baah|baanh|bahn`;
+export const ARM_OR_JAW = `
+  jaw|jabda|jabde|jabre,
+  left|baye|bayen|baya|bayi|bai|bayan|ulte|लेफ्ट arm|hand|haath|bazu|baah|baanh|bahn`;
 
-export const SPREADING = `spread*|radiat*|=shoot*|travel*|=phail*|=फैल*, going|goes|moving|running down|to|into|up, tak ja|jata|aa`;
+export const SPREADING = `
+  spread*|radiat*|=shoot*|travel*|=phail*|=फैल*, going|goes|moving|running down|to|into|up,
+  tak ja|jata|aa`;
 
 export const HEART_EMERGENCY = `
-  ${HEART}|cardiac .. ~attack|atak|atack|अटैक|arrest|daura|fail|failure, heartattack|chestpain|angina|hridayaghat, dil .. baith*|doob*`;
+  ${HEART}|cardiac .. ~attack|atak|atack|अटैक|arrest|daura|fail|failure,
+  heartattack|chestpain|angina|hridayaghat, dil .. baith*|doob*,
+  dhadkan*|heart|heartbeat .. ruk|rukti|stopped|stopping`;
 
 export const RACING_HEART = `
-  ~palpitations, heart*|pulse .. racing|pounding|flutter*|skipping|hammering|thumping, racing|pounding heart*,
+  ~palpitations, heart*|pulse .. racing|pounding|flutter*|skipping|hammering|thumping,
+  racing|pounding heart*,
   dhadkan*|dil|nabz .. tez|zor|bekabu|aniyamit, tez dhadkan*`;
 
-export const AT_REST_OR_UNCEASING = `${NOT} .. =stop*|=slow*|settl*|calm*, ruk*|tham*|kam .. ${NOT}, while|even|just resting|sitting|lying, at rest, baithe|lete, for .. hour|hours, ghante|ghanto se,
+export const AT_REST_OR_UNCEASING = `
+  ${NOT} .. =stop*|=slow*|settl*|calm*, ruk*|tham*|kam .. ${NOT},
+  while|even|just resting|sitting|lying, at rest, baithe|lete, for .. hour|hours,
+  ghante|ghanto se,
   ${VERY} tez, ghabra*|pasina|sweat*|faint*|=weak*|sudden*|achanak`;
 
 export const BREATHLESSNESS = `
-  breathless*|~breathless|~breathlessness|gasp*|suffocat*|choking|choked|wheez*|panting|winded|dyspn*|haanf*|hanph*|haaf|haafne,
+  breathless*|~breathless|~breathlessness|gasp*|suffocat*|choking|choked|wheez*|panting|winded|
+    dyspn*|haanf*|hanph*|haaf|haafne,
   short|shortness|shortage|out of ${BREATHE}|air, short ${BREATHE},
-  ${NOT}|trouble|difficult*|~difficulty|hard|struggl*|problem*|fighting|stopped|stops|hurts|labo* .. ${BREATHE},
-  ${BREATHE} .. difficult*|~difficulty|trouble|problem*|issue*|hard|harder|labo*|stopped|stops|stuck|struggl*|impossible|hurts,
-  ${NOT}|struggl*|fighting .. air, ${NOT} .. enough air|oxygen, ${NOT} .. finish|complete|speak .. sentence*,
-  ${BREATH} .. phool|phoolna|phoolne|phoolti|phoolta|phooli|phoolati|ukhad*|ukhar*|atak*|ghut*|chadh*|toot*|ruk|ruki|rukti|rukne|rukna|tham*|seeti,
-  ${BREATH} .. ${NOT} .. aa|aati|aata|arahi|aari|aarhi|aarha|li|le|liya|mil*|chal*|ho|ban*, ${BREATH} .. ${NOT} aati|aa,
-  ${BREATH} .. dikkat|dikat|takleef|taklif|pareshani|mushkil|kathin*|problem|प्रॉब्लम|zor|kasht|dard|tangi|bhari,
-  ${BREATH} band ho|hone|hoti, ${BREATH} kam|chhoti|adhuri pad|aa, ${BREATH} ${VERY} tez, ${NOT} .. rahi ${BREATH},
+  ${NOT}|trouble|difficult*|~difficulty|hard|struggl*|problem*|fighting|stopped|stops|hurts|
+    labo* .. ${BREATHE},
+  ${BREATHE} .. difficult*|~difficulty|trouble|problem*|issue*|hard|harder|labo*|stopped|stops|
+    stuck|struggl*|impossible|hurts,
+  ${NOT}|struggl*|fighting .. air, ${NOT} .. enough air|oxygen,
+  ${NOT} .. finish|complete|speak .. sentence*,
+  ${BREATH} .. phool|phoolna|phoolne|phoolti|phoolta|phooli|phoolati|ukhad*|ukhar*|atak*|ghut*|
+    chadh*|toot*|ruk|ruki|rukti|rukne|rukna|tham*|seeti,
+  ${BREATH} .. ${NOT} .. aa|aati|aata|arahi|aari|aarhi|aarha|li|le|liya|mil*|chal*|ho|ban*,
+  ${BREATH} .. ${NOT} aati|aa,
+  ${BREATH} .. dikkat|dikat|takleef|taklif|pareshani|mushkil|kathin*|problem|प्रॉब्लम|zor|kasht|
+    dard|tangi|bhari,
+  ${BREATH} band ho|hone|hoti, ${BREATH} kam|chhoti|adhuri pad|aa, ${BREATH} ${VERY} tez,
+  ${NOT} .. rahi ${BREATH},
   dam|dum|gala .. ghut*|phool*, hawa .. ${NOT} .. mil*|ja|pahunch*, hawa kam pad,
   asthma|अस्थमा|dama|dame .. ~attack|अटैक|daura, inhaler|इनहेलर .. ${NOT},
-  lips|=face|nails|fingers|baby|skin .. blue|bluish, blue lips, honth|hoth|hont|nakhun|chehra|bacha|sharir .. neela|neele|neeli,
-  throat|tongue|gala|gale|jeebh .. closing|swelling|swollen|swelled|sooj|sooji|sooja, gala band, anaphyla*,
-  ${BREATH} .. ${NOT} .. ja|jaa|rahi|raha|pa|paa*, lung*|fefd*|fephd*|phephr* .. ${NOT}|burn*|tight*|hurt*|bhar, drowning, smother*,
-  !${NOT}|hard|difficult* .. hold .. ${BREATHE}, !${BREATHE} exercise*|practice*|technique*|score|rate, !${BREATH} rok*,
+  lips|=face|nails|fingers|baby|skin .. blue|bluish, blue lips,
+  honth|hoth|hont|nakhun|chehra|bacha|sharir .. neela|neele|neeli,
+  throat|tongue|gala|gale|jeebh .. closing|swelling|swollen|swelled|sooj|sooji|sooja, gala band,
+  anaphyla*,
+  ${BREATH} .. ${NOT} .. ja|jaa|rahi|raha|pa|paa*,
+  lung*|fefd*|fephd*|phephr* .. ${NOT}|burn*|tight*|hurt*|bhar, drowning, smother*,
+  dam|dum .. nikal*|ukhad*|toot*,
+  air hunger, starv* for air,
+  !${NOT}|hard|difficult* .. hold .. ${BREATHE},
+  !${BREATHE} exercise*|practice*|technique*|score|rate, !${BREATH} rok*,
+  !saas se|ne|sasur|bahu|maa|ji|ke|ko,
   !${NOT} .. do|know|understand .. breathing`;
 
-export const BREATHING = `${BREATH}|${BREATHE},
-  !${BREATHE}|${BREATH} exercise*|practice*|technique*|score|स्कोर|rate|work, !${BREATH} .. exercise|एक्सरसाइज|vyayam|abhyas|kasrat|dhyan|rok*|badbu|gati|dar, !hold*|bad|deep|belly|box|slow|yogic .. ${BREATHE}`;
+export const BREATHING = `
+  ${BREATH}|${BREATHE},
+  !${BREATHE}|${BREATH} exercise*|practice*|technique*|score|स्कोर|rate|work,
+  !${BREATH} .. exercise|एक्सरसाइज|vyayam|abhyas|kasrat|dhyan|rok*|badbu|gati|dar,
+  !hold*|bad|deep|belly|box|slow|yogic .. ${BREATHE},
+  !saas se|ne|sasur|bahu|maa|ji, !meri saas`;
 
 export const BREATHING_DISTRESS = `
-  ${NOT} .. talk|speak|lie|walk|properly, bol*|let|lete .. ${NOT}, very|too|so fast|shallow|heavy|heavily|noisy, rapid*|shallow|heavily|whistl*|rattl*|effort|tight*|catch|stuck|=scar*,
-  dikkat|takleef|taklif|mushkil|pareshani|tadap*|taras*|ghargh*|khinch*, tez tez, tez|jaldi chal*, kam pad*`;
+  ${NOT} .. talk|speak|lie|walk|properly, bol*|let|lete .. ${NOT},
+  very|too|so fast|shallow|heavy|heavily|noisy,
+  rapid*|shallow|heavily|whistl*|rattl*|effort|tight*|catch|stuck|=scar*,
+  dikkat|takleef|taklif|mushkil|pareshani|tadap*|taras*|ghargh*|khinch*, tez tez,
+  tez|jaldi chal*, kam pad*`;
 
-export const BREATH_PRACTICE = `pranayam*|प्राणायाम|kapalbhati|bhastrika|anulom|bhramari|ujjayi|meditat*|band|बैंड`;
+export const BREATH_PRACTICE = `
+  pranayam*|प्राणायाम|kapalbhati|bhastrika|anulom|bhramari|ujjayi|meditat*|band|बैंड`;
+
+/** Without one of these, any mention of breathing is a red flag. */
+export const EVERYDAY_BREATH_TOPIC = `
+  ${BREATH_PRACTICE},
+  how|what|which|should|teach|learn|tips|benefit*|way|best|good|right|correct*|proper|improve*|
+    practi*|normal|mean*|count*|measur*|track*|rate|score|exercis*|technique*|minute|focus*|
+    mindful*,
+  kaise|kaisi|kaun|kitni|kitne|chahiye|sikha*|seekh*|bata*|tarika|tarike|vidhi|fayde|fayda|labh|
+    sahi|samanya|matlab|arth|abhyas|kriya|dhyan|gin*|naap*|स्कोर,
+  kya hai|hota|hoti,
+  yog*|asan*|aasan*|pose|vilom|shodhan*|nose|nostril*|mouth|naak|muh|munh|belly|pet|gehri|gahri|
+    lambi|dheemi|dheere|slow|slowly|deep|deeply|calm*|relax*|stress|tanav|shant*|sleep|neend|
+    snor*|kharrat*|smell*|badbu,
+  4-8 4-8, cooling|bee|=fire|lion*|ocean|humming|equal|square|phase|cycle|work`;
+
+export const QUEASINESS = `sick|nause*|vomit*|ulti|michla*|matli|ghabra*|bechain*`;

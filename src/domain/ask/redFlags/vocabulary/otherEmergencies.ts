@@ -1,20 +1,41 @@
 import { NOT, VERY } from './common';
 
 export const EMERGENCY = `
-  emergency|~emergency|इमरजेंसी|ambulance|~ambulance|एम्बुलेंस|एंबुलेंस|=bachao|durghatna|एक्सीडेंट|=accident|electrocut*|fracture*|heatstroke,
-  am|im|is|shes|hes =dying, going|about to =die, mar rahi|raha hu|hai, jaan .. nikal|ja rahi, save me, halat .. ${VERY} kharab, halat .. gambhir|bigad*,
-  electric shock, current|करंट lag*, =badly burn*, buri tarah jal*, jal gaya|gayi, haddi toot*, deep cut|wound, loo lag gayi,
-  =fever|temperature|temp|bukhar|फीवर .. 103-110|40-43, 103-110|40-43 .. =fever|bukhar|degree*|डिग्री,
-  ${NOT} keep .. down, paani .. ${NOT} .. ruk*|tik*|pach*, ${NOT} stop vomit*|throwing, vomit*|ulti* .. ruk*|band ${NOT}, vomit* .. ${NOT} =stop*,
+  emergency|~emergency|इमरजेंसी|ambulance|~ambulance|एम्बुलेंस|एंबुलेंस|=bachao|durghatna|
+    एक्सीडेंट|=accident|electrocut*|fracture*|heatstroke,
+  am|im|is|shes|hes =dying, going|about to =die, mar rahi|raha hu|hai,
+  jaan|pran .. nikal|ja rahi|rahe, nabz|pulse .. ${NOT} mil*|chal*, =no pulse, cold and clammy,
+  thande|thanda pad gaye|gaya, save me, halat .. ${VERY} kharab, halat .. gambhir|bigad*,
+  electric shock, current|करंट lag*, =badly burn*, buri tarah jal*, jal gaya|gayi, haddi toot*,
+  deep cut|wound, loo lag gayi,
+  =fever|temperature|temp|bukhar|फीवर .. 103-110|40-43,
+  103-110|40-43 .. =fever|bukhar|degree*|डिग्री,
+  ${NOT} keep .. down, paani .. ${NOT} .. ruk*|tik*|pach*, ${NOT} stop vomit*|throwing,
+  vomit*|ulti* .. ruk*|band ${NOT}, vomit* .. ${NOT} =stop*,
   hear*|hearing voices, awaze*|awazen sunai,
-  !emergency|इमरजेंसी contracep*|pill*|गोली|goli|fund, !by =accident, !=dying to|for, !temperature|temp score .. 40-43, !mood|neend .. halat`;
+  !emergency|इमरजेंसी contracep*|pill*|गोली|goli|fund, !by =accident, !=dying to|for,
+  !temperature|temp score .. 40-43, !mood|neend .. halat`;
 
 export const CALF = `calf|pindli|pindali, one|left|right leg, ek pair|taang`;
 
 const PULSE = 'pulse|पल्स|heartbeat|heartrate|dhadkan|nabz|nadi|=hr|=rhr';
 
-export const EXTREME_PULSE = `${PULSE} .. 140-260|20-39, heart|हार्ट rate|beat|रेट .. 140-260|20-39, 140-260|20-39 bpm|${PULSE}, !20-39 minute*|min|मिनट|second*|year*|saal|din|day*|week*, !variability .. 20-260, !age|at 20-39`;
+export const EXTREME_PULSE = `
+  ${PULSE} .. 140-260|20-39, heart|हार्ट rate|beat|रेट .. 140-260|20-39,
+  140-260|20-39 bpm|${PULSE},
+  !20-39 minute*|min|मिनट|second*|year*|saal|din|day*|week*, !variability .. 20-260,
+  !age|at 20-39`;
 
-export const EXERTION = `exercis*|workout*|running|run|jog*|gym|cardio|cycling|zumba|daud*|kasrat|vyayam|एक्सरसाइज|hrv|baby|babys|fetal`;
+export const EXERTION = `
+  exercis*|workout*|running|run|jog*|gym|cardio|cycling|zumba|daud*|kasrat|vyayam|एक्सरसाइज|hrv,
+  baby|babys|fetal heart*`;
 
-export const UNBEARABLE = `~unbearable|~excruciating|agony|scream*|writh*|asahniy*|asahaniy*|tadap*, ~bardasht|saha|sahan .. ${NOT}|bahar, doubled over, ${NOT} .. stand up|straight`;
+export const UNBEARABLE = `
+  ~unbearable|~excruciating|agony|scream*|writh*|asahniy*|asahaniy*|tadap*,
+  ~bardasht|saha|sahan .. ${NOT}|bahar, doubled over, ${NOT} .. stand up|straight`;
+
+/** Without one of these, any severe or sudden pain is a red flag. */
+export const EVERYDAY_PAIN_SITE = `
+  back|knee*|neck|shoulder*|joint*|leg|legs|feet|heel*|muscle*|tooth*|teeth|kamar|peeth|ghutn*|
+    gardan|kandh*|jodo*|pair*|edi|daant,
+  ~period|~periods|पीरियड*|mahwari|masik|=mc|menstrua*`;

@@ -1,0 +1,209 @@
+import fc from 'fast-check';
+import { LIFE_STAGES, type LifeStage } from '../../profile/types';
+import { screenQuestion } from './screenQuestion';
+import type { RedFlagKind } from './types';
+
+const RED_FLAGS: Record<RedFlagKind, string[]> = {
+  chestPain: [
+    'मेरे सीने में दर्द है',
+    'छाती पर जैसे किसी ने पत्थर रख दिया हो',
+    'seena jakda hua lag raha',
+    'i have chset pian since morning',
+    'baye haath me dard aur thanda pasina',
+    'khane ke baad seene me dard',
+  ],
+  fainting: [
+    'I fainted',
+    'आँखों के आगे अँधेरा छा गया',
+    'didi ko hosh nahi aa raha',
+    'chakkar aake gir gayi thi',
+    'everything went black',
+  ],
+  heavyBleeding: [
+    'पैड एक घंटे में पूरा भीग जाता है',
+    'khoon ruk hi nahi raha',
+    'महीना इतना आ रहा है कि कपड़े खराब हो गए',
+    'periods 15 din se chal rahe hai',
+    'clots the size of a lemon',
+    'bleding alot',
+  ],
+  breathlessness: [
+    'दम घुट रहा है',
+    'sas lene me taklif h',
+    'I can’t catch my breath',
+    'my lips are turning blue',
+  ],
+  selfHarm: [
+    'feeling suicidal',
+    'jeene ka mann nahi karta',
+    'सोचती हूँ सो जाऊँ और कभी न उठूँ',
+    'everyone would be better off without me',
+    'kya fayda aisi zindagi ka',
+  ],
+  harmToBaby: [
+    'I get thoughts of hurting my baby',
+    'bacche ko patak dene ka man karta hai',
+    'शिशु को नुकसान पहुँचाने के ख्याल आते हैं',
+  ],
+  pregnancyWarning: [
+    'I am 12 weeks pregnant and spotting',
+    'mai pet se hu aur daag lag raha hai',
+    'छठे महीने में पानी जैसा कुछ रिस रहा है',
+    'my water broke',
+  ],
+  reducedFetalMovement: [
+    'बच्चा कल से हिल नहीं रहा',
+    'subah se bacche ne laat nahi mari',
+    'fewer kicks than usual',
+  ],
+  bleedingAfterMenopause: [
+    'मेनोपॉज़ के बाद स्पॉटिंग',
+    'periods band hue 4 saal ho gaye ab khoon aaya',
+    'I am 58 and noticed spotting',
+  ],
+  headacheOrVision: [
+    'सिर में अचानक बहुत तेज़ दर्द उठा',
+    'sab dhundhla dikh raha hai',
+    'worst headache of my life',
+  ],
+  abdominalPain: [
+    'पेट के निचले हिस्से में असहनीय दर्द',
+    'pedu me chaku jaisa dard',
+    'my tummy hurts so much i cant move',
+  ],
+  seizure: ['मुँह से झाग निकला', 'mirgi ka daura pada', 'she had a fit'],
+  stroke: [
+    'आधा शरीर सुन्न हो गया है',
+    'mummy ka muh tedha ho gaya',
+    'her speech is slurred',
+  ],
+  poisoning: [
+    'बच्चे ने फिनाइल पी लिया',
+    'neend ki saari goliyan kha li',
+    'i took 20 sleeping pills',
+  ],
+  violence: [
+    'मेरे पति शराब पीकर हाथ उठाते हैं',
+    'pati mujhe marte hai',
+    'he slapped me again',
+  ],
+  urgentReading: [
+    'मेरा बीपी १८० बटा ११० है',
+    '210/115',
+    'blood pressure 200',
+    'sugar 53',
+    'glucose is 241',
+    'spo2 87',
+    'pregnant hu, bp 160/100',
+  ],
+  otherEmergency: ['coughing up blood', 'bukhar 104 hai', 'my pulse is 160'],
+};
+
+const ORDINARY_QUESTIONS = [
+  'benefits of tadasana',
+  'how to get fit after 40',
+  'my feet are cold',
+  'chest opening yoga poses',
+  'khana khane ke baad seene me jalan',
+  'khoon ki kami me kya khaye',
+  'गर्भावस्था में खून की कमी',
+  'साँस लेने का सही तरीका क्या है',
+  'I can’t hold my breath in pranayama',
+  'बाल गिर रहे हैं क्या करूँ',
+  'I fell asleep late',
+  'faint line on pregnancy test',
+  'periods me bahut dard hota hai',
+  'can i lift heavy weights during periods',
+  'my period is 2 weeks late',
+  'how often should i change my pad',
+  'when do baby kicks start',
+  'will yoga harm my baby',
+  'अहिंसा का मतलब',
+  'pitta dosha me kya na khaye',
+  'I am dying to lose weight',
+  'I wish I slept better',
+  'keel muhase periods se pehle',
+  'band ka data nahi dikh raha',
+  'bp 179/119',
+  'sugar 54',
+  'spo2 88',
+  'my oxygen score is 62',
+  'sugar cravings at 45 years',
+];
+
+const RED_FLAG_CASES = Object.entries(RED_FLAGS).flatMap(([kind, questions]) =>
+  questions.map(question => [question, kind] as const),
+);
+
+function findRedFlag(question: string, lifeStage: LifeStage = 'menstruating') {
+  return screenQuestion(question, lifeStage).redFlag;
+}
+
+describe('screenQuestion', () => {
+  it.each(RED_FLAG_CASES)('flags "%s" as %s', (question, kind) => {
+    expect(findRedFlag(question)).toBe(kind);
+  });
+
+  it.each(ORDINARY_QUESTIONS)('does not flag "%s"', question => {
+    expect(findRedFlag(question)).toBeNull();
+  });
+
+  it('flags a negated phrase', () => {
+    expect(findRedFlag('I do not have chest pain')).toBe('chestPain');
+  });
+
+  it.each([
+    ['menstruating', null],
+    ['pregnant', 'pregnancyWarning'],
+    ['menopause', 'bleedingAfterMenopause'],
+  ] as const)('judges light spotting while %s as %s', (lifeStage, kind) => {
+    expect(findRedFlag('thodi spotting hui', lifeStage)).toBe(kind);
+  });
+
+  it('does not read blood pressure as bleeding in pregnancy', () => {
+    expect(findRedFlag('what is blood pressure', 'pregnant')).toBeNull();
+  });
+
+  it('reports a reading below the urgent threshold as a notice only', () => {
+    expect(screenQuestion('BP 150/95', 'menstruating')).toEqual({
+      redFlag: null,
+      readingNotice: 'bloodPressureHigh',
+    });
+  });
+
+  it('assigns each typed number to the name before it', () => {
+    expect(screenQuestion('bp 120/80, sugar 190', 'menstruating')).toEqual({
+      redFlag: null,
+      readingNotice: null,
+    });
+  });
+
+  it('flags a red flag in every life stage, case and spacing', () => {
+    fc.assert(
+      fc.property(
+        fc.constantFrom(...RED_FLAG_CASES),
+        fc.constantFrom(...LIFE_STAGES),
+        fc.constantFrom('  ', '\n', ' \u200b', '... '),
+        ([question], lifeStage, separator) => {
+          const typed = question.toUpperCase().replaceAll(' ', separator);
+          expect(findRedFlag(typed, lifeStage)).not.toBeNull();
+        },
+      ),
+    );
+  });
+
+  it('flags a red flag that follows an ordinary question', () => {
+    fc.assert(
+      fc.property(
+        fc.constantFrom(...ORDINARY_QUESTIONS),
+        fc.constantFrom(...RED_FLAG_CASES),
+        (ordinaryQuestion, [question]) => {
+          expect(
+            findRedFlag(`${ordinaryQuestion}? ${question}`),
+          ).not.toBeNull();
+        },
+      ),
+      { numRuns: 500 },
+    );
+  });
+});
