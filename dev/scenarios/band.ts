@@ -51,8 +51,8 @@ export const bandScenarios: Scenarios = {
       supportedMetrics: [],
     });
   },
-  'band-out-of-range': context => seedAbsentBand(context, 3 * HOUR_MS, 82),
-  'band-memory-filling': context => seedAbsentBand(context, 5 * DAY_MS, 14),
+  'band-out-of-range': context => seedAbsentBand(context, 3 * HOUR_MS, 14),
+  'band-memory-filling': context => seedAbsentBand(context, 5 * DAY_MS, 82),
   async 'band-not-recording'(context) {
     await seedProfile(context);
     await pairFakeBand(context, context.bandLink, {

@@ -53,10 +53,6 @@ async function readEachDay(
   return { blocks, isComplete: true };
 }
 
-function includesToday(blocks: readonly DayBlock[]): boolean {
-  return blocks.some(block => block.daysAgo === 0);
-}
-
 async function readBulk(
   { transport, today, earlierDayCount }: SeriesQuery,
   [type, ...payload]: [number, ...number[]],
@@ -66,7 +62,7 @@ async function readBulk(
     { type, payload: Uint8Array.from(payload) },
     reply => {
       const blocks = decode(reply, today);
-      return blocks.length === 0 || includesToday(blocks);
+      return blocks.length === 0 || blocks.some(block => block.daysAgo === 0);
     },
   );
   return {
@@ -90,21 +86,30 @@ async function readSleep(query: SeriesQuery): Promise<SeriesResult> {
 }
 
 async function readTemperature(query: SeriesQuery): Promise<SeriesResult> {
-  const readDays = (earlierDayCount: number): Promise<SeriesResult> =>
-    readBulk(
+  const blocks = new Map<number, DayBlock>();
+  let isComplete = true;
+  async function readDays(earlierDayCount: number): Promise<void> {
+    const result = await readBulk(
       query,
       [BulkType.temperature, earlierDayCount],
       decodeTemperaturePayload,
     );
-  const result = await readDays(query.earlierDayCount);
-  if (query.earlierDayCount === 0 || includesToday(result.blocks)) {
-    return result;
+    result.blocks.forEach(block => blocks.set(block.daysAgo, block));
+    isComplete &&= result.isComplete;
+  }
+
+  await readDays(query.earlierDayCount);
+  // Each day has its own frame, and a lost frame looks like a day without data.
+  if (isComplete && blocks.size <= query.earlierDayCount) {
+    await readDays(query.earlierDayCount);
   }
   // Some firmware leaves today out of a request for earlier days.
-  const todayResult = await readDays(0);
+  if (query.earlierDayCount > 0 && !blocks.has(0)) {
+    await readDays(0);
+  }
   return {
-    blocks: [...result.blocks, ...todayResult.blocks],
-    isComplete: result.isComplete && todayResult.isComplete,
+    blocks: [...blocks.values()].sort((a, b) => b.daysAgo - a.daysAgo),
+    isComplete,
   };
 }
 

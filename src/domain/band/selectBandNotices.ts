@@ -51,20 +51,26 @@ function selectMemoryNotice(
     : { kind: 'memoryFilling', dayCount };
 }
 
+function selectBatteryNotice(
+  { battery, lastSyncAt }: PairedBand,
+  now: Timestamp,
+): BandNotice | null {
+  const isCurrent = now - lastSyncAt < DAY_MS;
+  return isCurrent && battery !== null && battery <= LOW_BATTERY_PERCENT
+    ? { kind: 'lowBattery', percent: battery }
+    : null;
+}
+
 /** Returns what she should know about `band`, most pressing first. */
 export function selectBandNotices(
   band: PairedBand,
   problem: SyncProblem | null,
   now: Timestamp,
 ): BandNotice[] {
-  const batteryNotice: BandNotice | null =
-    band.battery !== null && band.battery <= LOW_BATTERY_PERCENT
-      ? { kind: 'lowBattery', percent: band.battery }
-      : null;
   return [
     selectSyncNotice(band, problem, now),
     // The warning waits for a failed sync, since a successful one clears it.
     problem && selectMemoryNotice(band, now),
-    batteryNotice,
+    selectBatteryNotice(band, now),
   ].filter(notice => notice !== null);
 }

@@ -69,7 +69,7 @@ export const band = {
   },
   series: {
     hr: 'Pulse',
-    hrv: 'Heartbeat variation',
+    hrv: 'Heartbeat flexibility',
     rhr: 'Resting pulse',
     spo2: 'Blood oxygen',
     skinTemp: 'Skin temperature',

@@ -12,6 +12,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import type { IconGlyph } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { Column } from '../../components/Stack';
 import type { BandNotice } from '../../domain/band/selectBandNotices';
 import {
   useBandStatusQuery,
@@ -78,17 +79,21 @@ function getNoticeText(
   }
 }
 
-/** One card for each thing that keeps the band's data from arriving. */
+/** A card with each thing that keeps the band's data from arriving. */
 export function BandNotices(): ReactNode {
   const { t } = useTranslation();
   const { data: status } = useBandStatusQuery();
   const [syncBand] = useSyncBandMutation();
 
-  return status?.notices.map(notice => {
+  if (!status?.notices.length) {
+    return null;
+  }
+
+  const rows = status.notices.map(notice => {
     const { kind } = notice;
     const { title, message } = getNoticeText(notice, t);
     return (
-      <Card key={kind} role="status">
+      <Column key={kind}>
         <ListRow
           icon={NOTICE_ICONS[kind]}
           tone={NOTICE_TONES[kind] ?? tones.warning}
@@ -112,7 +117,8 @@ export function BandNotices(): ReactNode {
             onPress={() => syncBand()}
           />
         )}
-      </Card>
+      </Column>
     );
   });
+  return <Card role="status">{rows}</Card>;
 }

@@ -21,9 +21,9 @@ export function PairingActions({
   const continueButton = (
     <Button label={t('common.continue')} onPress={onClose} />
   );
-  const searchButton = (
+  const renderSearchButton = (variant: 'primary' | 'secondary'): ReactNode => (
     <Button
-      variant="secondary"
+      variant={variant}
       icon={IconRefresh}
       label={t('band.searchAgain')}
       onPress={startScan}
@@ -43,7 +43,9 @@ export function PairingActions({
     case 'saving':
       return null;
     case 'scanned':
-      return searchButton;
+      return renderSearchButton(
+        step.bands.some(band => band.isRecognized) ? 'secondary' : 'primary',
+      );
     case 'connecting':
     case 'reading':
       return (
@@ -76,19 +78,19 @@ export function PairingActions({
     case 'bluetoothUnsupported':
       return continueButton;
     case 'unsupportedDevice':
-      return searchButton;
+      return renderSearchButton('primary');
     case 'permissionDenied':
       return (
         <>
           <Button label={t('common.openSettings')} onPress={openSettings} />
-          {searchButton}
+          {renderSearchButton('secondary')}
         </>
       );
     case 'connectionFailed':
       return (
         <>
           {retryButton}
-          {searchButton}
+          {renderSearchButton('secondary')}
         </>
       );
     default:

@@ -14,7 +14,7 @@ import { colors, radii, shadows, tones, type Tone } from '../../theme';
 
 const MAX_DIAMETER = 264;
 /** Leaves room for the text and the first result on a short phone. */
-const MAX_HEIGHT_FRACTION = 0.29;
+const MAX_HEIGHT_FRACTION = 0.28;
 const RING_SCALES = [1, 0.75, 0.52];
 const MEDALLION_SCALE = 0.34;
 const PULSE_MS = 2200;
@@ -61,7 +61,7 @@ export function PairingHero({
   const diameter = Math.min(MAX_DIAMETER, height * MAX_HEIGHT_FRACTION);
   const medallionDiameter = diameter * MEDALLION_SCALE;
   return (
-    <Column gap={4} align="center" style={styles.hero}>
+    <Column gap={10} align="center" style={styles.hero}>
       <View
         aria-hidden
         style={[styles.center, { width: diameter, height: diameter }]}

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { SyncProblem } from '../../domain/band/types';
 import type { Timestamp } from '../../domain/dates';
 import type { ServiceContext } from '../context';
+import { createContextState } from '../createContextState';
 import type {
   BandHistory,
   BandInfo,
@@ -33,21 +34,15 @@ interface BandRuntime extends BandState {
   abortController: AbortController;
 }
 
-const runtimes = new WeakMap<ServiceContext, BandRuntime>();
-
-export function getBandRuntime(context: ServiceContext): BandRuntime {
-  const runtime = runtimes.get(context) ?? {
-    connection: null,
-    progress: null,
-    problem: null,
-    candidate: null,
-    queuedSync: null,
-    mutex: new Mutex(),
-    abortController: new AbortController(),
-  };
-  runtimes.set(context, runtime);
-  return runtime;
-}
+export const getBandRuntime = createContextState<BandRuntime>(() => ({
+  connection: null,
+  progress: null,
+  problem: null,
+  candidate: null,
+  queuedSync: null,
+  mutex: new Mutex(),
+  abortController: new AbortController(),
+}));
 
 export function updateBandState(
   context: ServiceContext,

@@ -138,6 +138,7 @@ export async function pairBand(
     await updateDailyInsights(context);
     runtime.candidate = null;
     updateBandState(context, { problem: null });
+    context.events.emit('change', ['insights']);
     await startBackgroundMonitor(context);
   });
   // The band can have left while she considered the question.

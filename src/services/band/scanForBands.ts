@@ -1,8 +1,9 @@
 import { SECOND_MS } from '../../domain/dates';
 import type { ServiceContext } from '../context';
 import { BandLinkError, type DiscoveredBand } from '../devices/bandLink';
+import { expectPermissionDialog } from '../pin/permissionDialog';
 
-export const SCAN_TIMEOUT_MS = 15 * SECOND_MS;
+const SCAN_TIMEOUT_MS = 15 * SECOND_MS;
 
 /**
  * Asks for permission, then scans until the timeout or until `signal` aborts.
@@ -10,10 +11,12 @@ export const SCAN_TIMEOUT_MS = 15 * SECOND_MS;
  * never moves while she aims at it.
  */
 export async function scanForBands(
-  { bandLink }: ServiceContext,
+  context: ServiceContext,
   onBands: (bands: DiscoveredBand[]) => void,
   signal: AbortSignal,
 ): Promise<void> {
+  const { bandLink } = context;
+  expectPermissionDialog(context);
   if ((await bandLink.requestPermission()) !== 'granted') {
     throw new BandLinkError('permissionDenied');
   }

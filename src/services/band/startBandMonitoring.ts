@@ -12,7 +12,7 @@ import { startBackgroundMonitor } from './startBackgroundMonitor';
 import { storeLiveBatch } from './storeBandData';
 import { syncBand } from './syncBand';
 
-export const SYNC_INTERVAL_MS = 15 * MINUTE_MS;
+const SYNC_INTERVAL_MS = 15 * MINUTE_MS;
 
 /** Runs `task` in turn with the syncs, unless no band is paired. */
 function runForPairedBand(

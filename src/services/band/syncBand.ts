@@ -34,6 +34,9 @@ async function transferHistory(
     storeHistory(sql, band, history, { readAt, now: clock.getTime() }),
   );
   await updateDailyInsights(context);
+  if (band.supportedMetrics.join() !== pairedBand.supportedMetrics.join()) {
+    context.events.emit('change', ['insights']);
+  }
   updateBandState(context, {
     problem: history.incompleteSeries.length > 0 ? 'partialSync' : null,
   });

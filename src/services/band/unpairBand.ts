@@ -7,5 +7,6 @@ export function unpairBand(context: ServiceContext): Promise<void> {
   return interruptBandTasks(context, async () => {
     await context.backgroundMonitor.stop();
     await context.database.write(deletePairedBand);
+    context.events.emit('change', ['insights']);
   });
 }
