@@ -73,7 +73,7 @@ export function seedPeriods(
 
 /**
  * Shapes a fake band's nights around an ovulation 13 days before each period,
- * with night-to-night noise, a slow drift and an occasional night off the wrist.
+ * with night-to-night noise of about 0.17 °C and a slow drift.
  * `nextStarts` includes the period that is still to come.
  */
 export function shapeOvulatoryNights(nextStarts: readonly IsoDate[]): ShapeDay {
@@ -85,8 +85,8 @@ export function shapeOvulatoryNights(nextStarts: readonly IsoDate[]): ShapeDay {
       : 0;
     const lutealShare = clamp(lutealDay / 3, 0, 1);
     const noise =
-      0.4 * sampleNoise(dayIndex, 21) +
-      0.15 * sampleNoise(Math.floor(dayIndex / 4), 22);
+      0.4 * sampleNoise(dayIndex, 26) +
+      0.15 * sampleNoise(Math.floor(dayIndex / 4), 27);
     return {
       skinTemp: USUAL_FAKE_DAY.skinTemp + LUTEAL_RISE_C * lutealShare + noise,
       rhr: Math.round(
@@ -96,7 +96,6 @@ export function shapeOvulatoryNights(nextStarts: readonly IsoDate[]): ShapeDay {
         USUAL_FAKE_DAY.hrv * (1 - 0.1 * lutealShare) +
           8 * sampleNoise(dayIndex, 24),
       ),
-      ...(sampleNoise(dayIndex, 25) > 0.6 && { wearHours: 0, sleepMin: 0 }),
     };
   };
 }

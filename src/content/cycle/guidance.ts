@@ -209,7 +209,7 @@ export const CYCLE_GUIDANCE: Record<GuidanceTopic, Guidance> = {
       en: 'Waiting can be worrying. A few slow breaths before bed help you settle.',
       hi: 'इंतज़ार में चिंता होना स्वाभाविक है। सोने से पहले कुछ धीमी साँसें मन को शांत करती हैं।',
     },
-    practiceGoal: 'calm',
+    practiceGoal: 'rest',
   },
   perimenopause: {
     meaning: {

@@ -1,4 +1,5 @@
 import { addDays, countDaysBetween, type IsoDate } from '../dates';
+import { computeMedian } from '../statistics';
 import { ABSENT_PERIOD_DAYS } from './bleedingNotices';
 import { findStageOn, hasContraceptionBetween } from './lifeStages';
 import {
@@ -6,7 +7,7 @@ import {
   selectNights,
   type Night,
 } from './ovulation/selectNights';
-import { LOW_NIGHT_COUNT } from './ovulation/temperatureRule';
+import { HIGH_NIGHT_COUNT, LOW_NIGHT_COUNT } from './ovulation/temperatureRule';
 import { getCycleState, type CycleState } from './summarizeCycle';
 import type { Cycle, CycleHistory, ObservedCycle } from './types';
 import {
@@ -31,7 +32,12 @@ export type CyclePattern = 'irregular' | 'long' | 'short';
 
 /** What the current cycle's phases rest on; `watching` has enough nights but no clear rise. */
 export type PhaseEvidence =
-  'confirmed' | 'watching' | 'fewNights' | 'unknownLength' | 'contraception';
+  | 'confirmed'
+  | 'watching'
+  | 'tooEarly'
+  | 'fewNights'
+  | 'unknownLength'
+  | 'contraception';
 
 export interface SuspectedMissedLog extends ObservedCycle {
   /** The middle of the cycle, where the missing period would start. */
@@ -78,6 +84,11 @@ export function buildCycleOverview(
       : [];
   return {
     ...state,
+    // Her past cycles keep their usual length in a life stage without cycles.
+    usualLengthDays:
+      countedLengths.length > 0
+        ? Math.round(computeMedian(countedLengths))
+        : state.usualLengthDays,
     delayPrompt: findDelayPrompt(history, state, today),
     pattern: cycle && findPattern(history, state, countedLengths),
     suspectedMissedLog:
@@ -114,7 +125,13 @@ function getEvidence(
   if (cycle.ovulation.source === 'temp') {
     return 'confirmed';
   }
-  return nights.length >= LOW_NIGHT_COUNT ? 'watching' : 'fewNights';
+  if (nights.length < LOW_NIGHT_COUNT) {
+    return 'fewNights';
+  }
+  return countDaysBetween(cycle.ovulation.date, cycle.lastDate) <
+    HIGH_NIGHT_COUNT
+    ? 'tooEarly'
+    : 'watching';
 }
 
 function findDelayPrompt(

@@ -7,10 +7,10 @@ export const cycle = {
   day: 'Day',
   cycleDay: 'Cycle day {{day}}',
   dateRange: '{{first}} to {{last}}',
-  notContraception:
+  estimateNote:
     'Dashed days are estimates. Do not use this calendar to avoid pregnancy.',
-  notContraceptionShort:
-    'Tap a day to log it. Do not use this app to avoid pregnancy.',
+  logNote:
+    'Tap a day to log it. This calendar must never be used to avoid pregnancy.',
   phases: {
     menstruation: 'Period',
     follicular: 'Follicular',
@@ -45,7 +45,7 @@ export const cycle = {
     },
     late: {
       title: 'Later than usual',
-      hint: 'This happens now and then',
+      hint: 'Past the likely dates',
       pill: 'period is late',
     },
   },
@@ -55,7 +55,7 @@ export const cycle = {
     notLogged: 'No period logged for {{days}} days',
     started: 'Period began {{date}}',
     warmerSince: 'Skin warmer since {{date}}',
-    estimated: 'Estimated from your dates',
+    estimated: 'Calendar estimate',
   },
   noPeriod: {
     title: 'When did your last period start?',
@@ -130,6 +130,11 @@ export const cycle = {
       title: 'An estimate for now',
       message:
         'Skin warms slightly after ovulation. No clear rise has shown in this cycle so far. A wrist can miss it, so that alone is no cause for worry.',
+    },
+    tooEarly: {
+      title: 'Watching for warmer nights',
+      message:
+        'Skin warms slightly after ovulation, which is likely around {{date}}. Until three warmer nights show it, the date is an estimate.',
     },
     fewNights: {
       title: 'From your dates, for now',

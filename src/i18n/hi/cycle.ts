@@ -10,10 +10,9 @@ export const cycle: Translation<typeof source> = {
   day: 'दिन',
   cycleDay: 'चक्र का दिन {{day}}',
   dateRange: '{{first}} से {{last}}',
-  notContraception:
+  estimateNote:
     'टूटी रेखा वाले दिन अनुमान हैं। गर्भ से बचने के लिए इस कैलेंडर का सहारा न लें।',
-  notContraceptionShort:
-    'दर्ज करने के लिए किसी दिन को छुएँ। गर्भ से बचने के लिए इस ऐप का सहारा न लें।',
+  logNote: 'दर्ज करने के लिए किसी दिन को छुएँ। गर्भ से बचने के लिए इस ऐप का सहारा न लें।',
   phases: {
     menstruation: 'पीरियड',
     follicular: 'फ़ॉलिक्युलर',
@@ -48,7 +47,7 @@ export const cycle: Translation<typeof source> = {
     },
     late: {
       title: 'पीरियड में देरी',
-      hint: 'ऐसा कभी-कभी होता है',
+      hint: 'अनुमानित तारीखें निकल गईं',
       pill: 'पीरियड में देरी',
     },
   },
@@ -58,7 +57,7 @@ export const cycle: Translation<typeof source> = {
     notLogged: '{{days}} दिन से कोई पीरियड दर्ज नहीं',
     started: 'पीरियड {{date}} को आया',
     warmerSince: '{{date}} से त्वचा थोड़ी गरम',
-    estimated: 'आपकी तारीखों से अनुमान',
+    estimated: 'कैलेंडर से अनुमान',
   },
   noPeriod: {
     title: 'आपका पिछला पीरियड कब शुरू हुआ था?',
@@ -132,6 +131,11 @@ export const cycle: Translation<typeof source> = {
       title: 'अभी यह अनुमान है',
       message:
         'ओव्यूलेशन के बाद त्वचा थोड़ी गरम हो जाती है। इस चक्र में अब तक साफ़ बढ़त नहीं दिखी। कलाई पर यह कई बार पकड़ में नहीं आती, इसलिए सिर्फ़ इससे चिंता न करें।',
+    },
+    tooEarly: {
+      title: 'गरम रातों का इंतज़ार है',
+      message:
+        'ओव्यूलेशन {{date}} के आसपास होने का अनुमान है। उसके बाद त्वचा थोड़ी गरम हो जाती है। तीन गरम रातें दिखने तक यह तारीख अनुमान ही है।',
     },
     fewNights: {
       title: 'अभी आपकी तारीखों से',

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { InfoNote } from '../../components/InfoNote';
+import { MonthGrid } from '../../components/MonthGrid';
 import { Pill } from '../../components/Pill';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Column, Row } from '../../components/Stack';
@@ -11,18 +12,23 @@ import {
   countSymptomDays,
   type CalendarDay,
 } from '../../domain/cycle/calendarDays';
-import { CYCLE_PHASES } from '../../domain/cycle/types';
-import { getMonthStart, type IsoDate } from '../../domain/dates';
+import {
+  countDaysBetween,
+  getMonthStart,
+  type IsoDate,
+} from '../../domain/dates';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
 import { useToday } from '../../hooks/useToday';
 import { useCycleMonthQuery } from '../../store/slices/cycleSlice';
-import { colors, radii, tones } from '../../theme';
-import { LogMark } from './CalendarDayCell';
-import { CycleMonthGrid, useGridOverhang } from './CycleMonthGrid';
+import { colors, sizes, tones } from '../../theme';
+import { CalendarDayCell } from './CalendarDayCell';
+import { CalendarLegend } from './CalendarLegend';
 
 const FUTURE_MONTH_COUNT = 3;
 const GRID_PADDING = 8;
-const CARD_BORDER_WIDTH = 1;
+
+/** Seven touch targets, the card's border and room for rounding. */
+const MIN_CARD_WIDTH = 7 * sizes.touchTarget + 4;
 
 interface CalendarCardProps {
   hasPrediction: boolean;
@@ -36,12 +42,28 @@ export function CalendarCard({
   const { t } = useTranslation();
   const today = useToday();
   const { gutter } = useScreenPadding();
-  const [monthOverride, setMonthOverride] = useState<IsoDate | null>(null);
-  const month = monthOverride ?? getMonthStart(today);
+  const { width } = useWindowDimensions();
+  // Null follows the current month across midnight.
+  const [chosenMonth, setChosenMonth] = useState<IsoDate | null>(null);
+  const month = chosenMonth ?? getMonthStart(today);
   const monthQuery = useCycleMonthQuery(month);
   const days = monthQuery.data ?? [];
-  const overhang = useGridOverhang(gutter + CARD_BORDER_WIDTH + GRID_PADDING);
-  const hasEstimate = days.some(day => day.isEstimate);
+  // Negative on a narrow phone, where the card reaches into the gutters.
+  const spareWidth = Math.min(
+    GRID_PADDING,
+    (width - MIN_CARD_WIDTH) / 2 - gutter,
+  );
+
+  function renderDay(date: IsoDate): ReactNode {
+    const day = monthQuery.currentData?.[countDaysBetween(month, date)];
+    return (
+      <CalendarDayCell
+        day={day ?? { date, phase: null, isEstimate: false, log: null }}
+        today={today}
+        onPress={onDayPress}
+      />
+    );
+  }
 
   if (monthQuery.isError) {
     return <QueryFallback query={monthQuery} />;
@@ -52,73 +74,33 @@ export function CalendarCard({
         style={[
           styles.card,
           {
-            paddingHorizontal: Math.max(0, GRID_PADDING - overhang),
-            marginHorizontal: Math.min(0, GRID_PADDING - overhang),
+            paddingHorizontal: Math.max(0, spareWidth),
+            marginHorizontal: Math.min(0, spareWidth),
           },
         ]}
       >
-        <CycleMonthGrid
+        <MonthGrid
           month={month}
           lastMonth={getMonthStart(
             today,
             hasPrediction ? FUTURE_MONTH_COUNT : 0,
           )}
-          highlightedDate={today}
           onMonthChange={next =>
-            setMonthOverride(next === getMonthStart(today) ? null : next)
+            setChosenMonth(next === getMonthStart(today) ? null : next)
           }
-          onDayPress={onDayPress}
+          renderDay={renderDay}
         />
-        <Legend days={days} />
+        <CalendarLegend days={days} />
         <MonthSymptoms days={days} />
       </Card>
       <InfoNote
         text={t(
-          hasEstimate
-            ? 'cycle.notContraception'
-            : 'cycle.notContraceptionShort',
+          days.some(day => day.isEstimate)
+            ? 'cycle.estimateNote'
+            : 'cycle.logNote',
         )}
       />
     </>
-  );
-}
-
-function Legend({ days }: { days: readonly CalendarDay[] }): ReactNode {
-  const { t } = useTranslation();
-  const phases = CYCLE_PHASES.filter(phase =>
-    days.some(day => day.phase === phase),
-  );
-  return (
-    <Row gap={4} isWrapping style={styles.legend}>
-      {phases.map(phase => (
-        <LegendItem key={phase} label={t(`cycle.phases.${phase}`)}>
-          <View
-            style={[styles.swatch, { backgroundColor: tones[phase].mark }]}
-          />
-        </LegendItem>
-      ))}
-      <LegendItem label={t('cycle.calendar.bleeding')}>
-        <LogMark hasBleeding />
-      </LegendItem>
-      <LegendItem label={t('cycle.calendar.otherLog')}>
-        <LogMark hasBleeding={false} />
-      </LegendItem>
-    </Row>
-  );
-}
-
-function LegendItem({
-  label,
-  children,
-}: {
-  label: string;
-  children: ReactNode;
-}): ReactNode {
-  return (
-    <Row gap={5}>
-      {children}
-      <AppText variant="caption">{label}</AppText>
-    </Row>
   );
 }
 
@@ -148,8 +130,6 @@ function MonthSymptoms({ days }: { days: readonly CalendarDay[] }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingTop: 6 },
-  legend: { columnGap: 12, paddingHorizontal: 10 },
-  swatch: { width: 10, height: 10, borderRadius: radii.pill },
   symptoms: {
     marginHorizontal: 10,
     paddingTop: 12,

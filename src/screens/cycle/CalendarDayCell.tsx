@@ -17,7 +17,6 @@ const MAX_FONT_SCALE = 1.3;
 interface CalendarDayCellProps {
   day: CalendarDay;
   today: IsoDate;
-  isHighlighted: boolean;
   onPress: (date: IsoDate) => void;
 }
 
@@ -30,10 +29,10 @@ interface CellColors {
 function getCellColors(
   { phase, isEstimate }: CalendarDay,
   isFuture: boolean,
-  isHighlighted: boolean,
+  isToday: boolean,
 ): CellColors {
   const tone = tones[phase ?? 'primary'];
-  if (isHighlighted) {
+  if (isToday) {
     return {
       fill: tone.text,
       border: isEstimate ? colors.white : tone.text,
@@ -60,17 +59,17 @@ function getCellColors(
 export function CalendarDayCell({
   day,
   today,
-  isHighlighted,
   onPress,
 }: CalendarDayCellProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormats();
   const { date, phase, isEstimate, log } = day;
+  const isToday = date === today;
   const isFuture = date > today;
-  const { fill, border, text } = getCellColors(day, isFuture, isHighlighted);
+  const { fill, border, text } = getCellColors(day, isFuture, isToday);
   const label = [
     formatDate(date),
-    date === today && t('common.today'),
+    isToday && t('common.today'),
     phase && t(`cycle.phases.${phase}`),
     isEstimate && t('cycle.calendar.estimated'),
     log && t(`cycle.flows.${log.flow}`),
@@ -92,7 +91,7 @@ export function CalendarDayCell({
         ]}
       >
         <AppText
-          weight={isHighlighted ? 'semiBold' : 'medium'}
+          weight={isToday ? 'semiBold' : 'medium'}
           color={text}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
@@ -102,7 +101,7 @@ export function CalendarDayCell({
           <View style={styles.mark}>
             <LogMark
               hasBleeding={log.flow !== 'none'}
-              color={isHighlighted ? colors.white : undefined}
+              color={isToday ? colors.white : undefined}
             />
           </View>
         )}

@@ -16,6 +16,12 @@ import { tones } from '../../theme';
 import { PromptCard } from './PromptCard';
 import { TemperatureChart } from './TemperatureChart';
 
+const CHART_EVIDENCE: readonly PhaseEvidence[] = [
+  'confirmed',
+  'watching',
+  'tooEarly',
+];
+
 /** Says whether the phases come from her temperature or from the calendar. */
 export function EvidenceSection({
   overview,
@@ -45,7 +51,7 @@ export function EvidenceSection({
   }
 
   const messageKey = getMessageKey(evidence);
-  const hasChart = evidence === 'confirmed' || evidence === 'watching';
+  const hasChart = CHART_EVIDENCE.includes(evidence);
   const ovulationDate = cycle.ovulation?.date ?? cycle.startDate;
   return (
     <>

@@ -46,10 +46,10 @@ async function changeLog(
     await updatePeriods(sql, date);
     return loadBleedingNotices(sql, getToday(context));
   });
-  context.events.emit('change', ['cycle']);
   // The log is stored, so a failure here is not a failed save; the scores stay marked as stale.
   await updateDailyInsights(context).catch(error =>
     context.events.emit('error', error),
   );
+  context.events.emit('change', ['cycle']);
   return notices;
 }

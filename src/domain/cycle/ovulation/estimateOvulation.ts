@@ -33,15 +33,10 @@ export function estimateOvulation(
       : { cycleDay: calendarDay, source: 'calendar' };
   }
 
-  const getLikelihood = createRiseLikelihood(nights);
-  const prior = listCandidates(timing);
-  const posterior = prior.map(({ cycleDay, weight }) => ({
-    cycleDay,
-    weight: weight * (getLikelihood(cycleDay) + NO_RISE_ODDS),
-  }));
-  const cycleDay = findMedianDay(posterior);
-  const bayesFactor = sumWeights(posterior) / sumWeights(prior) - NO_RISE_ODDS;
-
+  const { cycleDay, bayesFactor } = weighCandidates(
+    listCandidates(timing),
+    createRiseLikelihood(nights),
+  );
   if (
     bayesFactor >= MIN_BAYES_FACTOR &&
     meetsTemperatureRule(nights, cycleDay)
@@ -49,6 +44,31 @@ export function estimateOvulation(
     return { cycleDay, source: 'temp' };
   }
   return calendarDay === null ? null : { cycleDay, source: 'calendar' };
+}
+
+/** Returns the posterior median, and how much better a rise on any day fits than no rise. */
+function weighCandidates(
+  prior: readonly Candidate[],
+  getLogLikelihood: (cycleDay: number) => number,
+): { cycleDay: number; bayesFactor: number } {
+  const logLikelihoods = prior.map(({ cycleDay }) =>
+    getLogLikelihood(cycleDay),
+  );
+  // Dividing every likelihood by the largest keeps the weights finite.
+  const logScale = Math.max(0, ...logLikelihoods);
+  const noRiseWeight = NO_RISE_ODDS * Math.exp(-logScale);
+  const posterior = prior.map(({ cycleDay, weight }, index) => ({
+    cycleDay,
+    weight:
+      weight *
+      (Math.exp((logLikelihoods[index] ?? NaN) - logScale) + noRiseWeight),
+  }));
+  return {
+    cycleDay: findMedianDay(posterior),
+    bayesFactor:
+      (Math.exp(logScale) * sumWeights(posterior)) / sumWeights(prior) -
+      NO_RISE_ODDS,
+  };
 }
 
 function sumWeights(candidates: readonly Candidate[]): number {

@@ -1,4 +1,9 @@
-import { clamp, computeMean, computeMedian } from '../../statistics';
+import {
+  clamp,
+  computeMean,
+  computeMedian,
+  computeSum,
+} from '../../statistics';
 import type { Night } from './selectNights';
 import { MIN_RISE_C } from './temperatureRule';
 
@@ -19,14 +24,17 @@ const CLIP_NOISE_MULTIPLE = 2;
  */
 const NOISE_PER_DIFFERENCE = 0.89 * Math.SQRT2;
 
-/** Uses the differences between successive nights, which one rise barely changes. */
+/** Uses the differences between successive nights, less the one that may be the rise. */
 function estimateNoise(nights: readonly Night[]): number {
   const differences = nights
     .slice(1)
     .map((night, index) =>
       Math.abs(night.skinTemp - (nights[index]?.skinTemp ?? NaN)),
     );
-  return Math.max(MIN_NOISE_C, NOISE_PER_DIFFERENCE * computeMean(differences));
+  const rise = Math.min(TYPICAL_RISE_C, Math.max(...differences));
+  const meanDifference =
+    (computeSum(differences) - rise) / (differences.length - 1);
+  return Math.max(MIN_NOISE_C, NOISE_PER_DIFFERENCE * meanDifference);
 }
 
 /** Returns the temperatures around a mean of zero, with outliers clipped. */
@@ -40,9 +48,17 @@ function centerTemperatures(nights: readonly Night[], noise: number): number[] {
   return clipped.map(value => value - mean);
 }
 
+/** Returns the log of the mean of the exponentials, which overflow on steady nights. */
+function computeLogMeanExp(logs: readonly number[]): number {
+  const maximum = Math.max(...logs);
+  return (
+    maximum + Math.log(computeMean(logs.map(log => Math.exp(log - maximum))))
+  );
+}
+
 /**
- * Returns a function that tells how much likelier `nights` are with a rise
- * after a given cycle day than with no rise. `nights` has three or more items.
+ * Returns a function that gives the log of how much likelier `nights` are with
+ * a rise after a cycle day than with no rise. `nights` has three or more items.
  */
 export function createRiseLikelihood(
   nights: readonly Night[],
@@ -53,30 +69,26 @@ export function createRiseLikelihood(
   );
   const temperatures = centerTemperatures(fittedNights, noise);
 
-  function computeRatio(ovulationDay: number, rampNightCount: number): number {
-    let levelSum = 0;
-    let levelSquareSum = 0;
-    let productSum = 0;
-    fittedNights.forEach(({ cycleDay }, index) => {
-      if (cycleDay > ovulationDay) {
-        const level = Math.min(1, (cycleDay - ovulationDay) / rampNightCount);
+  return ovulationDay => {
+    const logRatios: number[] = [];
+    for (const rampNightCount of RAMP_NIGHT_COUNTS) {
+      let levelSum = 0;
+      let levelSquareSum = 0;
+      let productSum = 0;
+      fittedNights.forEach(({ cycleDay }, index) => {
+        const level = clamp((cycleDay - ovulationDay) / rampNightCount, 0, 1);
         levelSum += level;
         levelSquareSum += level * level;
         productSum += level * (temperatures[index] ?? NaN);
-      }
-    });
-    const levelVariation = levelSquareSum - levelSum ** 2 / fittedNights.length;
-    return computeMean(
-      RISES_C.map(rise => {
+      });
+      const levelVariation =
+        levelSquareSum - levelSum ** 2 / fittedNights.length;
+      for (const rise of RISES_C) {
         // How far this rise lowers the sum of squared residuals below that of a flat line.
         const reduction = 2 * rise * productSum - rise ** 2 * levelVariation;
-        return Math.exp(reduction / (2 * noise ** 2));
-      }),
-    );
-  }
-
-  return ovulationDay =>
-    computeMean(
-      RAMP_NIGHT_COUNTS.map(count => computeRatio(ovulationDay, count)),
-    );
+        logRatios.push(reduction / (2 * noise ** 2));
+      }
+    }
+    return computeLogMeanExp(logRatios);
+  };
 }

@@ -2,7 +2,7 @@ import { computeMean } from '../../statistics';
 import type { Night } from './selectNights';
 
 export const LOW_NIGHT_COUNT = 6;
-const HIGH_NIGHT_COUNT = 3;
+export const HIGH_NIGHT_COUNT = 3;
 export const MIN_RISE_C = 0.2;
 
 /** In floating point, 34.3 - 34.1 is just below 0.2. */

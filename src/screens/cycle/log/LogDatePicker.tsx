@@ -3,18 +3,17 @@ import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { DatePicker } from '../../../components/DatePicker';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Stack';
 import { Touchable } from '../../../components/Touchable';
-import { addDays, getMonthStart, type IsoDate } from '../../../domain/dates';
+import { addDays, type IsoDate } from '../../../domain/dates';
 import { useFormats } from '../../../hooks/useFormats';
-import { useScreenPadding } from '../../../hooks/useScreenPadding';
 import { useToday } from '../../../hooks/useToday';
 import { colors, radii } from '../../../theme';
-import { CycleMonthGrid, useGridOverhang } from '../CycleMonthGrid';
 
 interface LogDatePickerProps {
   date: IsoDate;
@@ -31,14 +30,11 @@ export function LogDatePicker({
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormats();
   const today = useToday();
-  const overhang = useGridOverhang(useScreenPadding().gutter);
-  const [expandedMonth, setExpandedMonth] = useState(
-    isInitiallyExpanded ? getMonthStart(date) : null,
-  );
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const dateText = formatRelativeDate(date, today);
 
   function selectDate(selectedDate: IsoDate): void {
-    setExpandedMonth(null);
+    setIsExpanded(false);
     onChange(selectedDate);
   }
 
@@ -52,10 +48,8 @@ export function LogDatePicker({
         />
         <Touchable
           aria-label={`${dateText}, ${t('cycle.log.chooseDate')}`}
-          aria-expanded={expandedMonth !== null}
-          onPress={() =>
-            setExpandedMonth(expandedMonth ? null : getMonthStart(date))
-          }
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
           style={styles.date}
         >
           <Icon icon={IconCalendar} size={18} />
@@ -70,17 +64,7 @@ export function LogDatePicker({
           onPress={() => selectDate(addDays(date, 1))}
         />
       </Row>
-      {expandedMonth && (
-        <View style={{ marginHorizontal: -overhang }}>
-          <CycleMonthGrid
-            month={expandedMonth}
-            lastMonth={getMonthStart(today)}
-            highlightedDate={date}
-            onMonthChange={setExpandedMonth}
-            onDayPress={selectDate}
-          />
-        </View>
-      )}
+      {isExpanded && <DatePicker selectedDate={date} onSelect={selectDate} />}
     </>
   );
 }
