@@ -25,23 +25,30 @@ function describeStatus(
     : status;
 }
 
+function describeDetails(
+  report: DailyReport,
+  profile: ScoreProfile,
+  { t, language }: Wording,
+): string[] {
+  const state = getScoreState(report, profile);
+  const { explanation } = describeScore(language, report, profile);
+  if (state.kind === 'notice') {
+    return [explanation, t(`safety.${state.notice.kind}.message`)];
+  }
+  return state.kind === 'scored' && state.finding
+    ? [explanation, getAdvice(report, state.finding).action[language]]
+    : [explanation];
+}
+
 function describeProfile(
   report: DailyReport,
   profile: ScoreProfile,
   wording: Wording,
 ): string[] {
-  const { t, language } = wording;
-  const state = getScoreState(report, profile);
-  const paragraphs = [
+  return [
     describeStatus(report, profile, wording),
-    describeScore(language, report, profile).explanation,
+    ...describeDetails(report, profile, wording),
   ];
-  if (state.kind === 'notice') {
-    paragraphs.push(t(`safety.${state.notice.kind}.message`));
-  } else if (state.kind === 'scored' && state.finding) {
-    paragraphs.push(getAdvice(report, state.finding).action[language]);
-  }
-  return paragraphs;
 }
 
 export function createScoreLoader(profile: ScoreProfile): LoadAnswer {
@@ -67,13 +74,13 @@ export const loadSleepAnswer: LoadAnswer = async (sql, now) => {
         ),
       ];
     }
-    const [status, ...details] = describeProfile(report, 'sleep', wording);
+    const status = describeStatus(report, 'sleep', wording);
     const slept = t('ask.personal.slept', {
       duration: formatDuration(duration.value),
     });
     return [
       ...(isDurationExplained ? [] : [slept]),
-      ...details,
+      ...describeDetails(report, 'sleep', wording),
       t('ask.personal.sleepScore', { status }),
     ];
   };
