@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { AppState, StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -9,12 +9,39 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { ToastHost } from './components/ToastHost';
-import { ServicesContext } from './hooks/useServices';
+import { ServicesContext, useServices } from './hooks/useServices';
 import { i18n } from './i18n';
+import { LockGate } from './screens/lock/LockGate';
+import { DeletionGate } from './screens/startup/DeletionGate';
+import { LanguageGate } from './screens/startup/LanguageGate';
+import { RecoveryBoundary } from './screens/startup/RecoveryBoundary';
 import { StartupGate } from './screens/startup/StartupGate';
 import type { ServiceContext } from './services/context';
 import { resumeServices } from './services/lifecycle';
 import { createStore, reloadOnChange } from './store/createStore';
+
+/** Everything that holds her data in memory. `onRestart` replaces it with a new one. */
+function Session({ onRestart }: { onRestart: () => void }): ReactNode {
+  const context = useServices();
+  const [store] = useState(() => createStore(context));
+
+  useEffect(() => reloadOnChange(store, context), [store, context]);
+
+  return (
+    <StoreProvider store={store}>
+      <LanguageGate>
+        <DeletionGate onDeleted={onRestart}>
+          <RecoveryBoundary onRetry={onRestart}>
+            <LockGate>
+              <StartupGate />
+              <ToastHost />
+            </LockGate>
+          </RecoveryBoundary>
+        </DeletionGate>
+      </LanguageGate>
+    </StoreProvider>
+  );
+}
 
 interface AppProps {
   /** The entry point shares it with the background work that runs without React. */
@@ -26,9 +53,11 @@ export function App({
   context,
   safeAreaMetrics = initialWindowMetrics,
 }: AppProps): ReactNode {
-  const [store] = useState(() => createStore(context));
-
-  useEffect(() => reloadOnChange(store, context), [store, context]);
+  const [sessionIndex, setSessionIndex] = useState(0);
+  const restartSession = useCallback(
+    () => setSessionIndex(index => index + 1),
+    [],
+  );
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', state => {
@@ -41,17 +70,14 @@ export function App({
 
   return (
     <ServicesContext value={context}>
-      <StoreProvider store={store}>
-        <I18nextProvider i18n={i18n}>
-          <GestureHandlerRootView>
-            <SafeAreaProvider initialMetrics={safeAreaMetrics}>
-              <StatusBar barStyle="dark-content" />
-              <StartupGate />
-              <ToastHost />
-            </SafeAreaProvider>
-          </GestureHandlerRootView>
-        </I18nextProvider>
-      </StoreProvider>
+      <I18nextProvider i18n={i18n}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={safeAreaMetrics}>
+            <StatusBar barStyle="dark-content" />
+            <Session key={sessionIndex} onRestart={restartSession} />
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </I18nextProvider>
     </ServicesContext>
   );
 }

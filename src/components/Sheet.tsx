@@ -1,7 +1,8 @@
 import IconX from '@tabler/icons-react-native/IconX';
-import type { ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  BackHandler,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -13,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenPadding } from '../hooks/useScreenPadding';
 import { colors, radii } from '../theme';
 import { AppText } from './AppText';
+import { Coverable, SheetCoverContext } from './Coverable';
 import { FadeInView } from './FadeInView';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
@@ -37,6 +39,8 @@ export function Sheet({
   const { gutter, top } = useScreenPadding();
   const insets = useSafeAreaInsets();
   const padding = { paddingHorizontal: gutter };
+  const { cover, registerSheet } = use(SheetCoverContext) ?? {};
+  useEffect(() => registerSheet?.(), [registerSheet]);
 
   return (
     <Modal
@@ -45,46 +49,48 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onClose}
+      onRequestClose={cover ? () => BackHandler.exitApp() : onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: top }]}
-      >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={styles.dismissArea}
-        />
-        <FadeInView
-          style={[styles.sheet, { paddingBottom: insets.bottom + 16 }]}
+      <Coverable cover={cover}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.scrim, { paddingTop: top }]}
         >
-          <View style={styles.handle} />
-          <Row justify="space-between" style={padding}>
-            <AppText role="heading" variant="title">
-              {title}
-            </AppText>
-            <IconButton
-              icon={IconX}
-              label={t('common.close')}
-              variant="plain"
-              onPress={onClose}
-            />
-          </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, padding]}
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={styles.dismissArea}
+          />
+          <FadeInView
+            style={[styles.sheet, { paddingBottom: insets.bottom + 16 }]}
           >
-            {children}
-          </ScrollView>
-          {footer ? (
-            <Column gap={8} style={padding}>
-              {footer}
-            </Column>
-          ) : null}
-        </FadeInView>
-      </KeyboardAvoidingView>
+            <View style={styles.handle} />
+            <Row justify="space-between" style={padding}>
+              <AppText role="heading" variant="title">
+                {title}
+              </AppText>
+              <IconButton
+                icon={IconX}
+                label={t('common.close')}
+                variant="plain"
+                onPress={onClose}
+              />
+            </Row>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, padding]}
+            >
+              {children}
+            </ScrollView>
+            {footer ? (
+              <Column gap={8} style={padding}>
+                {footer}
+              </Column>
+            ) : null}
+          </FadeInView>
+        </KeyboardAvoidingView>
+      </Coverable>
     </Modal>
   );
 }

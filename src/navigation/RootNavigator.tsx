@@ -10,12 +10,18 @@ import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { PairBandScreen } from '../screens/band/PairBandScreen';
 import { BreathingScreen } from '../screens/library/BreathingScreen';
 import { PracticeScreen } from '../screens/library/PracticeScreen';
+import { PinScreen } from '../screens/lock/PinScreen';
 import { ManualReadingsScreen } from '../screens/manual/ManualReadingsScreen';
 import { AssessmentResultScreen } from '../screens/onboarding/AssessmentResultScreen';
 import { AssessmentScreen } from '../screens/onboarding/AssessmentScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 import { ProfileDetailScreen } from '../screens/scores/ProfileDetailScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { DeleteDataScreen } from '../screens/settings/DeleteDataScreen';
+import { ErrorLogScreen } from '../screens/settings/ErrorLogScreen';
+import { LicencesScreen } from '../screens/settings/LicencesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { YourDataScreen } from '../screens/settings/YourDataScreen';
 import type { OnboardingStage } from '../services/profile/loadOnboardingStage';
 import { colors } from '../theme';
 import type { StackRoutes } from './routes';
@@ -46,7 +52,7 @@ export function RootNavigator({
 }): ReactNode {
   const hasProfile = stage === 'result' || stage === 'finished';
   return (
-    // The key discards the history when the profile is created or deleted.
+    // The key discards the history when the profile is created.
     <NavigationContainer
       key={String(hasProfile)}
       initialState={INITIAL_STATES[stage]}
@@ -61,6 +67,11 @@ export function RootNavigator({
         <Stack.Screen name="ManualReadings" component={ManualReadingsScreen} />
         <Stack.Screen name="Alerts" component={AlertsScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="YourData" component={YourDataScreen} />
+        <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+        <Stack.Screen name="ErrorLog" component={ErrorLogScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Licences" component={LicencesScreen} />
         <Stack.Group screenOptions={{ animation: 'fade' }}>
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
           <Stack.Screen
@@ -72,6 +83,7 @@ export function RootNavigator({
         <Stack.Group screenOptions={{ animation: 'fade_from_bottom' }}>
           <Stack.Screen name="Practice" component={PracticeScreen} />
           <Stack.Screen name="Breathing" component={BreathingScreen} />
+          <Stack.Screen name="Pin" component={PinScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,6 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ManualKind } from '../domain/manual/types';
 import type { BreathPattern, PracticeId } from '../domain/practice/types';
 import type { ScoreProfile } from '../domain/scores/types';
 
@@ -21,11 +20,17 @@ export type StackRoutes = {
   PairBand: { isOnboarding: boolean } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ProfileDetail: { profile: ScoreProfile };
-  ManualReadings: { kind: ManualKind } | undefined;
-  Alerts: { alertId: string } | undefined;
+  ManualReadings: undefined;
+  Alerts: { alertId?: string } | undefined;
   Practice: { practiceId: PracticeId };
   Breathing: BreathPattern & { title?: string; instruction?: string };
   Settings: undefined;
+  Pin: { action: 'set' | 'change' | 'remove' };
+  YourData: undefined;
+  DeleteData: undefined;
+  ErrorLog: undefined;
+  About: undefined;
+  Licences: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackRoutes> =

@@ -1,0 +1,33 @@
+import {
+  isPinEnabled,
+  loadPinDelaySeconds,
+  removePin,
+  setPin,
+  verifyPin,
+} from '../../services/pin/pin';
+import { callService, serviceApi } from '../serviceApi';
+
+export const {
+  useIsPinEnabledQuery,
+  usePinDelaySecondsQuery,
+  useVerifyPinMutation,
+  useSetPinMutation,
+  useRemovePinMutation,
+} = serviceApi.injectEndpoints({
+  endpoints: build => ({
+    isPinEnabled: build.query<boolean, void>({
+      queryFn: callService(isPinEnabled),
+      providesTags: ['settings'],
+    }),
+    pinDelaySeconds: build.query<number, void>({
+      queryFn: callService(loadPinDelaySeconds),
+      providesTags: ['settings'],
+      keepUnusedDataFor: 0,
+    }),
+    verifyPin: build.mutation<boolean, string>({
+      queryFn: callService(verifyPin),
+    }),
+    setPin: build.mutation<void, string>({ queryFn: callService(setPin) }),
+    removePin: build.mutation<void, void>({ queryFn: callService(removePin) }),
+  }),
+});
