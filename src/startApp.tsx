@@ -1,0 +1,17 @@
+import { AppRegistry } from 'react-native';
+import { name as componentName } from '../app.json';
+import { App } from './App';
+import { createServiceContext, type Dependencies } from './services/context';
+import { startServices } from './services/lifecycle';
+
+/**
+ * Call once per process. The services start before the React tree and outlive
+ * it, so monitoring continues after Android destroys the activity.
+ */
+export function startApp(dependencies: Dependencies): void {
+  const context = createServiceContext(dependencies);
+  startServices(context);
+  AppRegistry.registerComponent(componentName, () => () => (
+    <App context={context} />
+  ));
+}
