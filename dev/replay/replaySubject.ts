@@ -9,7 +9,11 @@ import {
 import { derivePeriods } from '../../src/domain/cycle/periods';
 import { listPhaseDays } from '../../src/domain/cycle/phases';
 import { predictNextPeriod } from '../../src/domain/cycle/predictNextPeriod';
-import type { CycleHistory, FlowLog } from '../../src/domain/cycle/types';
+import type {
+  CycleHistory,
+  FlowLog,
+  PhaseDay,
+} from '../../src/domain/cycle/types';
 import { addDays, type IsoDate } from '../../src/domain/dates';
 import { evaluateDay } from '../../src/domain/insights/evaluateDay';
 import { mapProfiles } from '../../src/domain/scores/scoreDay';
@@ -17,21 +21,32 @@ import type { DailyVitals } from '../../src/domain/vitals/types';
 import { toDailyVitals } from './toDailyVitals';
 import type { InputSubject, OutputDay, OutputSubject } from './types';
 
-/** `history.nights` ends on `date`. */
 interface ReplayHistory extends CycleHistory {
   nights: DailyVitals[];
+  /** The phases of the baseline window, as known on the previous input day. */
+  phaseDays: PhaseDay[];
 }
 
+/** `history.nights` ends on `date`. Updates `history.phaseDays`. */
 function replayDay(
   date: IsoDate,
   history: ReplayHistory,
   previousEpisodes: OpenEpisodes,
 ): { output: OutputDay; episodes: OpenEpisodes } {
   const firstDate = addDays(date, -HISTORY_DAYS);
-  const cycles = analyzeCycles(history, firstDate, date);
+  // A cycle that was complete on the previous input day cannot change.
+  const previousDate = history.nights.at(-2)?.date ?? date;
+  const cycles = analyzeCycles(history, previousDate, date);
+  const changedDate = cycles[0]?.startDate ?? date;
+  history.phaseDays = [
+    ...history.phaseDays.filter(
+      day => day.date >= firstDate && day.date < changedDate,
+    ),
+    ...listPhaseDays(history, cycles, firstDate, date),
+  ];
   const days = observeDays(
     history.nights.slice(-HISTORY_DAYS - 1),
-    listPhaseDays(history, cycles, firstDate, date),
+    history.phaseDays,
     history,
   );
   const day = days.at(-1);
@@ -74,6 +89,7 @@ export function replaySubject(subject: InputSubject): OutputSubject {
     ],
     periods: [],
     nights: [],
+    phaseDays: [],
     bandChangeDates: [],
   };
   const flowLogs: FlowLog[] = [];

@@ -9,7 +9,8 @@ async function openNotification(app: AppPage) {
 }
 
 async function openAlertList(app: AppPage) {
-  await openNotification(app);
+  await app.pressControl(new RegExp(`^${app.t('alerts.title')}`));
+  await app.getText(app.t('alerts.footnote')).waitFor();
 }
 
 export const alertsStates: ScreenState[] = [

@@ -4,7 +4,7 @@ import type { IsoDate } from '../domain/dates';
 import { insertRows } from './insertRows';
 import type { SqlExecutor } from './types';
 
-export interface InsightsProgress {
+interface InsightsProgress {
   /** The earliest date whose inputs changed since the last evaluation. */
   staleDate: IsoDate | null;
   /** The date on which the last evaluation ran. */

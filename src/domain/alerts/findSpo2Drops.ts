@@ -6,7 +6,7 @@ export const SPO2_LIMIT_PERCENT = 92;
 export const SPO2_MIN_DURATION_MS = 10 * MINUTE_MS;
 const MAX_GAP_MS = 5 * MINUTE_MS;
 
-export interface Spo2Drop {
+interface Spo2Drop {
   endedAt: Timestamp;
   durationMin: number;
   medianValue: number;

@@ -12,7 +12,7 @@ export const SPEC_Z_LIMIT = 1.5;
 
 export const RUN_DAY_COUNT = 3;
 
-/** The three consecutive dates that a rule judges together. */
+/** The consecutive dates that a rule judges together. */
 export interface Run {
   startDate: IsoDate;
   /** The dates that have data, oldest first. */
@@ -21,7 +21,7 @@ export interface Run {
   baselineDays: readonly ObservedDay[];
 }
 
-export interface Detection {
+interface Detection {
   finding: DailyFinding;
   /** The first of the days that met the rule. */
   startDate: IsoDate;
@@ -43,8 +43,12 @@ export function selectRun(
   history: readonly ObservedDay[],
   episode: Episode | null,
 ): Run {
-  const startDate = addDays(day.date, 1 - RUN_DAY_COUNT);
-  const baselineDays = listBaselineDays(history, startDate);
+  const firstDate = addDays(day.date, 1 - RUN_DAY_COUNT);
+  const earlierDays = listBaselineDays(history, firstDate);
+  // Two nights can meet a rule, so the first run after the learning week is that short.
+  const startDate = earlierDays.length > 0 ? firstDate : addDays(firstDate, 1);
+  const baselineDays =
+    earlierDays.length > 0 ? earlierDays : listBaselineDays(history, startDate);
   return {
     startDate,
     days: [...history.filter(({ date }) => date >= startDate), day],

@@ -35,7 +35,7 @@ export type DailyFinding =
     }
   | { rule: 'sleepLow'; departure: Departure<'sleepMin' | 'sleepEfficiency'> };
 
-export interface Spo2Finding {
+interface Spo2Finding {
   rule: 'spo2Low';
   /** The median of the low readings. */
   value: number;

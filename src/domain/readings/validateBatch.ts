@@ -27,7 +27,7 @@ const MAX_COVERAGE_MIN = 30;
 /** Values are stored as integer multiples of 1 / VALUE_SCALE. */
 export const VALUE_SCALE = 100;
 
-export interface ValidatedBatch {
+interface ValidatedBatch {
   readings: StoredReading[];
   sleepSessions: SleepSession[];
   /** The rows that were dropped because they are dated in the future or too long ago. */

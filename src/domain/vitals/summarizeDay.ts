@@ -25,7 +25,7 @@ const RESTING_WINDOW_MS = 30 * MINUTE_MS;
 /** A window with less data than this could be one stray reading. */
 const MIN_RESTING_COVERAGE_MIN = 15;
 
-export type SleepSchedule = Pick<Profile, 'sleepTime' | 'wakeTime'>;
+type SleepSchedule = Pick<Profile, 'sleepTime' | 'wakeTime'>;
 
 export function computeSleepEfficiency(
   asleepMin: number,

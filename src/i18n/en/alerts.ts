@@ -9,7 +9,7 @@ export const alerts = {
     'Readings are checked each time your band syncs. If you feel unwell, see a doctor even without an alert.',
   empty: {
     title: 'No alerts',
-    body: 'When your heart rate, sleep or oxygen moves away from what is usual for you, it shows here. Most alerts need 7 days with your band first.',
+    body: 'When your pulse, sleep or oxygen moves away from what is usual for you, it shows here. Most alerts need 7 days with your band first.',
     action: 'Back to Home',
   },
   open: {
@@ -20,9 +20,9 @@ export const alerts = {
   },
   lutealNote: 'This already allows for the usual rise before a period.',
   rhrHigh: {
-    title: 'Resting heart rate was raised',
+    title: 'Resting pulse was raised',
     figures:
-      'For 3 days your resting heart rate was about {{value}} beats a minute. Your usual is {{usual}}.',
+      'For 3 days your resting pulse was about {{value}} beats a minute. Your usual is {{usual}}.',
     causes: 'Stress, short sleep, heat or too little water can do this.',
     action: 'Keep exercise light and rest more for a day or two.',
   },
@@ -31,35 +31,28 @@ export const alerts = {
     figures: 'On two or more nights, these changed together:',
     causes: 'Hard exercise, stress, travel or feeling run down can do this.',
     action: 'Go slowly for a day or two. If you feel unwell, see a doctor.',
-    names: {
-      rhr: 'Resting heart rate',
-      skinTemp: 'Skin temperature',
-      respRate: 'Breaths a minute',
-      hrv: 'Heartbeat variation',
-    },
-    celsius: '{{value}} °C',
     usual: 'usually {{usual}}',
   },
   sleepMin: {
     title: 'Shorter sleep than usual',
     figures:
-      'On at least 2 of 3 nights you slept about {{value}}. You usually get {{usual}}.',
+      'On 2 of 3 nights you slept about {{value}}. You usually get {{usual}}.',
     causes: 'Late nights, worry or screens in bed can do this.',
     action: 'Try going to bed half an hour earlier.',
   },
   sleepEfficiency: {
     title: 'More broken sleep than usual',
     figures:
-      'On at least 2 of 3 nights you were asleep for {{value}}% of your time in bed. Your usual is {{usual}}%.',
+      'On 2 of 3 nights you were asleep for {{value}} of your time in bed. Your usual is {{usual}}.',
     causes: 'A warm room, worry or late tea can do this.',
-    action: 'Try keeping your last tea or coffee before 4 pm.',
+    action: 'Try skipping tea and coffee in the 6 hours before bed.',
   },
   spo2Low: {
     title: 'Oxygen reading was low',
     figures:
-      'Your band read about {{value}}% oxygen for {{minutes}} minutes. Your usual is {{usual}}%.',
+      'Your band read about {{value}} oxygen for {{minutes}} minutes. Your usual is {{usual}}.',
     figuresWithoutUsual:
-      'Your band read about {{value}}% oxygen for {{minutes}} minutes, which is below 92%.',
+      'Your band read about {{value}} oxygen for {{minutes}} minutes, which is below 92%.',
     causes: 'A loose band, cold hands or lying on that arm can do this.',
     action:
       'Sit up and measure again. If it stays low, see a doctor the same day. If you are short of breath, call 112.',
@@ -71,7 +64,7 @@ export const alerts = {
   },
   notification: {
     rhrHigh: {
-      title: 'Your resting heart rate is up',
+      title: 'Your resting pulse is up',
       body: 'It has been above your usual for a few days. Tap to see what can help.',
     },
     multipleVitals: {
@@ -101,7 +94,7 @@ export const alerts = {
   },
   prompt: {
     title: 'Hear when something changes',
-    body: 'Ritulaya can tell you when your heart rate, sleep or oxygen moves away from your usual. It happens rarely, and your numbers never show on the lock screen.',
+    body: 'Ritulaya can tell you when your pulse, sleep or oxygen moves away from your usual. It happens rarely, and your numbers never show on the lock screen.',
     allow: 'Turn on',
     decline: 'Not now',
   },

@@ -1,9 +1,6 @@
 import type { TFunction } from 'i18next';
-import type {
-  AlertRecord,
-  CombinedVitalKey,
-  Departure,
-} from '../../domain/alerts/types';
+import type { AlertRecord, Departure } from '../../domain/alerts/types';
+import { formatInputValue } from '../../i18n/formatInputValue';
 import type { Formats } from '../../i18n/formats';
 
 export interface DepartureText {
@@ -13,7 +10,7 @@ export interface DepartureText {
   isRaised: boolean;
 }
 
-export interface AlertText {
+interface AlertText {
   title: string;
   /** Her figure and her usual one, or the lead-in to `departures`. */
   figures: string;
@@ -25,18 +22,16 @@ export interface AlertText {
 type Finding = AlertRecord['finding'];
 
 function describeDeparture(
-  { key, value, usualValue }: Departure<CombinedVitalKey>,
+  { key, value, usualValue }: Departure,
   t: TFunction,
-  { formatNumber }: Formats,
+  formats: Formats,
 ): DepartureText {
-  const formatValue = (number: number): string =>
-    key === 'skinTemp'
-      ? t('alerts.multipleVitals.celsius', { value: formatNumber(number, 1) })
-      : formatNumber(number, key === 'respRate' ? 1 : 0);
   return {
-    name: t(`alerts.multipleVitals.names.${key}`),
-    value: formatValue(value),
-    usual: t('alerts.multipleVitals.usual', { usual: formatValue(usualValue) }),
+    name: t(`advice.inputs.${key}`),
+    value: formatInputValue(formats, key, value),
+    usual: t('alerts.multipleVitals.usual', {
+      usual: formatInputValue(formats, key, usualValue),
+    }),
     isRaised: value > usualValue,
   };
 }
@@ -44,31 +39,26 @@ function describeDeparture(
 function describeFigures(
   finding: Finding,
   t: TFunction,
-  { formatNumber, formatDuration }: Formats,
+  formats: Formats,
 ): string {
   if (finding.rule === 'multipleVitals') {
     return t('alerts.multipleVitals.figures');
   }
   if (finding.rule === 'spo2Low') {
-    const value = formatNumber(Math.floor(finding.value));
-    const minutes = formatNumber(finding.durationMin);
+    const value = formatInputValue(formats, 'spo2', finding.value);
+    const minutes = finding.durationMin;
     return finding.usualValue === null
       ? t('alerts.spo2Low.figuresWithoutUsual', { value, minutes })
       : t('alerts.spo2Low.figures', {
           value,
           minutes,
-          usual: formatNumber(finding.usualValue),
+          usual: formatInputValue(formats, 'spo2', finding.usualValue),
         });
   }
   const { key, value, usualValue } = finding.departure;
-  const formatValue = {
-    rhr: formatNumber,
-    sleepMin: (minutes: number) => formatDuration(Math.round(minutes / 5) * 5),
-    sleepEfficiency: (fraction: number) => formatNumber(fraction * 100),
-  }[key];
   return t(`alerts.${key === 'rhr' ? 'rhrHigh' : key}.figures`, {
-    value: formatValue(value),
-    usual: formatValue(usualValue),
+    value: formatInputValue(formats, key, value),
+    usual: formatInputValue(formats, key, usualValue),
   });
 }
 

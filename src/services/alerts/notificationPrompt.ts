@@ -1,5 +1,6 @@
 import { findPairedBand } from '../../database/bandRepository';
 import type { ServiceContext } from '../context';
+import { expectPermissionDialog } from '../pin/permissionDialog';
 import {
   NOTIFICATIONS_SETTING,
   readSetting,
@@ -30,6 +31,7 @@ export async function answerNotificationPrompt(
   { isAccepted }: { isAccepted: boolean },
 ): Promise<void> {
   if (isAccepted) {
+    expectPermissionDialog(context);
     await context.notifier.requestPermission();
   }
   await writeSetting(context, PROMPT_ANSWERED_SETTING, true);

@@ -133,7 +133,7 @@ describe('recomputation', () => {
     }
 
     expect(context.notifier.notifications.map(({ title }) => title)).toEqual([
-      'Your resting heart rate is up',
+      'Your resting pulse is up',
       'A change has lasted a week',
     ]);
   });
@@ -164,6 +164,16 @@ describe('recomputation', () => {
     );
 
     expect(await listAlertDates(context)).toEqual(['2027-03-12']);
+  });
+
+  it('writes nothing before there is a profile or band data', async () => {
+    const context = await createTestContext();
+
+    await updateDailyInsights(context);
+
+    expect(Object.values(await dumpDatabase(context.database)).flat()).toEqual(
+      [],
+    );
   });
 
   it('emits no change when nothing changed', async () => {

@@ -4,7 +4,10 @@ import {
   listAlertsActiveSince,
   updateAlertLastDate,
 } from '../../database/alertRepository';
-import { listDailyVitals } from '../../database/dailyVitalsRepository';
+import {
+  hasDailyVitals,
+  listDailyVitals,
+} from '../../database/dailyVitalsRepository';
 import {
   getEpisodesBefore,
   getInsightsProgress,
@@ -60,14 +63,14 @@ async function saveAlerts(
   }
 }
 
-/** Returns false when nothing had changed. */
+/** Returns false when there is nothing to evaluate. */
 async function evaluateStaleDays(
   sql: SqlExecutor,
   now: Timestamp,
 ): Promise<boolean> {
   const today = toIsoDate(now);
   const changedDate = await findChangedDate(sql, today);
-  if (!changedDate) {
+  if (!changedDate || !(await hasDailyVitals(sql))) {
     return false;
   }
   const firstDate = await findEarliestAffectedDate(sql, changedDate);
