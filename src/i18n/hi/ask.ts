@@ -19,7 +19,7 @@ export const ask: Translation<typeof source> = {
     stress: 'तनाव कैसे कम करूँ?',
     pregnancyFood: 'गर्भावस्था में क्या खाऊँ?',
     pregnancyExercise: 'गर्भावस्था में कौन सा व्यायाम करूँ?',
-    nausea: 'गर्भावस्था में जी मिचलाए तो क्या करूँ?',
+    nausea: 'गर्भावस्था में उल्टी आए तो क्या करूँ?',
     postpartumExercise: 'डिलीवरी के बाद व्यायाम कब शुरू करूँ?',
     breastfeeding: 'स्तनपान के दिनों में क्या खाऊँ?',
     hotFlashes: 'हॉट फ़्लैश में क्या करूँ?',
