@@ -1,15 +1,12 @@
+import { answerAssessment } from '../support/answerAssessment';
 import type { AppPage } from '../support/AppPage';
 import type { ScreenState } from './types';
 
 const SCAN_TIMEOUT_MS = 15_000;
 const WORN_BAND_NAME = 'R09_4F2A';
 
-function openPairBand(app: AppPage) {
-  return app.pressControl(app.t('home.noBand.pair'));
-}
-
 export async function startScan(app: AppPage) {
-  await openPairBand(app);
+  await app.pressControl(app.t('home.noBand.pair'));
   await app.pressControl(app.t('band.intro.action'));
 }
 
@@ -27,7 +24,16 @@ async function selectWornBand(app: AppPage) {
 }
 
 export const bandStates: ScreenState[] = [
-  { name: 'band-intro', scenario: 'no-band', open: openPairBand },
+  {
+    name: 'band-intro',
+    scenario: 'new-user',
+    async open(app) {
+      await answerAssessment(app);
+      await app.getText(app.t('onboarding.result.yourPlan')).waitFor();
+      await app.pressControl(app.t('common.continue'));
+      await app.getControl(app.t('band.skip')).waitFor();
+    },
+  },
   {
     name: 'band-scanning',
     scenario: 'band-unsupported-device',

@@ -1,7 +1,7 @@
 import { INDIA_OFFSET_MS, MINUTE_MS, type Timestamp } from '../domain/dates';
 
 /** Year, month, day, hour, minute and second on a band's clock, which shows Indian time. */
-export type WallClockFields = [number, number, number, number, number, number];
+type WallClockFields = [number, number, number, number, number, number];
 
 export function toWallClock(timestamp: Timestamp): WallClockFields {
   const date = new Date(timestamp + INDIA_OFFSET_MS);

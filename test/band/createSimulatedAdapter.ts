@@ -19,7 +19,7 @@ export interface SimulatedPeripheral {
 type PacketFilter = (packet: number[], index: number) => number[][];
 type Monitor = (error: Error | null, value: { value: string } | null) => void;
 
-export function createBleError(errorCode: number) {
+function createBleError(errorCode: number) {
   return Object.assign(new Error(`BleError ${errorCode}`), { errorCode });
 }
 

@@ -19,7 +19,7 @@ const SPOT_DURATION_MS = 20_000;
 const RETAINED_DAYS = [6, 5, 4, 3, 2, 1, 0];
 
 /** One day in the ring's memory. Each series has one raw byte a slot. */
-export interface RingDay {
+interface RingDay {
   hr?: number[];
   hrv?: number[];
   spo2?: number[];

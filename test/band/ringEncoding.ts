@@ -45,7 +45,7 @@ export function buildIndexedReply(
   ].map(buildCommandFrame);
 }
 
-export interface StepsRow {
+interface StepsRow {
   date: string;
   hour: number;
   count: number;

@@ -35,7 +35,7 @@ export interface BluetoothPermissions {
   request(): Promise<boolean>;
 }
 
-export interface BleBandLinkOptions {
+interface BleBandLinkOptions {
   /** Called on first use, because creating the manager prompts on iOS. */
   createClient(): BleClient;
   permissions: BluetoothPermissions;

@@ -48,7 +48,7 @@ export function encodeBulkFrame({ type, payload }: BulkFrame): Uint8Array {
   );
 }
 
-export interface BulkStream {
+interface BulkStream {
   frames: BulkFrame[];
   /** The start of a frame whose end has not arrived. */
   remainder: Uint8Array;

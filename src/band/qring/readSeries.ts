@@ -25,14 +25,14 @@ import {
 
 const ALL_DAYS = 0xff;
 
-export interface SeriesQuery {
+interface SeriesQuery {
   transport: Transport;
   today: IsoDate;
   /** The number of days before `today` to include. */
   earlierDayCount: number;
 }
 
-export interface SeriesResult {
+interface SeriesResult {
   blocks: DayBlock[];
   isComplete: boolean;
 }

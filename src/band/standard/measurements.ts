@@ -20,7 +20,7 @@ function getFieldLength(
   return hasBit(readUint(value, 0), flagIndex) ? length : 0;
 }
 
-export interface HeartRateMeasurement {
+interface HeartRateMeasurement {
   bpm: number;
   /** Null when the sensor cannot detect skin contact. */
   hasContact: boolean | null;
@@ -48,7 +48,7 @@ export function decodeHeartRate(
   };
 }
 
-export interface TemperatureMeasurement {
+interface TemperatureMeasurement {
   celsius: number | null;
   measuredAt: Timestamp | null;
   /** The Temperature Type, which names the body site. */
@@ -84,7 +84,7 @@ export function decodeTemperature(
   };
 }
 
-export interface OximeterMeasurement {
+interface OximeterMeasurement {
   spo2: number | null;
   pulse: number | null;
   isReliable: boolean;

@@ -15,7 +15,7 @@ import {
   type DiscoveredBand,
 } from '../../services/devices/bandLink';
 
-export type PairingStep =
+type PairingStep =
   | { name: 'intro' | 'saving' | 'paired' }
   | { name: 'scanning' | 'scanned'; bands: DiscoveredBand[] }
   | { name: 'connecting'; band: DiscoveredBand; retryCount: number }

@@ -23,7 +23,7 @@ import { syncBand } from './syncBand';
 /** A streaming sensor dates its first live reading to the start of the minute. */
 const LIVE_READING_AGE_MS = 2 * MINUTE_MS;
 
-export interface BandInspection {
+interface BandInspection {
   /** Whether to ask her if she was the one wearing the band. */
   mayHoldEarlierData: boolean;
   /** The time of the band's oldest usable data, when some was read. */
