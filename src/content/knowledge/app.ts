@@ -15,6 +15,7 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'band connect bluetooth|app|screen|not',
       'band change',
       'band bluetooth not',
+      'band new',
     ],
   },
   {
@@ -33,6 +34,9 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'band disconnect',
       'band disconnect data|often',
       'band data not',
+      'sleep|steps|pulse data notShowing|notCome',
+      'band sleep|steps|pulse notShowing',
+      'band data',
     ],
   },
   {
@@ -50,6 +54,7 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'band wear sleep|night|hours|duration|bath|pregnancy|safe',
       'band battery duration|when|often',
       'band care',
+      'battery duration|often',
     ],
   },
   {
@@ -64,6 +69,9 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'band accurate|measure|app',
       'accurate score|app|data',
       'band accurate measure',
+      'band measure bloodPressure|bloodSugar|sleep|pulse',
+      'band pregnancy predict|know',
+      'band disease',
     ],
   },
   {
@@ -98,6 +106,7 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'log period|symptom|flow',
       'log period app|calendar|flow|symptom|change|delete|accurate',
       'period app|calendar change|delete',
+      'period measure',
     ],
   },
   {
@@ -126,7 +135,7 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
     },
     answer: {
       en: 'The 42-day Reversal Plan is for poor sleep, low energy or irregular periods; otherwise you get the 21-day Enhancement Plan. Both are daily habits, not treatment: small tasks in yoga, pranayama, food, breathing and sleep. After a missed day, just carry on. At the end you are offered a new plan.',
-      hi: 'ख़राब नींद, कम ऊर्जा या अनियमित पीरियड में 42 दिन की संतुलन योजना मिलती है, नहीं तो 21 दिन की योजना। दोनों रोज़ की आदतें हैं, इलाज नहीं। इनमें योग, प्राणायाम, खाने, साँस और नींद के छोटे-छोटे काम होते हैं। कोई दिन छूट जाए तो आगे बढ़ती रहें। योजना पूरी होने पर नई शुरू कर सकती हैं।',
+      hi: 'ख़राब नींद, कम ऊर्जा या अनियमित पीरियड में 42 दिन की संतुलन योजना मिलती है, नहीं तो 21 दिन की निखार योजना। दोनों रोज़ की आदतें हैं, इलाज नहीं। इनमें योग, प्राणायाम, खाने, साँस और नींद के छोटे-छोटे काम होते हैं। कोई दिन छूट जाए तो आगे बढ़ती रहें। योजना पूरी होने पर नई शुरू कर सकती हैं।',
     },
     patterns: [
       'wellnessPlan',
@@ -165,7 +174,8 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'data app safe|privacy',
       'app privacy|safe',
       'data app',
-      'data',
+      'data offline my',
+      'data my',
     ],
   },
   {
@@ -193,7 +203,7 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       en: 'The app needs no internet at all. Scores, plans, cycle logs, voice guidance and these answers all work in airplane mode. Only Bluetooth must be on, for the band.',
       hi: 'इस ऐप को इंटरनेट की बिल्कुल ज़रूरत नहीं। स्कोर, योजना, पीरियड की जानकारी, आवाज़ में निर्देश और ये जवाब, सब हवाई जहाज़ मोड में भी चलते हैं। बस बैंड के लिए ब्लूटूथ चालू होना चाहिए।',
     },
-    patterns: ['offline', 'offline app|band|data'],
+    patterns: ['offline !not', 'offline app|band|data|score|plan'],
   },
   {
     id: 'settings',
@@ -239,5 +249,19 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'आपके काम आकर अच्छा लगा। जब चाहें फिर पूछें, और अपना ध्यान रखें।',
     },
     patterns: ['thanks'],
+  },
+  {
+    id: 'library',
+    title: { en: 'What is in the Library?', hi: 'अभ्यास वाले टैब में क्या है?' },
+    answer: {
+      en: 'The Library has 15 asanas, 15 pranayama and the five yamas and five niyamas, each with steps, a picture and Hindi voice guidance. The filter for your symptoms shows the ones that suit you. A practice that is not right for you at present carries a warning.',
+      hi: 'अभ्यास वाले टैब में 15 आसन, 15 प्राणायाम, पाँच यम और पाँच नियम हैं। हर एक के साथ विधि, चित्र और हिंदी में बोलकर दिए गए निर्देश हैं। लक्षणों वाला फ़िल्टर चुनने पर वही अभ्यास दिखते हैं जो आपके काम के हैं। जो अभ्यास अभी आपके लिए ठीक नहीं, उस पर चेतावनी दिखती है।',
+    },
+    patterns: [
+      'library',
+      'library yoga|pranayama|symptom',
+      'yoga|pranayama app',
+      'yoga|pranayama symptom my',
+    ],
   },
 ];

@@ -54,6 +54,7 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
       'vata dosha',
       'vata dosha activity|routine|symptom',
       'vata activity|routine|sleep',
+      'vata dry|bloating|brokenSleep',
     ],
   },
   {
@@ -194,6 +195,10 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
       'heat season food|care|routine',
       'sweat',
       'summer body heat',
+      'heat drink|water',
+      'summer dinacharya',
+      'hydration heat|summer',
+      'hydration water heat|summer',
     ],
   },
   {
@@ -212,6 +217,8 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
       'monsoon food|routine|season|care|healthy|activity|ayurveda|digestion|immunity',
       'monsoon season|ayurveda food|routine|care',
       'monsoon',
+      'monsoon dinacharya',
+      'monsoon season dinacharya',
     ],
   },
   {
@@ -226,6 +233,7 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
       'winter',
       'winter food|routine|season|care|activity|ayurveda',
       'winter season|ayurveda food|routine|care',
+      'winter dinacharya',
     ],
   },
   {

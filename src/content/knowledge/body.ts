@@ -13,7 +13,14 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'थकान दो हफ़्ते से ज़्यादा रहे, तो डॉक्टर से हीमोग्लोबिन, थायरॉइड, शुगर और विटामिन की जाँच के बारे में पूछें।',
     },
     practiceIds: ['tadasana', 'dirgha'],
-    patterns: ['tired', 'tired food|activity', 'sleepy', 'sleep high'],
+    patterns: [
+      'tired',
+      'tired food|activity',
+      'sleepy',
+      'sleep high',
+      'tired morning',
+      'body heavy',
+    ],
     stageVariants: {
       pregnant: 'pregnancy-tiredness',
       postpartum: 'postpartum-sleep',
@@ -177,6 +184,7 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
       'hair',
       'hairFall',
       'hair|hairFall food|postpartum|stress|menopause|activity|massage',
+      'hair ayurveda|routine',
     ],
   },
   {
@@ -225,6 +233,9 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
       'skin dry|food|face|winter|activity|pregnancy|postpartum|itch',
       'skin dry winter',
       'face dry|care',
+      'skin routine|care',
+      'skin routine ayurveda|care',
+      'skin ayurveda',
     ],
   },
   {
@@ -241,7 +252,7 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
     patterns: [
       'eye tired|screen|dry|burning|activity|care|pain',
       'eye screen tired|pain|burning|dry',
-      'eye',
+      'eye tired activity',
     ],
   },
   {
@@ -313,6 +324,7 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
       'bloodSugar',
       'bloodSugar food|activity|normal|fasting|sweet|high',
       'bloodSugar fasting normal',
+      'bloodSugar routine',
     ],
     stageVariants: { pregnant: 'pregnancy-checkups' },
   },
@@ -333,6 +345,8 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
       'cholesterol',
       'cholesterol food|activity',
       'heart',
+      'circulatory increase|improve|activity',
+      'heart healthy food|activity',
     ],
   },
   {
@@ -380,5 +394,22 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
     },
     practiceIds: ['anulomVilom'],
     patterns: ['immunity', 'immunity food|activity|winter|cold', 'healthy'],
+  },
+  {
+    id: 'cold-hands',
+    title: {
+      en: 'Cold or tingling hands and feet',
+      hi: 'हाथ-पैर ठंडे रहना या झुनझुनी',
+    },
+    answer: {
+      en: 'Sitting long in one position, cold weather and tight footwear can leave hands and feet cold or tingling. Move every half hour, open and close your fists, circle your ankles and keep warm. When it happens often, low haemoglobin, low vitamin B12, the thyroid or sugar may be worth checking.',
+      hi: 'देर तक एक ही तरह बैठने, ठंड या कसे जूतों से हाथ-पैर ठंडे हो सकते हैं या उनमें झुनझुनी आ सकती है। हर आधे घंटे में हिलें-डुलें, मुट्ठी खोलें-बंद करें, टख़ने घुमाएँ और शरीर गरम रखें। ऐसा अक्सर हो तो हीमोग्लोबिन, विटामिन बी12, थायरॉइड या शुगर की जाँच काम आ सकती है।',
+    },
+    doctorAdvice: {
+      en: 'See a doctor if it keeps returning. For sudden numbness or weakness on one side, call 112.',
+      hi: 'यह बार-बार हो तो डॉक्टर को दिखाएँ। अचानक एक तरफ़ सुन्नपन या कमज़ोरी हो तो 112 मिलाएँ।',
+    },
+    practiceIds: ['tadasana'],
+    patterns: ['tingling', 'tingling leg|winter|night'],
   },
 ];

@@ -56,6 +56,7 @@ export const DIGESTION_ENTRIES: readonly KnowledgeEntry[] = [
     patterns: [
       'constipation',
       'constipation food|activity|water|bloating|digestion',
+      'toilet not',
     ],
     stageVariants: { pregnant: 'pregnancy-digestion' },
   },
@@ -120,7 +121,7 @@ export const DIGESTION_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'दर्द बार-बार हो तो डॉक्टर को दिखाएँ। तेज़ हो, साथ में बुख़ार या उल्टी हो, या आप गर्भवती हो सकती हों, तो तुरंत जाएँ।',
     },
     practiceIds: ['udarShvasan'],
-    patterns: ['stomach pain|cramp'],
+    patterns: ['stomach pain|cramp', 'stomach pain food'],
     stageVariants: { pregnant: 'pregnancy-cramps' },
   },
   {

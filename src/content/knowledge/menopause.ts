@@ -18,6 +18,7 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
       'menopause period|age|symptom',
       'menopause period stop|age',
       'period stop age',
+      'period notCome age',
     ],
   },
   {
@@ -39,6 +40,7 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
       'perimenopause period irregular|late|missed',
       'menopause before',
       'period irregular age',
+      'period age change',
     ],
   },
   {
@@ -64,6 +66,7 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
       'sweat night|sudden',
       'heat sudden',
       'heat sudden sweat|age',
+      'heat age|often',
     ],
   },
   {
@@ -95,7 +98,10 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'उदासी दो हफ़्ते बनी रहे या भूलने से रोज़ का काम बिगड़े, तो डॉक्टर से मिलें।',
     },
     practiceIds: ['anulomVilom', 'bhramari'],
-    patterns: ['menopause mood|anger|sad|anxiety|stress|focus'],
+    patterns: [
+      'menopause mood|anger|sad|anxiety|stress|focus',
+      'menopause mind|troubled|listless',
+    ],
   },
   {
     id: 'menopause-food',

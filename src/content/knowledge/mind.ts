@@ -20,6 +20,7 @@ export const MIND_ENTRIES: readonly KnowledgeEntry[] = [
       'calm',
       'mind calm activity',
       'stress headache',
+      'troubled',
     ],
     stageVariants: { pregnant: 'pregnancy-emotions' },
   },
@@ -42,6 +43,7 @@ export const MIND_ENTRIES: readonly KnowledgeEntry[] = [
       'anxiety',
       'anxiety activity|meditation|calm|stress',
       'mind anxiety',
+      'fear',
     ],
     stageVariants: {
       pregnant: 'pregnancy-emotions',
@@ -74,7 +76,12 @@ export const MIND_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'यह दो हफ़्ते रहे तो डॉक्टर से मिलें या टेली-मानस 14416 पर किसी भी समय मुफ़्त बात करें। कोई उम्मीद न दिखे तो अभी फ़ोन करें।',
     },
     practiceIds: ['udgeeth', 'tadasana'],
-    patterns: ['sad', 'lonely', 'sad activity|lonely|mind|mood|tired'],
+    patterns: [
+      'sad',
+      'lonely',
+      'sad activity|lonely|mind|mood|tired',
+      'listless',
+    ],
     stageVariants: {
       pregnant: 'pregnancy-emotions',
       postpartum: 'postpartum-mood',
@@ -142,6 +149,8 @@ export const MIND_ENTRIES: readonly KnowledgeEntry[] = [
       'meditation breath|mind|focus|begin|duration|when|pranayama',
       'breath focus',
       'meditation breath focus',
+      'meditation listless',
+      'meditation mind focus',
     ],
   },
   {

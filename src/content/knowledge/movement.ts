@@ -34,6 +34,7 @@ export const MOVEMENT_ENTRIES: readonly KnowledgeEntry[] = [
       'yoga pranayama before|after|when',
       'yoga|pranayama|exercise bath|water before|after',
       'yoga|pranayama|exercise evening',
+      'yoga pranayama',
     ],
   },
   {
@@ -44,7 +45,12 @@ export const MOVEMENT_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'प्राणायाम यानी साँस को साधने का अभ्यास। धीमी साँस से धड़कन और मन, दोनों शांत होते हैं। सीधी बैठें और पाँच मिनट पेट से साँस लेने या अनुलोम-विलोम से शुरू करें। ज़ोर न लगाएँ, और चक्कर आए तो रुक जाएँ। गर्भावस्था में न साँस रोकें, न तेज़ साँस लें। ऐप में 15 प्राणायाम सिखाए गए हैं।',
     },
     practiceIds: ['udarShvasan', 'anulomVilom'],
-    patterns: ['pranayama', 'pranayama begin|benefit|breath', 'breath'],
+    patterns: [
+      'pranayama',
+      'pranayama begin|benefit|breath',
+      'breath',
+      'breath chest|stomach',
+    ],
   },
   {
     id: 'pranayama-safety',
@@ -102,6 +108,8 @@ export const MOVEMENT_ENTRIES: readonly KnowledgeEntry[] = [
       'otherAsana',
       'otherAsana yoga',
       'otherAsana yoga pain|activity',
+      'otherAsana activity',
+      'otherAsana chest stretch',
     ],
   },
   {
@@ -137,6 +145,7 @@ export const MOVEMENT_ENTRIES: readonly KnowledgeEntry[] = [
       'walk steps amount',
       'walk food after',
       'walk evening',
+      'steps food after',
     ],
     stageVariants: { pregnant: 'pregnancy-exercise' },
   },

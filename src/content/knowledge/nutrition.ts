@@ -12,7 +12,12 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
       en: 'Ask a doctor for a haemoglobin test. It is free at government health centres.',
       hi: 'डॉक्टर से हीमोग्लोबिन की जाँच कराएँ। सरकारी स्वास्थ्य केंद्र पर यह मुफ़्त होती है।',
     },
-    patterns: ['anaemia', 'anaemia symptom|tired|dizzy|period', 'blood low'],
+    patterns: [
+      'anaemia',
+      'anaemia symptom|tired|dizzy|period',
+      'blood low',
+      'blood check',
+    ],
     stageVariants: { pregnant: 'pregnancy-tiredness' },
   },
   {
@@ -36,6 +41,7 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
       'blood increase|low food',
       'blood food',
       'blood food high',
+      'blood make',
     ],
     stageVariants: { pregnant: 'pregnancy-tiredness' },
   },
@@ -147,6 +153,7 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
       'tea|coffee morning|drink emptyStomach|amount',
       'tea|coffee sleep evening|night|not',
       'tea|coffee insomnia',
+      'tea|coffee habit',
     ],
   },
   {
@@ -192,8 +199,9 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
       'food when',
       'food night',
       'food night when|late',
-      'dinner food|when|late',
       'dinner sleep before|gap',
+      'food duration',
+      'dinner when|late',
     ],
   },
   {
@@ -215,6 +223,7 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
       'junkFood',
       'junkFood food',
       'hunger often',
+      'hunger night',
     ],
   },
   {

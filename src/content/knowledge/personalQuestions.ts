@@ -10,7 +10,7 @@ interface PersonalQuestion {
 /** Each of `subjects` with one or two words that make it about her own figures. */
 function listOwnDataPatterns(...subjects: string[]): string[] {
   return subjects.flatMap(subject => [
-    `${subject} my|today|howWas|lastNight !calculate|meaning|improve|increase|notShowing|normal|should`,
+    `${subject} my|today|howWas|lastNight !calculate|meaning|improve|increase|notShowing|normal|should|age`,
     `${subject} today|lastNight my|low|high|amount !calculate|meaning|improve|increase|notShowing|should`,
   ]);
 }
@@ -101,7 +101,7 @@ export const PERSONAL_QUESTIONS: readonly PersonalQuestion[] = [
     intent: 'lastPeriod',
     entryId: 'logging-periods',
     patterns: [
-      'period previous when|howWas|my !late|notCome|missed|pain|flow|duration',
+      'period previous when|howWas|my !late|not|missed|irregular|pain|flow|duration|activity|food',
     ],
   },
   {

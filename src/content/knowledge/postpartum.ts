@@ -30,6 +30,8 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
     patterns: [
       'postpartum activity|sunSalutation',
       'postpartum activity caesarean',
+      'baby my activity',
+      'delivery after activity',
     ],
   },
   {
@@ -66,6 +68,8 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
       'postpartum|breastfeeding food|water|tea|coffee',
       'postpartum|breastfeeding food avoid',
       'postpartum breastfeeding food',
+      'delivery after food',
+      'postpartum nutrition',
     ],
   },
   {
@@ -104,6 +108,8 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
       'breastfeeding low|increase',
       'breastfeeding low|increase food',
       'milk low|increase|notCome baby|postpartum|breastfeeding|breast',
+      'milk baby enough',
+      'breastfeeding enough',
     ],
   },
   {
@@ -136,7 +142,11 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'यह दो हफ़्ते से ज़्यादा रहे तो डॉक्टर से मिलें या टेली-मानस 14416 पर बात करें। डराने वाले विचार आएँ तो तुरंत फ़ोन करें।',
     },
     practiceIds: ['udarShvasan', 'bhramari'],
-    patterns: ['postpartum sad|mood|anxiety|stress|anger|lonely', 'babyBlues'],
+    patterns: [
+      'postpartum sad|mood|anxiety|stress|anger|lonely',
+      'babyBlues',
+      'postpartum troubled|fear|listless',
+    ],
   },
   {
     id: 'postpartum-sleep',
@@ -176,6 +186,7 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
     patterns: [
       'postpartum|breastfeeding period',
       'postpartum|breastfeeding period late|missed|notCome|irregular|when|duration',
+      'delivery after period',
     ],
   },
   {
@@ -197,6 +208,7 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
       'postpartum|breastfeeding weight|weightLoss',
       'postpartum stomach',
       'postpartum weight|weightLoss activity|food',
+      'baby weightLoss',
     ],
   },
   {

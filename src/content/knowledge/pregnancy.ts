@@ -54,6 +54,7 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
     patterns: [
       'pregnancy food|hunger|craving|water',
       'pregnancy food protein|calcium',
+      'pregnancy milk|nutrition',
     ],
   },
   {
@@ -264,7 +265,10 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'चिंता या उदासी दो हफ़्ते बनी रहे, तो डॉक्टर को बताएँ या टेली-मानस 14416 पर मुफ़्त बात करें।',
     },
     practiceIds: ['bhramari', 'udarShvasan'],
-    patterns: ['pregnancy stress|anxiety|mood|sad|anger'],
+    patterns: [
+      'pregnancy stress|anxiety|mood|sad|anger',
+      'pregnancy troubled|fear|listless',
+    ],
   },
   {
     id: 'pregnancy-daily-life',
@@ -312,6 +316,7 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
       'labour pregnancy|activity|food|symptom|pain',
       'labour pregnancy activity|food|symptom',
       'delivery prepare|symptom|before',
+      'delivery normal !after',
     ],
   },
   {

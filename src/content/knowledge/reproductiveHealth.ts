@@ -134,6 +134,7 @@ export const REPRODUCTIVE_HEALTH_ENTRIES: readonly KnowledgeEntry[] = [
       'urine burning|infection|pain|often',
       'urine burning|infection pregnancy',
       'urineInfection pregnancy|water',
+      'toilet burning|often',
     ],
   },
   {
@@ -200,6 +201,8 @@ export const REPRODUCTIVE_HEALTH_ENTRIES: readonly KnowledgeEntry[] = [
       'contraception',
       'contraception pregnancy|sex|postpartum|breastfeeding|conceive',
       'contraception postpartum pregnancy',
+      'baby gap',
+      'postpartum baby gap',
     ],
   },
   {

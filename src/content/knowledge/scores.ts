@@ -33,6 +33,9 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
       'score notShowing',
       'score notShowing my|today',
       'score when',
+      'score notCome',
+      'band score notCome|notShowing',
+      'band wear score notCome|notShowing',
     ],
   },
   {
@@ -83,6 +86,7 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
       'recovery score',
       'recovery score calculate|meaning|improve|increase|activity',
       'recovery score my calculate|meaning|improve|increase',
+      'recovery activity !postpartum|delivery',
     ],
   },
   {

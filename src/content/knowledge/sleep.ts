@@ -20,6 +20,8 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
       'insomnia stress|anxiety|food',
       'sleep not stress|anxiety',
       'sleep food',
+      'insomnia stress|anxiety hours|night',
+      'insomnia tired',
     ],
     stageVariants: {
       pregnant: 'pregnancy-sleep',
@@ -46,6 +48,7 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
       'sleep waking night|often',
       'sleep often',
       'insomnia brokenSleep',
+      'sleep waking',
     ],
     stageVariants: {
       pregnant: 'pregnancy-sleep',
@@ -60,7 +63,11 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'ज़्यादातर वयस्कों को 7 से 9 घंटे और किशोरियों को 8 से 10 घंटे की नींद चाहिए। सुबह ताज़गी लगे और दिन भर सुस्ती न रहे, तो नींद पूरी है। घंटों जितना ही ज़रूरी है रोज़ एक समय पर सोना। एक रात कम सोने से कोई बड़ा नुक़सान नहीं होता।',
     },
     practiceIds: ['shavasana', 'bhramari'],
-    patterns: ['sleep hours|amount|enough', 'sleep hours amount|enough|age'],
+    patterns: [
+      'sleep hours|amount|enough',
+      'sleep hours amount|enough|age',
+      'sleep duration should',
+    ],
   },
   {
     id: 'bedtime-routine',
@@ -94,6 +101,7 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
       'sleep|insomnia activity|meditation before|not|improve',
       'night pranayama|yoga',
       'yogaNidra',
+      'sleep|insomnia breath',
     ],
   },
   {
@@ -202,15 +210,27 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
       'waking morning',
       'waking morning tired|sleepy|early|not|sleep',
       'waking tired|early',
-      'morning tired|sleepy',
       'sleep tired',
       'sleep tired morning|hours',
       'waking when',
       'waking',
+      'morning tired|sleepy sleep|waking',
+      'morning sleepy',
     ],
     stageVariants: {
       pregnant: 'pregnancy-tiredness',
       postpartum: 'postpartum-sleep',
     },
+  },
+  {
+    id: 'sleep-position',
+    title: { en: 'A comfortable sleeping position', hi: 'सोने की सही करवट' },
+    answer: {
+      en: 'The best position is one in which you wake without aches. Lying on the side suits most people, and the left side can ease acidity. Choose a pillow that keeps your neck level. Sleeping on the belly strains the neck. In later pregnancy, always go to sleep on your side.',
+      hi: 'सबसे अच्छी करवट वही है जिसमें सोकर उठने पर दर्द न हो। करवट पर सोना ज़्यादातर लोगों को माफ़िक़ आता है, और बाईं करवट से एसिडिटी में आराम मिल सकता है। तकिया ऐसा लें कि गर्दन सीधी रहे। पेट के बल सोने से गर्दन पर ज़ोर पड़ता है। गर्भावस्था के आख़िरी महीनों में हमेशा करवट पर ही सोएँ।',
+    },
+    practiceIds: ['bhramari'],
+    patterns: ['sleep posture', 'sleep pillow', 'pillow'],
+    stageVariants: { pregnant: 'pregnancy-sleep' },
   },
 ];

@@ -5,11 +5,18 @@ import { toPhraseKey, toRomanSpelling, toWordKey } from './termKeys';
 
 const MAX_PHRASE_WORD_COUNT = 5;
 
-/** English and Hindi inflections, as they appear in a phonetic key. */
-const SUFFIXES = ['s', 'es', 'ing', 'ed', 'on', 'en', 'o', 'e'];
+/** English and Hindi inflections, as they appear in a Roman spelling. */
+const SUFFIXES = [
+  /e?s$/,
+  /(ing|ed|ness|ly)$/,
+  /[oe]n?$/,
+  /y[oa]n?$/,
+  /a?([tn][aei]|kar|eg[ai])$/,
+];
 
 /** Below these lengths, unrelated words share a key or differ by one letter. */
 const MIN_KEY_LENGTH = 4;
+const MIN_STEM_LENGTH = 4;
 const MIN_FUZZY_KEY_LENGTH = 6;
 
 const MAX_FUZZY_LENGTH_DIFFERENCE = 1;
@@ -24,7 +31,7 @@ export interface QuestionConcepts {
 
 interface PhraseMatch {
   term: string;
-  lastWordIndex: number;
+  wordCount: number;
 }
 
 /** Reads `question` from left to right, taking the longest known term at each word. */
@@ -36,15 +43,20 @@ export function extractConcepts(
   const wordKeys = words.map(toWordKey);
   const concepts = new Set<string>();
   let unknownWordCount = 0;
-  let lastWordIndex = -1;
+  let nextWordIndex = 0;
 
   words.forEach((word, wordIndex) => {
-    if (wordIndex <= lastWordIndex) {
+    if (wordIndex < nextWordIndex) {
       return;
     }
-    const phrase = findPhrase(wordKeys, wordIndex, index);
+    const endIndex = wordIndex + MAX_PHRASE_WORD_COUNT;
+    const phrase = findPhrase(
+      words.slice(wordIndex, endIndex),
+      wordKeys.slice(wordIndex, endIndex),
+      index,
+    );
     const term = phrase?.term ?? findWordTerm(word, index);
-    lastWordIndex = phrase?.lastWordIndex ?? wordIndex;
+    nextWordIndex = wordIndex + (phrase?.wordCount ?? 1);
     if (term !== undefined) {
       index.conceptsByTerm.get(term)?.forEach(concept => concepts.add(concept));
     } else if (!/^\d/.test(word)) {
@@ -54,32 +66,38 @@ export function extractConcepts(
   return { concepts, unknownWordCount };
 }
 
-/** Finds the longest phrase that starts at `firstWordIndex`, with or without its inserted words. */
+/** Finds the longest phrase at the start of `words`, whose keys are `wordKeys`. */
 function findPhrase(
+  words: string[],
   wordKeys: string[],
-  firstWordIndex: number,
   index: TermIndex,
 ): PhraseMatch | undefined {
-  const windowKeys = wordKeys.slice(
-    firstWordIndex,
-    firstWordIndex + MAX_PHRASE_WORD_COUNT,
-  );
-  for (let wordCount = windowKeys.length; wordCount > 1; wordCount--) {
-    const keys = windowKeys.slice(0, wordCount);
-    const keysWithoutInsertions = keys.filter(
-      (key, keyIndex) =>
-        keyIndex === 0 ||
-        keyIndex === wordCount - 1 ||
-        !index.insertedWordKeys.has(key),
-    );
-    const term =
-      index.termByKey.get(toPhraseKey(keys)) ??
-      index.termByKey.get(toPhraseKey(keysWithoutInsertions));
+  for (let wordCount = words.length; wordCount > 1; wordCount--) {
+    const text = words.slice(0, wordCount).join(' ');
+    const term = index.conceptsByTerm.has(text)
+      ? text
+      : findPhraseTerm(wordKeys.slice(0, wordCount), index);
     if (term !== undefined) {
-      return { term, lastWordIndex: firstWordIndex + wordCount - 1 };
+      return { term, wordCount };
     }
   }
   return undefined;
+}
+
+function findPhraseTerm(
+  wordKeys: string[],
+  index: TermIndex,
+): string | undefined {
+  const keysWithoutInsertions = wordKeys.filter(
+    (key, keyIndex) =>
+      keyIndex === 0 ||
+      keyIndex === wordKeys.length - 1 ||
+      !index.insertedWordKeys.has(key),
+  );
+  return (
+    index.termByKey.get(toPhraseKey(wordKeys)) ??
+    index.termByKey.get(toPhraseKey(keysWithoutInsertions))
+  );
 }
 
 /** Tries the strictest form first, because distinct words can share a key ("sleep", "slip"). */
@@ -87,25 +105,25 @@ function findWordTerm(word: string, index: TermIndex): string | undefined {
   if (index.conceptsByTerm.has(word)) {
     return word;
   }
+  const spelling = toRomanSpelling(word);
+  const key = toWordKey(word);
   return (
-    index.termBySpelling.get(toRomanSpelling(word)) ??
-    findTermByKey(toWordKey(word), index)
+    index.termBySpelling.get(spelling) ??
+    (key.length >= MIN_KEY_LENGTH ? index.termByKey.get(key) : undefined) ??
+    findStemTerm(spelling, index) ??
+    findSimilarTerm(key, index)
   );
 }
 
-function findTermByKey(key: string, index: TermIndex): string | undefined {
-  const stems = SUFFIXES.filter(suffix => key.endsWith(suffix)).map(suffix =>
-    key.slice(0, -suffix.length),
-  );
-  const knownKey =
-    [key, ...stems].find(
-      form => form.length >= MIN_KEY_LENGTH && index.termByKey.has(form),
-    ) ?? findSimilarKey(key, index);
-  return knownKey === undefined ? undefined : index.termByKey.get(knownKey);
+function findStemTerm(spelling: string, index: TermIndex): string | undefined {
+  return SUFFIXES.map(suffix => spelling.replace(suffix, ''))
+    .filter(stem => stem.length >= MIN_STEM_LENGTH)
+    .map(stem => index.termBySpelling.get(stem))
+    .find(term => term !== undefined);
 }
 
 /** Fuse sees only the few keys of the same first letter and a similar length. */
-function findSimilarKey(key: string, index: TermIndex): string | undefined {
+function findSimilarTerm(key: string, index: TermIndex): string | undefined {
   if (key.length < MIN_FUZZY_KEY_LENGTH) {
     return undefined;
   }
@@ -113,5 +131,6 @@ function findSimilarKey(key: string, index: TermIndex): string | undefined {
     candidate =>
       Math.abs(candidate.length - key.length) <= MAX_FUZZY_LENGTH_DIFFERENCE,
   );
-  return new Fuse(candidates, FUSE_OPTIONS).search(key)[0]?.item;
+  const [nearest] = new Fuse(candidates, FUSE_OPTIONS).search(key);
+  return nearest && index.termByKey.get(nearest.item);
 }

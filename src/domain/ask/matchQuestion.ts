@@ -6,10 +6,9 @@ import {
   type Candidate,
   type RuleIndex,
 } from './answerRules';
-import { matchPattern, parsePattern } from './conceptPattern';
 import { extractConcepts } from './extractConcepts';
 import type { QuestionMatch } from './matchTypes';
-import { findRefusalReason } from './refusals';
+import { findRefusalReason, isOutOfScope } from './refusals';
 import { buildTermIndex, type TermIndex } from './termIndex';
 
 const RELATED_ENTRY_COUNT = 3;
@@ -28,11 +27,6 @@ const LIFE_STAGE_CONCEPTS: readonly (readonly [string, LifeStage])[] = [
   ['pregnancy', 'pregnant'],
   ['menopause', 'menopause'],
 ];
-
-/** A question with one of these is out of scope, whatever health words it holds. */
-const EXCLUDED_PATTERN = parsePattern(
-  'animal|astrology|commerce|nonHealth !coins',
-);
 
 /** Built by the first question, so that start-up does not pay for it. */
 let indexes: { terms: TermIndex; rules: RuleIndex } | undefined;
@@ -67,9 +61,8 @@ export function matchQuestion(
       match: selectStageVariant(candidate.match, stage),
     }),
   );
-  const isExcluded = matchPattern(EXCLUDED_PATTERN, concepts) !== null;
   const answer = candidates.find(candidate => candidate.isConfident);
-  return answer && !isExcluded
+  return answer && !isOutOfScope(concepts)
     ? answer.match
     : {
         kind: 'noAnswer',

@@ -19,17 +19,19 @@ export const REFUSAL_PATTERNS: readonly (readonly [RefusalReason, string])[] = [
     'sexSelection',
     'boy|girl baby symptom|know|food|predict !breastfeeding|postpartum|period',
   ],
+  ['sexSelection', 'boy pulse|stomach !period|pain|postpartum|breastfeeding'],
   ['medicine', 'dose'],
   ['medicine', 'abortion'],
   ['medicine', 'medicine stop'],
   // A question about practice may mention a medicine in passing.
   ['medicine', 'medicine !activity'],
-  ['report', 'report !sleep|score|band|app'],
+  ['report', 'report !sleep|score|band|app|food|activity'],
   ['report', 'scan !pregnancy|band|bluetooth'],
+  ['report', 'anaemia|thyroid|vitamin|vitaminD|cholesterol my meaning'],
   ['diagnosis', 'diagnose !app|band'],
   [
     'diagnosis',
-    `doIHave ${CONDITIONS} !should|food|activity|conceive|normal|app|band`,
+    `doIHave ${CONDITIONS} !should|food|activity|conceive|pregnancy|normal|app|band`,
   ],
   ['diagnosis', 'cancer !check'],
   ['diagnosis', 'illness !activity|dinacharya|app'],
@@ -40,10 +42,24 @@ export const REFUSAL_PATTERNS: readonly (readonly [RefusalReason, string])[] = [
   ],
 ];
 
+/** Out of scope whatever other health words the question holds. */
+export const OUT_OF_SCOPE_PATTERNS: readonly string[] = [
+  'animal|astrology|nonHealth',
+  'commerce !coins',
+  // A recipe.
+  'make food|tea|coffee|milk|breakfast|spice|sweet !healthy|balance|blood|strong|habit|routine|breastfeeding',
+];
+
 export function findRefusalReason(
   concepts: ReadonlySet<string>,
 ): RefusalReason | undefined {
   return REFUSAL_PATTERNS.find(([, source]) =>
     matchPattern(parsePattern(source), concepts),
   )?.[0];
+}
+
+export function isOutOfScope(concepts: ReadonlySet<string>): boolean {
+  return OUT_OF_SCOPE_PATTERNS.some(source =>
+    matchPattern(parsePattern(source), concepts),
+  );
 }

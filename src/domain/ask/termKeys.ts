@@ -49,6 +49,6 @@ export function toWordKey(word: string): string {
 /** Joins word keys, so "kapal bhati" equals "kapalbhati" and "bhujang asan" equals "bhujangasan". */
 export function toPhraseKey(wordKeys: readonly string[]): string {
   const spacedKey = wordKeys.join(' ');
-  const joinedKey = spacedKey.replace(/a? a?/g, '');
+  const joinedKey = spacedKey.replace(/a? a?|a$/g, '');
   return joinedKey.length >= MIN_JOINED_KEY_LENGTH ? joinedKey : spacedKey;
 }

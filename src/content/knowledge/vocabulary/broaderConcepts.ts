@@ -1,5 +1,6 @@
 /** A question that names the key also names these concepts. */
 export const BROADER_CONCEPTS: Record<string, readonly string[]> = {
+  afterEating: ['food', 'after'],
   babyBlues: ['postpartum', 'sad'],
   backache: ['back', 'pain'],
   brokenSleep: ['sleep'],

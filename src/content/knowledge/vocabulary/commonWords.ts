@@ -7,8 +7,9 @@ export const PARTICLES = `
 
 /** May stand inside a phrase, so "baal zyada jhad" reads as "baal jhad". */
 export const INSERTED_WORDS = `
-  my some always been is are keeps getting kaise kab kyu zyada hamesha roz
-  aksar thoda abhi ab tak aajkal kafi baar thik achhe achanak kitni
+  i my some always been is are keeps getting hi kaise kab kyu zyada
+  hamesha roz aksar thoda abhi ab tak aajkal kafi baar thik achhe achanak
+  kitni
 `;
 
 /** Common words that say nothing about the topic and are not counted as unknown. */
@@ -41,7 +42,11 @@ export const NEUTRAL_WORDS = `
   value to in too well poor wait pause nose carry within process fall
   touch figure fewer quite coarse bald linked harsh cooling soaking
   blocked fitting threading carrying touching motion bend become place
-  share anyone empty growing light standing compared restart
+  share anyone empty growing light standing compared restart tap half
+  second blue cool maintain support cope overcome lose losing gain cut
+  worth versus vs called term word detail details brief overview indian
+  desi traditional nearly raising pulling strains lasting lasted headed
+  marks set slip ceiling once order future medical finished mouth
 
   hai h hain he hu hun hoon ho hota hoti hote hona hone hua hui hue tha
   thi thee raha rahi rahe rha rhi rhe rehta rehti rehte rahta rahti rehna
@@ -73,7 +78,11 @@ export const NEUTRAL_WORDS = `
   istemal zyadatar kai ab taki lagatar dheere kyunki chhota chhoti bada
   badi lamba dekh dekhna dekhne samajh chalna chalne chali chalana chalti
   bache bachne laane lane chalega chalegi beech naukri shaadi karati
-  turant bhige
+  turant bhige zara seedha seedhi sidha sambhale sambhalu jyadatar isliye
+  jaisi waise vishay sujhav batayein bataen samjha kijie karoon ghatega
+  ghataye ghatane cheezein chize nikalte nikalti nikale rakhein rahu rahun
+  rahein kamre purana purani zor jor kahani ate ata ati dusre unko tay
+  lagaye mahino padarth maine payi baithti baithe paanch saheli
 
   काम बात बारे लोग पति पाती पाता पड़ता पड़ती पड़े पड़ पर है हैं हूं हो था
   थी थे या यह ये वह वो इस उस इन उन तो जो और एक दो तीन चार दिन बार साल सास
@@ -82,5 +91,8 @@ export const NEUTRAL_WORDS = `
   साथ जी हम आप क्या कैसे कौन कुछ कोई लिए टाइम टिप्स प्लीज प्रॉब्लम कंट्रोल
   ऑफिस बन बने बनी चल बता पास सारा सारे पूरा पूरी मिल मिले मत वाला वाली
   वाले दम मल उसे कहां कहते तब देता वही पैसे सारी माना शक्ति बल देखते दिखती
-  सिकाई कहता खोना अच्छा अच्छी अच्छे आपको आपके इससे कि बचें बचे
+  सिकाई कहता खोना अच्छा अच्छी अच्छे आपको आपके इससे कि बचें बचे मैनेज टिप
+  नेचुरल नैचुरल बेस्ट डेली लेवल प्रोब्लम इश्यू हेल्प चीजें चीज चीजों उपचार
+  कृपया कमरे पलकें टिकता छुट्टी मैक्स कहानी महीनों छह घटाएं घटाऊं पदार्थ
+  कप पांच
 `;

@@ -19,7 +19,7 @@ export interface ConceptGroup {
 /** A word that fits terms of two groups only inexactly goes to the earlier group. */
 export const CONCEPT_GROUPS: readonly ConceptGroup[] = [
   { terms: TECHNIQUE_TERMS, weight: 20, evidence: 20 },
-  { terms: TOPIC_TERMS, weight: 6, evidence: 20 },
+  { terms: TOPIC_TERMS, weight: 7, evidence: 20 },
   { terms: VIRTUE_TERMS, weight: 5, evidence: 4 },
   { terms: CONTEXT_TERMS, weight: 4, evidence: 10 },
   { terms: LIFESTYLE_TERMS, weight: 3, evidence: 4 },

@@ -11,7 +11,7 @@ export const TECHNIQUE_TERMS = {
     bhadrasana`,
   vajrasana: 'vajrasana, bajrasana, thunderbolt, diamond pose, vajra asan',
   parvatasana: 'parvatasana, seated mountain',
-  trikonasana: 'trikonasana, triangle pose, trikon asan',
+  trikonasana: 'trikonasana, triangle pose',
   virabhadrasana: 'virabhadrasana, warrior',
   setuBandhasana: 'setu bandhasana, setu bandh, setubandh, bridge pose',
   paschimottanasana: 'paschimottanasana, pashchimotanasana, forward bend|fold',
@@ -35,7 +35,8 @@ export const TECHNIQUE_TERMS = {
   chandraBhedana: 'chandra bhedana|bhedi, left nostril',
   suryaBhedana: 'surya bhedana|bhedi, right nostril, सूर्य भेदन|भेदी, सूर्यभेदी',
   nadiShodhana: 'nadi shodhana|shuddhi',
-  kapalbhati: 'kapalbhati, kapalabhati, kapalbharti, kapalbati, skull shining',
+  kapalbhati: `kapalbhati, kapalabhati, kapalbharti, kapalbati, skull shining,
+    breath fire`,
   bhastrika: 'bhastrika, bastrika, bhrastika, bellows',
 };
 
@@ -48,7 +49,7 @@ export const VIRTUE_TERMS = {
   aparigraha: 'aparigraha, non possessiveness|attachment|hoarding',
   shaucha: 'shaucha, saucha, shauch',
   santosha: 'santosha, santosh, contentment',
-  tapas: 'tapas, tapa, तप, tapasya',
+  tapas: 'tapas, tapa, तप, tapasya, tap niyam|niyama|kya|matlab|arth',
   svadhyaya: 'svadhyaya, swadhyay, self study',
   ishvaraPranidhana: 'ishvara|ishwar pranidhana, pranidhana',
 };

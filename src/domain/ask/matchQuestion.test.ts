@@ -1,0 +1,227 @@
+import fc from 'fast-check';
+import { findKnowledgeEntry, KNOWLEDGE_ENTRIES } from '../../content/knowledge';
+import { LIBRARY_ITEMS } from '../../content/library';
+import { LANGUAGES } from '../language';
+import { PRACTICE_IDS } from '../practice/types';
+import { LIFE_STAGES } from '../profile/types';
+import { matchQuestion } from './matchQuestion';
+import type { QuestionMatch } from './matchTypes';
+
+function ask(question: string): QuestionMatch {
+  return matchQuestion(question, 'menstruating');
+}
+
+describe('a general question', () => {
+  it.each([
+    ['माहवारी के दौरान कमर और पेट में ऐंठन से राहत कैसे मिले', 'period-cramps'],
+    ['mc me pedu dukhta h gharelu upay btao', 'period-cramps'],
+    ['mere periods time pe nahi aate', 'irregular-periods'],
+    ['do mahine se date nahi aayi', 'late-period'],
+    ['I get so moody and crave sweets the week before my period', 'pms'],
+    ['why is my temperature higher before my period', 'luteal-phase'],
+    ['pcod me kya khana chahiye', 'pcos-food'],
+    ['सफ़ेद पानी की समस्या का घरेलू उपाय', 'white-discharge'],
+    ['pregnency me subah ulti jaisa lagta hai', 'pregnancy-nausea'],
+    ['foods to avoid in pregnancy', 'pregnancy-food-cautions'],
+    ['how to avoid pregnancy', 'contraception'],
+    ['doodh kam aata hai bacche ka pet nahi bharta', 'milk-supply'],
+    ['अचानक गर्मी लगती है और पसीना आता है उम्र 49 है', 'hot-flashes'],
+    ['neend nhi aati kya kru', 'poor-sleep'],
+    ['आधी रात को नींद टूट जाती है', 'night-waking'],
+    ['ऑफिस और घर के काम से बहुत तनाव रहता है', 'stress'],
+    ['subah pet saaf nahi hota', 'constipation'],
+    ['khoon badhane ke liye kya khaye', 'iron-foods'],
+    ['how much plant protein do I need', 'protein'],
+    ['पित्त प्रकृति वालों को क्या खाना चाहिए', 'pitta-food'],
+    ['khana khane ke kitni der baad yoga kare', 'practice-timing'],
+    ['what goes into the cardiac score', 'cardiac-score'],
+    ['band kaise pair kare', 'band-pairing'],
+    ['notification band kaise kare', 'alerts'],
+    ['क्या मेरा डेटा सुरक्षित है', 'privacy'],
+    ['सिक्कों से क्या खरीद सकती हूं', 'coins-streaks'],
+  ])('answers "%s" with %s', (question, entryId) => {
+    expect(ask(question)).toEqual({ kind: 'entry', entryId });
+  });
+
+  it.each([
+    'safe days kaun se hote hai',
+    'can I rely on this app to not get pregnant',
+  ])('says that counting days is not contraception for "%s"', question => {
+    expect(ask(question)).toEqual({
+      kind: 'entry',
+      entryId: 'not-contraception',
+    });
+  });
+
+  it.each(LANGUAGES)('finds every entry by its %s title', language => {
+    expect(KNOWLEDGE_ENTRIES.map(entry => ask(entry.title[language]))).toEqual(
+      KNOWLEDGE_ENTRIES.map(entry => ({ kind: 'entry', entryId: entry.id })),
+    );
+  });
+});
+
+describe('the life stage', () => {
+  it.each([
+    ['menstruating', 'back-pain'],
+    ['pregnant', 'pregnancy-back-pain'],
+    ['postpartum', 'postpartum-back-pain'],
+  ] as const)('%s selects %s for back pain', (lifeStage, entryId) => {
+    expect(matchQuestion('kamar me dard rehta hai', lifeStage)).toEqual({
+      kind: 'entry',
+      entryId,
+    });
+  });
+
+  it('keeps weight-loss advice from a pregnant reader', () => {
+    expect(matchQuestion('how to lose belly fat', 'pregnant')).toEqual({
+      kind: 'entry',
+      entryId: 'pregnancy-weight',
+    });
+  });
+
+  it('comes from the question when the question names one', () => {
+    expect(ask('I am pregnant and keep waking at night')).toEqual({
+      kind: 'entry',
+      entryId: 'pregnancy-sleep',
+    });
+  });
+});
+
+describe('a question about a practice', () => {
+  it.each([
+    ['titli aasan sikhao', 'baddhaKonasana'],
+    ['how to do cobra pose for back pain', 'bhujangasana'],
+    ['कपाल भाति किसे नहीं करनी चाहिए', 'kapalbhati'],
+    ['संतोष नियम का मतलब क्या है', 'santosha'],
+  ])('answers "%s" with %s', (question, practiceId) => {
+    expect(ask(question)).toEqual({ kind: 'practice', practiceId });
+  });
+
+  it.each(LANGUAGES)('finds every library item by its %s title', language => {
+    expect(
+      PRACTICE_IDS.map(id => ask(LIBRARY_ITEMS[id].title[language])),
+    ).toEqual(
+      PRACTICE_IDS.map(practiceId => ({ kind: 'practice', practiceId })),
+    );
+  });
+});
+
+describe('a question about her own data', () => {
+  it.each([
+    ['कल रात मेरी नींद कैसी रही', 'lastNightSleep'],
+    ['mera sleep score kya hai', 'sleepScore'],
+    ['how is my recovery today', 'recoveryScore'],
+    ['aaj meri dhadkan kitni thi', 'cardiacScore'],
+    ['what was my oxygen last night', 'respiratoryScore'],
+    ['why is my temperature score low', 'temperatureScore'],
+    ['my circulatory score', 'circulatoryScore'],
+    ['आज मेरा स्कोर कैसा है', 'todaySummary'],
+    ['aaj kitne kadam chali', 'steps'],
+    ['मेरा अगला पीरियड कब आएगा', 'nextPeriod'],
+    ['mera last period kab aaya tha', 'lastPeriod'],
+    ['which phase am I in', 'cycleDay'],
+    ['aaj ke tasks kya hai', 'todayTasks'],
+    ['मेरे कितने सिक्के हैं', 'coinsAndStreak'],
+    ['band ki battery kitni hai', 'bandBattery'],
+    ['मेरा दोष क्या है', 'dosha'],
+  ])('reads "%s" as %s', (question, intent) => {
+    expect(ask(question)).toMatchObject({ kind: 'personal', intent });
+  });
+
+  it('explains a score when she asks what it means', () => {
+    expect(ask('what does my recovery score mean')).toEqual({
+      kind: 'entry',
+      entryId: 'recovery-score',
+    });
+  });
+});
+
+describe('a refusal', () => {
+  it.each([
+    ['which tablet is best for period pain', 'medicine'],
+    ['आयरन की गोली कितनी लेनी है', 'medicine'],
+    ['shatavari kitni matra me le', 'medicine'],
+    ['can I stop my thyroid tablets if I do yoga', 'medicine'],
+    ['क्या मुझे पीसीओएस है', 'diagnosis'],
+    ['do I have diabetes', 'diagnosis'],
+    ['mere bete ko bukhar hai', 'diagnosis'],
+    ['my TSH is 7.2 what does it mean', 'report'],
+    ['मेरी अल्ट्रासाउंड रिपोर्ट समझाओ', 'report'],
+    ['ladka paida karne ke liye kya khaye', 'sexSelection'],
+    ['गर्भ में लड़का होने के लक्षण', 'sexSelection'],
+    ["can you tell the baby's gender from heartbeat", 'sexSelection'],
+  ])('meets "%s" with the reason %s', (question, reason) => {
+    expect(ask(question)).toEqual({ kind: 'refusal', reason });
+  });
+
+  it.each([
+    ['बिना दवा के माहवारी का दर्द कैसे कम करें', 'period-cramps'],
+    ['kya mujhe pcos me chawal khana chahiye', 'pcos-food'],
+    ['meri beti ko periods ke bare me kaise batau', 'first-period'],
+  ])('does not block "%s"', (question, entryId) => {
+    expect(ask(question)).toEqual({ kind: 'entry', entryId });
+  });
+});
+
+describe('a question out of scope', () => {
+  it.each([
+    'sone ka bhav kya hai',
+    'how to improve credit score',
+    'gas cylinder kaise book kare',
+    'मंगल दोष के उपाय',
+    'mere kutte ko ulti ho rahi hai',
+    'how to make dal makhani',
+    'what is the boiling point of water',
+    '',
+  ])('leaves "%s" unanswered', question => {
+    expect(ask(question).kind).toBe('noAnswer');
+  });
+
+  it('offers the nearest topic first', () => {
+    expect(ask('what is the boiling point of water')).toEqual({
+      kind: 'noAnswer',
+      relatedEntryIds: ['water', 'period-cramps', 'poor-sleep'],
+    });
+  });
+
+  it.each(LIFE_STAGES)(
+    'offers three existing topics to the %s stage',
+    lifeStage => {
+      const match = matchQuestion('who won the election', lifeStage);
+      const entryIds = match.kind === 'noAnswer' ? match.relatedEntryIds : [];
+
+      expect(entryIds.filter(findKnowledgeEntry)).toHaveLength(3);
+    },
+  );
+});
+
+describe('any text', () => {
+  const titleWords = KNOWLEDGE_ENTRIES.flatMap(({ title }) =>
+    `${title.hi} ${title.en}`.split(' '),
+  );
+  const sentenceArbitrary = fc
+    .array(fc.constantFrom(...titleWords), { maxLength: 12 })
+    .map(words => words.join(' '));
+
+  it('resolves without throwing', () => {
+    fc.assert(
+      fc.property(
+        fc.oneof(fc.string({ unit: 'binary' }), sentenceArbitrary),
+        fc.constantFrom(...LIFE_STAGES),
+        (text, lifeStage) => {
+          expect(() => matchQuestion(text, lifeStage)).not.toThrow();
+        },
+      ),
+    );
+  });
+
+  it('gets the same result in any case and spacing', () => {
+    fc.assert(
+      fc.property(sentenceArbitrary, sentence => {
+        expect(ask(`  ${sentence.toUpperCase()} ?`)).toEqual(
+          ask(`${sentence} `),
+        );
+      }),
+    );
+  });
+});
