@@ -100,7 +100,12 @@ export function replaySubject(subject: InputSubject): OutputSubject {
     history.nights.push(toDailyVitals(input));
     if (input.flow) {
       flowLogs.push({ date: input.date, flow: input.flow });
-      history.periods = derivePeriods(flowLogs);
+      // A period depends only on the logs from its start on.
+      const lastStartDate = history.periods.at(-1)?.startDate ?? firstDate;
+      history.periods = [
+        ...history.periods.slice(0, -1),
+        ...derivePeriods(flowLogs.filter(log => log.date >= lastStartDate)),
+      ];
     }
     const { output, episodes } = replayDay(input.date, history, openEpisodes);
     days.push(output);
