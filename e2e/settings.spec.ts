@@ -1,3 +1,4 @@
+import { SCENARIO_PIN } from '../dev/scenarios/settings';
 import { confirmDeletion, openSettings } from './screens/settings';
 import { expect, test } from './support/fixtures';
 import { enterPin, leaveAndReturn } from './support/pin';
@@ -35,6 +36,22 @@ test('a new PIN is asked on return, and her question survives', async ({
   await expect(composer).toHaveCount(0);
   await enterPin(app, '1470');
   await expect(composer).toHaveValue('What is Pitta');
+});
+
+test('the lock hides an open sheet, which keeps her choice', async ({
+  app,
+}) => {
+  await app.loadScenario('settings-locked');
+  await enterPin(app, SCENARIO_PIN);
+  await app.openTab('Cycle');
+  await app.pressControl('Log today');
+  await app.pressControl('Heavy', 'radio');
+
+  await leaveAndReturn(app);
+
+  await expect(app.getControl('Heavy', 'radio')).toHaveCount(0);
+  await enterPin(app, SCENARIO_PIN);
+  await expect(app.getControl('Heavy', 'radio')).toBeChecked();
 });
 
 test('the language changes at once', async ({ app }) => {

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { AppState, StatusBar } from 'react-native';
+import { AppState, StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -19,6 +19,7 @@ import { StartupGate } from './screens/startup/StartupGate';
 import type { ServiceContext } from './services/context';
 import { resumeServices } from './services/lifecycle';
 import { createStore, reloadOnChange } from './store/createStore';
+import { colors } from './theme';
 
 /** Everything that holds her data in memory. `onRestart` replaces it with a new one. */
 function Session({ onRestart }: { onRestart: () => void }): ReactNode {
@@ -71,7 +72,7 @@ export function App({
   return (
     <ServicesContext value={context}>
       <I18nextProvider i18n={i18n}>
-        <GestureHandlerRootView>
+        <GestureHandlerRootView style={styles.root}>
           <SafeAreaProvider initialMetrics={safeAreaMetrics}>
             <StatusBar barStyle="dark-content" />
             <Session key={sessionIndex} onRestart={restartSession} />
@@ -81,3 +82,8 @@ export function App({
     </ServicesContext>
   );
 }
+
+const styles = StyleSheet.create({
+  // The native launch screen would otherwise show through a fade between screens.
+  root: { flex: 1, backgroundColor: colors.page },
+});

@@ -1,3 +1,4 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import IconX from '@tabler/icons-react-native/IconX';
 import { use, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,46 +52,49 @@ export function Sheet({
       animationType="fade"
       onRequestClose={cover ? () => BackHandler.exitApp() : onClose}
     >
-      <Coverable cover={cover}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.scrim, { paddingTop: top }]}
-        >
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onClose}
-            style={styles.dismissArea}
-          />
-          <FadeInView
-            style={[styles.sheet, { paddingBottom: insets.bottom + 16 }]}
+      {/* A sheet covers the tab bar, so its content needs no clearance for it. */}
+      <BottomTabBarHeightContext value={undefined}>
+        <Coverable cover={cover}>
+          <KeyboardAvoidingView
+            behavior="padding"
+            style={[styles.scrim, { paddingTop: top }]}
           >
-            <View style={styles.handle} />
-            <Row justify="space-between" style={padding}>
-              <AppText role="heading" variant="title">
-                {title}
-              </AppText>
-              <IconButton
-                icon={IconX}
-                label={t('common.close')}
-                variant="plain"
-                onPress={onClose}
-              />
-            </Row>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, padding]}
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={onClose}
+              style={styles.dismissArea}
+            />
+            <FadeInView
+              style={[styles.sheet, { paddingBottom: insets.bottom + 16 }]}
             >
-              {children}
-            </ScrollView>
-            {footer ? (
-              <Column gap={8} style={padding}>
-                {footer}
-              </Column>
-            ) : null}
-          </FadeInView>
-        </KeyboardAvoidingView>
-      </Coverable>
+              <View style={styles.handle} />
+              <Row justify="space-between" style={padding}>
+                <AppText role="heading" variant="title">
+                  {title}
+                </AppText>
+                <IconButton
+                  icon={IconX}
+                  label={t('common.close')}
+                  variant="plain"
+                  onPress={onClose}
+                />
+              </Row>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.content, padding]}
+              >
+                {children}
+              </ScrollView>
+              {footer ? (
+                <Column gap={8} style={padding}>
+                  {footer}
+                </Column>
+              ) : null}
+            </FadeInView>
+          </KeyboardAvoidingView>
+        </Coverable>
+      </BottomTabBarHeightContext>
     </Modal>
   );
 }

@@ -7,6 +7,7 @@ export const settings = {
     connected: 'Connected',
     disconnected: 'Not connected',
     battery: 'battery {{percent}}%',
+    lastSync: 'Last sync: {{time}}',
     none: 'No band paired',
     noneDetail: 'Pair one to see your daily scores.',
     pair: 'Pair a band',
@@ -21,7 +22,7 @@ export const settings = {
     on: 'Alerts from your band',
     off: 'Alerts show only in the app',
     blocked: 'Blocked in phone settings',
-    blockedTitle: 'Your phone blocks them',
+    blockedTitle: 'Notifications are blocked',
     blockedMessage:
       'Allow notifications for Ritulaya in the phone’s settings. Until then, you will find your alerts under the bell on Home.',
   },
@@ -97,7 +98,7 @@ export const settings = {
         amount_other: '{{number}} days logged',
       },
       completedTasks: {
-        title: 'Plan and coins',
+        title: 'Plan progress',
         amount_one: '{{number}} task done',
         amount_other: '{{number}} tasks done',
       },

@@ -10,6 +10,7 @@ export const settings: Translation<typeof source> = {
     connected: 'जुड़ा है',
     disconnected: 'अभी जुड़ा नहीं',
     battery: 'बैटरी {{percent}}%',
+    lastSync: 'पिछला सिंक: {{time}}',
     none: 'कोई बैंड नहीं जुड़ा',
     noneDetail: 'रोज़ के स्कोर देखने के लिए बैंड जोड़ें।',
     pair: 'बैंड जोड़ें',
@@ -24,7 +25,7 @@ export const settings: Translation<typeof source> = {
     on: 'बैंड से आने वाली सूचनाएँ',
     off: 'सूचनाएँ सिर्फ़ ऐप में दिखेंगी',
     blocked: 'फ़ोन की सेटिंग में बंद हैं',
-    blockedTitle: 'फ़ोन ने इन्हें रोक रखा है',
+    blockedTitle: 'नोटिफ़िकेशन बंद हैं',
     blockedMessage:
       'फ़ोन की सेटिंग में ऋतुलय के नोटिफ़िकेशन चालू करें। तब तक आपकी सूचनाएँ होम पर घंटी दबाने से मिलेंगी।',
   },
@@ -100,7 +101,7 @@ export const settings: Translation<typeof source> = {
         amount_other: '{{number}} दिन दर्ज',
       },
       completedTasks: {
-        title: 'योजना और सिक्के',
+        title: 'योजना की प्रगति',
         amount_one: '{{number}} काम पूरा',
         amount_other: '{{number}} काम पूरे',
       },

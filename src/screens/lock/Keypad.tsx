@@ -1,7 +1,7 @@
 import IconBackspace from '@tabler/icons-react-native/IconBackspace';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
@@ -59,13 +59,9 @@ export function Keypad({
           {digit}
         </AppText>
         {isHindi && (
-          <AppText
-            variant="caption"
-            color={colors.onGreen}
-            maxFontSizeMultiplier={1.3}
-          >
+          <Text maxFontSizeMultiplier={1.3} style={styles.devanagariDigit}>
             {DEVANAGARI_DIGITS[digit]}
-          </AppText>
+          </Text>
         )}
       </Touchable>
     );
@@ -108,4 +104,6 @@ const styles = StyleSheet.create({
   outlined: { borderWidth: 1, borderColor: colors.glass },
   filled: { backgroundColor: colors.glass },
   digit: { fontSize: 26, lineHeight: 32 },
+  // The system font, because Poppins draws these digits in their Latin shapes.
+  devanagariDigit: { fontSize: 14, lineHeight: 18, color: colors.onGreen },
 });

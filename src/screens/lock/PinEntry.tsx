@@ -137,7 +137,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.night },
   content: { flexGrow: 1, justifyContent: 'space-evenly', gap: 8 },
   // Two lines, so that the keys stay under her thumb when the text changes.
-  message: { minHeight: 44 },
+  message: { minHeight: 44, maxWidth: 288 },
   indicator: { minHeight: 34, justifyContent: 'center' },
   back: { position: 'absolute' },
 });

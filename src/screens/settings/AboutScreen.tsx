@@ -3,7 +3,7 @@ import IconLeaf from '@tabler/icons-react-native/IconLeaf';
 import IconStethoscope from '@tabler/icons-react-native/IconStethoscope';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { HeroPanel } from '../../components/HeroPanel';
@@ -30,7 +30,9 @@ export function AboutScreen({
       }
     >
       <HeroPanel style={styles.hero}>
-        <Lotus size={72} color={colors.goldOnGreen} />
+        <View>
+          <Lotus size={72} color={colors.goldOnGreen} />
+        </View>
         <AppText variant="hero" color={colors.white}>
           {t('common.appName')}
         </AppText>

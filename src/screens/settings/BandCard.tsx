@@ -89,7 +89,7 @@ export function BandCard(): ReactNode {
               device.battery === null
                 ? connection
                 : `${connection} · ${t('settings.band.battery', { percent: device.battery })}`,
-              t('band.sync.last', {
+              t('settings.band.lastSync', {
                 time: formatDateTime(device.lastSyncAt, today),
               }),
             ]}

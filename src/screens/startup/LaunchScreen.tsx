@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { Lotus } from '../../components/Lotus';
 import { colors } from '../../theme';
 
 export function LaunchScreen(): ReactNode {
   return (
     <View style={styles.screen}>
+      <StatusBar barStyle="light-content" />
       <Lotus size={96} />
     </View>
   );
