@@ -107,7 +107,7 @@ export const cycle = {
   calendar: {
     estimated: 'estimated',
     bleeding: 'Bleeding',
-    otherLog: 'Other log',
+    otherLog: 'Logged, no bleeding',
   },
   guidance: {
     phaseTitle: 'What this phase means',
@@ -124,7 +124,7 @@ export const cycle = {
     confirmed: {
       title: 'From your skin temperature',
       message:
-        'Your nights have been warmer since {{warmDate}}, by more than their usual ups and downs. That points to ovulation around {{date}}.',
+        'Your skin has been warmer at night since {{warmDate}}, by more than its usual ups and downs. That points to ovulation around {{date}}.',
     },
     watching: {
       title: 'An estimate for now',
@@ -132,7 +132,7 @@ export const cycle = {
         'Skin warms slightly after ovulation. No clear rise has shown in this cycle so far. A wrist can miss it, so that alone is no cause for worry.',
     },
     tooEarly: {
-      title: 'Watching for warmer nights',
+      title: 'Following your temperature',
       message:
         'Skin warms slightly after ovulation, which is likely around {{date}}. Until three warmer nights show it, the date is an estimate.',
     },

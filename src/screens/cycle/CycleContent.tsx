@@ -1,4 +1,5 @@
 import IconCalendarHeart from '@tabler/icons-react-native/IconCalendarHeart';
+import IconWaveSine from '@tabler/icons-react-native/IconWaveSine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StateCard } from '../../components/StateCard';
@@ -12,6 +13,7 @@ import { EvidenceSection } from './EvidenceSection';
 import { GuidanceSection } from './GuidanceSection';
 import { HistorySection } from './HistorySection';
 import { PhaseCard } from './PhaseCard';
+import { PromptCard } from './PromptCard';
 
 interface CycleContentProps {
   overview: CycleOverview;
@@ -29,7 +31,8 @@ export function CycleContent({
 }: CycleContentProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const { cycle, nextPeriod, delayPrompt, suspectedMissedLog } = overview;
+  const { cycle, nextPeriod, delayPrompt, suspectedMissedLog, pattern } =
+    overview;
   const topic = overview.status ?? 'between';
   const isPhase = topic !== 'between' && topic !== 'late';
   return (
@@ -52,6 +55,13 @@ export function CycleContent({
       )}
       {suspectedMissedLog && (
         <MissedLogCard cycle={suspectedMissedLog} onLogPeriod={onLogPeriod} />
+      )}
+      {pattern && !delayPrompt && (
+        <PromptCard
+          icon={IconWaveSine}
+          title={t(`cycle.patterns.${pattern}.title`)}
+          message={t(`cycle.patterns.${pattern}.message`)}
+        />
       )}
       <CalendarCard hasPrediction={nextPeriod !== null} onDayPress={onLogDay} />
       <GuidanceSection

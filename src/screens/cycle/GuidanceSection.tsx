@@ -10,16 +10,15 @@ import { Card } from '../../components/Card';
 import type { IconGlyph } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { InfoNote } from '../../components/InfoNote';
-import { PracticeRow } from '../../components/PracticeRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Column, Row } from '../../components/Stack';
+import { SuggestedPractice } from '../../components/SuggestedPractice';
 import {
   CYCLE_GUIDANCE,
   type GuidanceTopic,
 } from '../../content/cycle/guidance';
 import type { Dosha } from '../../domain/profile/types';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useSuggestedPracticeQuery } from '../../store/slices/practiceSlice';
 import { colors, tones, type Tone } from '../../theme';
 
 interface GuidanceSectionProps {
@@ -37,7 +36,6 @@ export function GuidanceSection({
   const language = useLanguage();
   const { meaning, tradition, food, movement, rest, doshaTips, practiceGoal } =
     CYCLE_GUIDANCE[topic];
-  const { currentData: practiceId } = useSuggestedPracticeQuery(practiceGoal);
   return (
     <>
       <SectionHeader title={title} />
@@ -73,7 +71,7 @@ export function GuidanceSection({
           />
         )}
       </Card>
-      {practiceId && <PracticeRow practiceId={practiceId} variant="card" />}
+      <SuggestedPractice goal={practiceGoal} variant="card" />
     </>
   );
 }

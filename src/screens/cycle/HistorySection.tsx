@@ -1,4 +1,3 @@
-import IconWaveSine from '@tabler/icons-react-native/IconWaveSine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,7 +9,6 @@ import type { CycleOverview } from '../../domain/cycle/cycleOverview';
 import { useToday } from '../../hooks/useToday';
 import { colors, radii } from '../../theme';
 import { PastCycleList } from './PastCycleList';
-import { PromptCard } from './PromptCard';
 
 export function HistorySection({
   overview,
@@ -19,25 +17,13 @@ export function HistorySection({
 }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const {
-    usualLengthDays,
-    countedLengths,
-    hasPastCycles,
-    doubleCycleStarts,
-    pattern,
-  } = overview;
+  const { usualLengthDays, countedLengths, hasPastCycles, doubleCycleStarts } =
+    overview;
   const shortest = Math.min(...countedLengths);
   const longest = Math.max(...countedLengths);
   return (
     <>
       <SectionHeader title={t('cycle.history.title')} />
-      {pattern && (
-        <PromptCard
-          icon={IconWaveSine}
-          title={t(`cycle.patterns.${pattern}.title`)}
-          message={t(`cycle.patterns.${pattern}.message`)}
-        />
-      )}
       <Card>
         {usualLengthDays !== null && (
           <Row gap={8} align="stretch">

@@ -15,11 +15,14 @@ import { CycleOutlook } from './CycleOutlook';
 import { PhaseRing } from './PhaseRing';
 import { STATUS_APPEARANCE } from './statusAppearance';
 
+/** Below this width in unscaled points, large text goes under the ring. */
+const MIN_SIDE_BY_SIDE_WIDTH = 280;
+
 /** The ring with today's phase and the next period; nothing without a current cycle. */
 export function PhaseCard({ state }: { state: CycleState }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormats();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const { cycle, today, status, nextPeriod } = state;
   if (!cycle || !today || !status) {
     return null;
@@ -28,23 +31,26 @@ export function PhaseCard({ state }: { state: CycleState }): ReactNode {
   const { ovulation } = cycle;
   const isConfirmed = status === 'luteal' && ovulation?.source === 'temp';
 
-  function describeBasis(startDate: IsoDate): string {
+  const basis = describeBasis(cycle.startDate);
+  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+
+  function describeBasis(startDate: IsoDate): string | null {
     if (isConfirmed) {
       return t('cycle.outlook.warmerSince', {
         date: formatDate(addDays(ovulation.date, 1), 'dayMonthShort'),
       });
     }
-    if (status === 'late' || status === 'menstruation') {
+    if (status === 'late' || (status === 'menstruation' && nextPeriod)) {
       return t('cycle.outlook.started', {
         date: formatDate(startDate, 'dayMonthShort'),
       });
     }
-    return t('cycle.outlook.estimated');
+    return nextPeriod && t('cycle.outlook.estimated');
   }
 
   return (
     <Card tone={tone} style={styles.card}>
-      <Row gap={14}>
+      <Row gap={14} justify="center" isWrapping={isStacked}>
         <PhaseRing
           cycle={cycle}
           cycleDay={today.cycleDay}
@@ -52,7 +58,11 @@ export function PhaseCard({ state }: { state: CycleState }): ReactNode {
           markerColor={tone.text}
           size={width < 360 ? 104 : 128}
         />
-        <Column gap={6} isFlexible>
+        <Column
+          gap={6}
+          isFlexible={!isStacked}
+          style={isStacked && styles.stacked}
+        >
           <Column gap={0}>
             <AppText role="heading" variant="section" color={tone.text}>
               {t(`cycle.status.${status}.title`)}
@@ -66,16 +76,18 @@ export function PhaseCard({ state }: { state: CycleState }): ReactNode {
             startDate={cycle.startDate}
             nextPeriod={nextPeriod}
           />
-          <Row gap={4} align="flex-start">
-            <Icon
-              icon={isConfirmed ? IconTemperature : IconCalendar}
-              size={16}
-              color={colors.secondary}
-            />
-            <AppText variant="caption">
-              {describeBasis(cycle.startDate)}
-            </AppText>
-          </Row>
+          {basis && (
+            <Row gap={4} align="flex-start">
+              <Icon
+                icon={isConfirmed ? IconTemperature : IconCalendar}
+                size={16}
+                color={colors.secondary}
+              />
+              <AppText variant="caption">
+                {describeBasis(cycle.startDate)}
+              </AppText>
+            </Row>
+          )}
         </Column>
       </Row>
     </Card>
@@ -84,4 +96,5 @@ export function PhaseCard({ state }: { state: CycleState }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, borderRadius: radii.hero },
+  stacked: { width: '100%' },
 });

@@ -1,6 +1,6 @@
 import { addDays, countDaysBetween, type IsoDate } from '../../dates';
 import { computeMedian } from '../../statistics';
-import type { CycleHistory } from '../types';
+import type { CycleHistory, NightVitals } from '../types';
 
 /** Bounds the work on a cycle that never ends, such as the one before a pregnancy. */
 export const MAX_ANALYZED_DAYS = 90;
@@ -31,8 +31,8 @@ export function selectNights(
     startDate,
   );
   const nights: Night[] = [];
-  for (const { date, skinTemp, rhr } of vitals) {
-    if (date >= firstDate && date <= lastDate && skinTemp !== undefined) {
+  for (const { date, skinTemp, rhr } of sliceFrom(vitals, firstDate)) {
+    if (date <= lastDate && skinTemp !== undefined) {
       nights.push({
         cycleDay: countDaysBetween(startDate, date) + 1,
         skinTemp,
@@ -41,6 +41,18 @@ export function selectNights(
     }
   }
   return nights.length > 0 ? excludeFever(nights) : nights;
+}
+
+/** Searches from the end, so that the current cycle costs the same after any history. */
+function sliceFrom(
+  vitals: readonly NightVitals[],
+  firstDate: IsoDate,
+): NightVitals[] {
+  let index = vitals.length;
+  while ((vitals[index - 1]?.date ?? '') >= firstDate) {
+    index -= 1;
+  }
+  return vitals.slice(index, index + MAX_ANALYZED_DAYS);
 }
 
 /** Also excludes the nights on which a fever of two or more nights rises and fades. */

@@ -9,7 +9,7 @@ export const MIN_RISE_C = 0.2;
 const TOLERANCE_C = 1e-6;
 
 /** A noisy or gradual rise meets the rule a few nights after its start. */
-const MAX_DELAY_NIGHTS = 4;
+const MAX_DELAY_NIGHTS = 6;
 
 /** Whether the three nights from `index` average 0.2 °C above the six before. */
 function hasRiseAt(temperatures: readonly number[], index: number): boolean {
