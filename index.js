@@ -1,4 +1,6 @@
 import { createNativeDependencies } from './src/platform/createNativeDependencies';
+import { installGlobalErrorHandlers } from './src/platform/installGlobalErrorHandlers';
 import { startApp } from './src/startApp';
 
-startApp(createNativeDependencies());
+const context = startApp(createNativeDependencies());
+installGlobalErrorHandlers(context);
