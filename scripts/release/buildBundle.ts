@@ -9,9 +9,6 @@ const HERMESC_PATH = path.join(
   'hermesc',
 );
 
-/** Gradle moves the debug information into a source map, and Xcode keeps it. */
-const HERMESC_FLAGS = { android: ['-O', '-output-source-map'], ios: ['-O'] };
-
 /** Bundles index.js and compiles it with the options of the native release builds. */
 export function buildBundle(
   platform: 'android' | 'ios',
@@ -35,7 +32,8 @@ export function buildBundle(
   execFileSync(HERMESC_PATH, [
     '-w',
     '-emit-binary',
-    ...HERMESC_FLAGS[platform],
+    '-O',
+    '-output-source-map',
     `-out=${bytecodePath}`,
     bundlePath,
   ]);
