@@ -28,6 +28,17 @@ const LOCALES = {
   hi,
 };
 
+const numberFormats = new Map<number, Intl.NumberFormat>();
+
+/** Hermes on Android builds each format through JNI, which is slow, so they are cached. */
+function getNumberFormat(maximumFractionDigits: number): Intl.NumberFormat {
+  const numberFormat =
+    numberFormats.get(maximumFractionDigits) ??
+    new Intl.NumberFormat('en-IN', { maximumFractionDigits });
+  numberFormats.set(maximumFractionDigits, numberFormat);
+  return numberFormat;
+}
+
 export interface Formats {
   formatDate(date: IsoDate, pattern?: keyof typeof DATE_PATTERNS): string;
   /** "Today", "Yesterday" or the date, with its year once it is far back. */
@@ -93,6 +104,6 @@ export function createFormats(language: Language): Formats {
       return minuteCount === 0 ? hourText : `${hourText} ${minuteText}`;
     },
     formatNumber: (value, fractionDigits = 0) =>
-      value.toLocaleString('en-IN', { maximumFractionDigits: fractionDigits }),
+      getNumberFormat(fractionDigits).format(value),
   };
 }

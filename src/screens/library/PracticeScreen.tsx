@@ -66,6 +66,7 @@ function PracticeView({ item }: { item: LibraryItem }): ReactNode {
       <ScrollView {...scrollProps}>
         <View ref={contentRef} collapsable={false}>
           <Image
+            accessible
             role="img"
             aria-label={item.meaning[language]}
             source={PRACTICE_IMAGES[item.id]}
