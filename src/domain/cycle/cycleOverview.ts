@@ -28,7 +28,7 @@ const MIN_CYCLES_FOR_VARIATION = 3;
 /** What to say while her next period has not been logged. */
 export type DelayPrompt = 'missedLog' | 'pregnancyTest' | 'menopause';
 
-export type CyclePattern = 'irregular' | 'long' | 'short';
+type CyclePattern = 'irregular' | 'long' | 'short';
 
 /** What the current cycle's phases rest on; `watching` has enough nights but no clear rise. */
 export type PhaseEvidence =

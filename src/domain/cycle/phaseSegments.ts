@@ -1,7 +1,7 @@
 import { countDaysBetween } from '../dates';
 import type { Cycle, CyclePhase } from './types';
 
-export interface PhaseSegment {
+interface PhaseSegment {
   /** Null for the days after a period when no ovulation is shown. */
   phase: CyclePhase | null;
   dayCount: number;

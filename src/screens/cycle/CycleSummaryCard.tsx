@@ -51,6 +51,8 @@ export function CycleSummaryCard(): ReactNode {
       );
     }
     const { tone } = STATUS_APPEARANCE[status];
+    // Home has no room to explain these two names, so it uses their plain words.
+    const isTechnicalName = status === 'follicular' || status === 'luteal';
     return (
       <Row>
         <PhaseRing
@@ -62,7 +64,7 @@ export function CycleSummaryCard(): ReactNode {
         />
         <Column gap={2} isFlexible>
           <AppText variant="cardTitle" color={tone.text}>
-            {t(`cycle.status.${status}.title`)}
+            {t(`cycle.status.${status}.${isTechnicalName ? 'hint' : 'title'}`)}
           </AppText>
           <CycleOutlook
             status={status}
