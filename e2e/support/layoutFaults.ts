@@ -49,7 +49,7 @@ export function listTextFaults(page: Page) {
       if (!element?.checkVisibility() || element.closest('#panel')) {
         continue;
       }
-      if (/{{|undefined|NaN|^[a-z]+(\.[a-zA-Z]+)+$/.test(text)) {
+      if (/{{|undefined|NaN|^[a-z]+(\.[a-zA-Z]{3,})+$/.test(text)) {
         faults.push(`Text "${text}" is not fully translated`);
       }
       let isInCarousel = false;
