@@ -1,7 +1,13 @@
 import { get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
-import { SECOND_MS } from '../../src/domain/dates';
+import {
+  getDayStart,
+  HOUR_MS,
+  SECOND_MS,
+  toIsoDate,
+  type Timestamp,
+} from '../../src/domain/dates';
 import { LANGUAGES } from '../../src/domain/language';
 import { LANGUAGE_SETTING, writeSetting } from '../../src/services/settings';
 import {
@@ -40,6 +46,13 @@ function persistOnChange(context: FakeContext, file: SqlJsFile): Promise<void> {
   return saveState();
 }
 
+/** A first run in India's small hours starts in the morning, when today has scores. */
+function getStartTime(saved: SavedState | undefined): Timestamp {
+  const now = Date.now();
+  const morning = getDayStart(toIsoDate(now)) + 9 * HOUR_MS;
+  return saved ? now + saved.clockOffsetMs : Math.max(now, morning);
+}
+
 /** Restores the last state, or builds the one that `?scenario=` names. */
 export async function createPreviewContext(
   parameters: URLSearchParams,
@@ -60,7 +73,7 @@ export async function createPreviewContext(
   );
   const context = createFakeContext(
     { databaseFile, AudioPlayer: BrowserAudioPlayer },
-    scenario ? SCENARIO_TIME : Date.now() + (saved?.clockOffsetMs ?? 0),
+    scenario ? SCENARIO_TIME : getStartTime(saved),
   );
   context.events.on('error', console.warn);
   saved?.settings.forEach((value, key) =>
