@@ -14,8 +14,13 @@ function runStatement<Row>(
   const prepared = database.prepare(statement, parameters as SqlValue[]);
   try {
     const rows: Row[] = [];
+    // `getAsObject` would decode the column names again for every row.
+    const columnNames = prepared.getColumnNames();
     while (prepared.step()) {
-      rows.push(prepared.getAsObject() as Row);
+      const values = prepared.get();
+      const row: Record<string, unknown> = {};
+      columnNames.forEach((name, index) => (row[name] = values[index]));
+      rows.push(row as Row);
     }
     return rows;
   } finally {

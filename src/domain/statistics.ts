@@ -7,9 +7,16 @@ export function computeMean(values: readonly number[]): number {
   return computeSum(values) / values.length;
 }
 
+/** A typed array sorts natively, but costs more to allocate than to sort. */
+let sortBuffer = new Float64Array(0);
+
 /** `values` must not be empty. */
 export function computeMedian(values: readonly number[]): number {
-  const sorted = new Float64Array(values).sort();
+  if (sortBuffer.length < values.length) {
+    sortBuffer = new Float64Array(values.length);
+  }
+  sortBuffer.set(values);
+  const sorted = sortBuffer.subarray(0, values.length).sort();
   const lower = sorted[(sorted.length - 1) >> 1] ?? NaN;
   const upper = sorted[sorted.length >> 1] ?? NaN;
   return (lower + upper) / 2;

@@ -9,6 +9,10 @@ import {
 import type { TimeRange } from '../readings/readingSeries';
 import type { SleepSession, StoredReading } from '../readings/types';
 
+function getDayNumber(time: Timestamp): number {
+  return Math.floor((time + INDIA_OFFSET_MS) / DAY_MS);
+}
+
 /**
  * Returns, oldest first, the dates whose vitals can depend on `readings` or
  * `sessions`. A night crosses midnight, so an instant counts towards its own
@@ -20,11 +24,15 @@ export function listAffectedDates(
 ): IsoDate[] {
   // Integer day numbers keep date formatting out of the per-reading loop.
   const dayNumbers = new Set<number>();
-  const addInstant = (time: Timestamp): void => {
-    dayNumbers.add(Math.floor((time + INDIA_OFFSET_MS) / DAY_MS));
-  };
-  readings.forEach(reading => addInstant(reading.measuredAt));
-  sessions.forEach(session => addInstant(session.startedAt));
+  let previousNumber = NaN;
+  for (const { measuredAt } of readings) {
+    const dayNumber = getDayNumber(measuredAt);
+    if (dayNumber !== previousNumber) {
+      dayNumbers.add(dayNumber);
+      previousNumber = dayNumber;
+    }
+  }
+  sessions.forEach(session => dayNumbers.add(getDayNumber(session.startedAt)));
 
   const dates = [...dayNumbers].flatMap(dayNumber => [
     toIsoDate(dayNumber * DAY_MS),
@@ -33,13 +41,14 @@ export function listAffectedDates(
   return [...new Set(dates)].sort();
 }
 
-/** Returns the instants that the vitals of `firstDate` to `lastDate` are made from. */
-export function getSourceRange(
-  firstDate: IsoDate,
-  lastDate: IsoDate,
-): TimeRange {
-  return {
-    start: getDayStart(firstDate) - DAY_MS,
-    end: getDayStart(lastDate) + DAY_MS,
-  };
+/** Returns the instants that the vitals of `dates`, oldest first, can be made from. */
+export function getSourceRange(dates: readonly IsoDate[]): TimeRange | null {
+  const [firstDate] = dates;
+  const lastDate = dates.at(-1);
+  return firstDate && lastDate
+    ? {
+        start: getDayStart(firstDate) - DAY_MS,
+        end: getDayStart(lastDate) + DAY_MS,
+      }
+    : null;
 }

@@ -101,9 +101,34 @@ function summarizeSleep(
   };
 }
 
+/** Returns the sessions that end on `date`, longest first. */
+function listDaySessions(
+  date: IsoDate,
+  sessions: readonly SleepSession[],
+): SleepSession[] {
+  const dayStart = getDayStart(date);
+  return removeOverlappingSessions(
+    sessions.filter(
+      ({ endedAt }) => endedAt >= dayStart && endedAt < dayStart + DAY_MS,
+    ),
+  );
+}
+
+/** Returns the main sleep of `date` or, without one, her usual sleep window. */
+export function getNight(
+  date: IsoDate,
+  sessions: readonly SleepSession[],
+  schedule: SleepSchedule,
+): TimeRange {
+  const [mainSleep] = listDaySessions(date, sessions);
+  return mainSleep
+    ? { start: mainSleep.startedAt, end: mainSleep.endedAt }
+    : getUsualSleepWindow(getDayStart(date), schedule);
+}
+
 /**
  * Returns the vitals of `date`, or null when it has no data. `series` must
- * cover that date and the one before it.
+ * cover that date and its night.
  */
 export function summarizeDay(
   date: IsoDate,
@@ -113,13 +138,8 @@ export function summarizeDay(
 ): DailyVitals | null {
   const dayStart = getDayStart(date);
   const day = { start: dayStart, end: dayStart + DAY_MS };
-  const daySessions = removeOverlappingSessions(
-    sessions.filter(({ endedAt }) => endedAt >= day.start && endedAt < day.end),
-  );
-  const [mainSleep] = daySessions;
-  const night = mainSleep
-    ? { start: mainSleep.startedAt, end: mainSleep.endedAt }
-    : getUsualSleepWindow(dayStart, schedule);
+  const daySessions = listDaySessions(date, sessions);
+  const night = getNight(date, sessions, schedule);
 
   function computeNightMedian(metric: BandMetric): number | undefined {
     const values = sliceReadings(series[metric], night).map(
@@ -142,7 +162,7 @@ export function summarizeDay(
     respRate: computeNightMedian('respRate'),
     skinTemp: computeNightMedian('skinTemp'),
     nightEndedAt: night.end,
-    ...(mainSleep && summarizeSleep(daySessions)),
+    ...(daySessions.length > 0 && summarizeSleep(daySessions)),
   };
   const hasData =
     vitals.wearMinutes > 0 ||

@@ -4,10 +4,7 @@ import { advanceSyncPositions } from '../../domain/band/syncPositions';
 import type { PairedBand } from '../../domain/band/types';
 import type { Timestamp } from '../../domain/dates';
 import type { ReadingBatch } from '../../domain/readings/types';
-import {
-  isInPhysicalRange,
-  isMisdated,
-} from '../../domain/readings/validateBatch';
+import { isMisdated } from '../../domain/readings/validateBatch';
 import type { BandHistory } from '../devices/bandLink';
 import { storeReadingBatch } from '../insights/storeReadingBatch';
 
@@ -25,26 +22,20 @@ async function importBatch(
   const sleepSessions = batch.sleepSessions.filter(row =>
     isIncluded(row.startedAt),
   );
-  const { misdatedCount } = await storeReadingBatch(
+  const { misdatedCount, lastReadingAt } = await storeReadingBatch(
     sql,
     { ...batch, readings, sleepSessions },
     now,
   );
-  const lastReadingAt = readings
-    .filter(
-      ({ metric, value, measuredAt }) =>
-        isInPhysicalRange(metric, value) && !isMisdated(measuredAt, now),
-    )
-    .reduce(
-      (latest, row) => Math.max(latest ?? 0, row.measuredAt),
-      band.lastReadingAt,
-    );
   const hasMisdatedRows = misdatedCount > 0;
   return {
     hasMisdatedRows,
     band: {
       ...band,
-      lastReadingAt,
+      lastReadingAt:
+        lastReadingAt === null
+          ? band.lastReadingAt
+          : Math.max(lastReadingAt, band.lastReadingAt ?? 0),
       lastMisdatedAt: hasMisdatedRows ? now : band.lastMisdatedAt,
     },
   };

@@ -47,9 +47,9 @@ async function changeLog(
     return loadBleedingNotices(sql, getToday(context));
   });
   // The log is stored, so a failure here is not a failed save; the scores stay marked as stale.
-  await updateDailyInsights(context).catch(error =>
-    context.events.emit('error', error),
-  );
-  context.events.emit('change', ['cycle']);
+  await updateDailyInsights(context, ['cycle']).catch(error => {
+    context.events.emit('error', error);
+    context.events.emit('change', ['cycle']);
+  });
   return notices;
 }

@@ -43,14 +43,16 @@ function fillMissingDays(
 
 /**
  * Scores are derived from the daily vitals instead of being stored, so that a
- * manual entry, a cycle log or midnight never leaves them out of date.
+ * manual entry, a cycle log or midnight never leaves them out of date. Each of the
+ * `recentDayCount` days of `recentScores` costs one evaluation.
  */
 export async function loadDailySnapshot(
   sql: SqlExecutor,
   now: Timestamp,
+  recentDayCount = RECENT_DAY_COUNT,
 ): Promise<DailySnapshot> {
   const date = toIsoDate(now);
-  const firstDate = addDays(date, 1 - RECENT_DAY_COUNT);
+  const firstDate = addDays(date, 1 - recentDayCount);
   const storedDays = await listDailyVitals(
     sql,
     addDays(firstDate, -HISTORY_DAYS),

@@ -94,7 +94,11 @@ describe('readings', () => {
 
     const result = await storeBatch(context, { readings });
 
-    expect(result).toEqual({ storedCount: 0, misdatedCount: 2 });
+    expect(result).toEqual({
+      storedCount: 0,
+      misdatedCount: 2,
+      lastReadingAt: null,
+    });
     expect(await listValues(context)).toEqual([]);
   });
 

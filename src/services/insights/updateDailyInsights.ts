@@ -30,7 +30,7 @@ import {
 } from '../../domain/insights/evaluateDay';
 import { isNightPending } from '../../domain/vitals/pendingNight';
 import { notifyAlerts } from '../alerts/notifyAlerts';
-import type { ServiceContext } from '../context';
+import type { ServiceContext, Topic } from '../context';
 import { findEarliestAffectedDate } from '../cycle/loadPhaseDays';
 import { loadObservedDays } from './loadObservedDays';
 
@@ -100,9 +100,11 @@ async function evaluateStaleDays(
 /**
  * Evaluates the days from the earliest change up to today, lists their alerts
  * and notifies. It is one transaction, so a failed run leaves the days stale.
+ * The caller's `changedTopics` share its event, so that the screens reload once.
  */
 export async function updateDailyInsights(
   context: ServiceContext,
+  changedTopics: readonly Topic[] = [],
 ): Promise<void> {
   const { hasChanged, claimedAlerts } = await context.database.write(
     async sql => ({
@@ -110,11 +112,15 @@ export async function updateDailyInsights(
       claimedAlerts: await claimPendingNotifications(sql),
     }),
   );
+  const topics = [...changedTopics];
   if (hasChanged) {
-    context.events.emit(
-      'change',
-      claimedAlerts.length > 0 ? ['insights', 'alerts'] : ['insights'],
-    );
+    topics.push('insights');
+  }
+  if (claimedAlerts.length > 0) {
+    topics.push('alerts');
+  }
+  if (topics.length > 0) {
+    context.events.emit('change', topics);
   }
   await notifyAlerts(context, claimedAlerts);
 }

@@ -69,7 +69,8 @@ export async function openPlanDay(
   }
   const { currentDate } = plan;
   const profile = await getProfile(sql);
-  const snapshot = await loadDailySnapshot(sql, now);
+  // The plan needs today's scores only.
+  const snapshot = await loadDailySnapshot(sql, now, 1);
   const user = await loadUserConditions(sql, profile, snapshot);
   const restlessNightCount = await loadRestlessNightCount(sql, snapshot);
   const history = await listTasks(

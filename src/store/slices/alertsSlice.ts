@@ -45,7 +45,8 @@ export const {
     }),
     isNotificationPromptDue: build.query<boolean, void>({
       queryFn: callService(isNotificationPromptDue),
-      providesTags: ['settings', 'band'],
+      // Pairing changes 'insights'; 'band' also changes with each step of a sync.
+      providesTags: ['settings', 'insights'],
     }),
     answerNotificationPrompt: build.mutation<void, { isAccepted: boolean }>({
       queryFn: callService(answerNotificationPrompt),
