@@ -6,6 +6,8 @@ import type {
 export interface FakeBackgroundMonitor extends BackgroundMonitor {
   /** Null while the service is stopped. */
   notification: MonitorNotification | null;
+  /** Runs the task, as the system's periodic job does. */
+  runScheduledTask(): Promise<void>;
 }
 
 export function createFakeBackgroundMonitor(): FakeBackgroundMonitor {
@@ -17,6 +19,11 @@ export function createFakeBackgroundMonitor(): FakeBackgroundMonitor {
     async stop() {
       monitor.notification = null;
     },
+    runScheduledTask: async () => undefined,
+    setScheduledTask(task) {
+      monitor.runScheduledTask = task;
+    },
+    acquireWakeLock: () => undefined,
   };
   return monitor;
 }

@@ -1,4 +1,4 @@
-import { AppState, Platform } from 'react-native';
+import { AppRegistry, AppState, NativeModules, Platform } from 'react-native';
 import notifee, {
   AndroidForegroundServiceType,
   AndroidImportance,
@@ -11,6 +11,15 @@ import type {
 import { bluetoothPermissions } from './bluetoothPermissions';
 
 const MONITOR_ID = 'band-monitor';
+/** Must equal TASK_KEY in BandSyncJobService.kt. */
+const SYNC_TASK_KEY = 'SyncBand';
+
+/** BandMonitorModule.kt */
+interface BandMonitorModule {
+  scheduleSyncJob(): void;
+  cancelSyncJob(): void;
+  acquireWakeLock(): void;
+}
 
 async function displayServiceNotification({
   channelName,
@@ -42,7 +51,8 @@ async function displayServiceNotification({
   });
 }
 
-function createForegroundService(): BackgroundMonitor {
+function createAndroidMonitor(): BackgroundMonitor {
+  const nativeModule: BandMonitorModule = NativeModules.BandMonitor;
   let finishTask: (() => void) | null = null;
   let isStarted = false;
   let deferredNotification: MonitorNotification | null = null;
@@ -62,6 +72,7 @@ function createForegroundService(): BackgroundMonitor {
     if (!(await bluetoothPermissions.check())) {
       return;
     }
+    nativeModule.scheduleSyncJob();
     const isVisible = AppState.currentState === 'active';
     deferredNotification = isVisible ? null : notification;
     if (isVisible) {
@@ -79,6 +90,7 @@ function createForegroundService(): BackgroundMonitor {
   return {
     start,
     async stop() {
+      nativeModule.cancelSyncJob();
       deferredNotification = null;
       if (isStarted) {
         isStarted = false;
@@ -86,14 +98,22 @@ function createForegroundService(): BackgroundMonitor {
         finishTask?.();
       }
     },
+    setScheduledTask: task =>
+      AppRegistry.registerHeadlessTask(SYNC_TASK_KEY, () => task),
+    acquireWakeLock: () => nativeModule.acquireWakeLock(),
   };
 }
 
 /** Call once, outside React, so that the task exists before the service starts. */
 export function createNativeBackgroundMonitor(): BackgroundMonitor {
   if (Platform.OS === 'android') {
-    return createForegroundService();
+    return createAndroidMonitor();
   }
   // iOS has no service: the bluetooth-central background mode wakes the app.
-  return { start: async () => undefined, stop: async () => undefined };
+  return {
+    start: async () => undefined,
+    stop: async () => undefined,
+    setScheduledTask: () => undefined,
+    acquireWakeLock: () => undefined,
+  };
 }

@@ -80,7 +80,7 @@ function handleEvent(context: ServiceContext, event: BandEvent): void {
  * React tree. Returns the function that stops it.
  */
 export function startBandMonitoring(context: ServiceContext): () => void {
-  const { bandLink, events } = context;
+  const { backgroundMonitor, bandLink, events } = context;
 
   // The service's notification follows her language.
   function handleChange(topics: readonly Topic[]): void {
@@ -89,12 +89,16 @@ export function startBandMonitoring(context: ServiceContext): () => void {
     }
   }
 
-  const removeReadingsListener = bandLink.onReadings(batch =>
-    storeReadings(context, batch),
-  );
-  const removeEventListener = bandLink.onEvent(event =>
-    handleEvent(context, event),
-  );
+  // A Bluetooth packet wakes the CPU only briefly, and what follows it needs timers.
+  const removeReadingsListener = bandLink.onReadings(batch => {
+    backgroundMonitor.acquireWakeLock();
+    storeReadings(context, batch);
+  });
+  const removeEventListener = bandLink.onEvent(event => {
+    backgroundMonitor.acquireWakeLock();
+    handleEvent(context, event);
+  });
+  backgroundMonitor.setScheduledTask(() => syncBand(context));
   events.on('change', handleChange);
   const interval = setInterval(() => syncBand(context), SYNC_INTERVAL_MS);
   void resumeBand(context);

@@ -119,3 +119,28 @@ it('translates the text of the service when the language changes', async () => {
 
   expect(context.backgroundMonitor.notification?.title).toContain('बैंड');
 });
+
+it("ends the system's scheduled task only after the readings are stored", async () => {
+  const context = await prepareBand(await createTestContext());
+  const stopMonitoring = startBandMonitoring(context);
+  await waitForBandTasks(context);
+  context.clock.advanceTime(HOUR_MS);
+
+  await context.backgroundMonitor.runScheduledTask();
+  stopMonitoring();
+
+  expect(await loadReadings(context, 'hr')).toHaveLength(24);
+});
+
+it('acquires the wake lock for each event and live reading of the band', async () => {
+  const context = await prepareBand(await createTestContext());
+  const spy = jest.spyOn(context.backgroundMonitor, 'acquireWakeLock');
+  const stopMonitoring = startBandMonitoring(context);
+
+  context.bandLink.emitEvent({ type: 'newData' });
+  context.bandLink.emitBatch({});
+  await waitForBandTasks(context);
+  stopMonitoring();
+
+  expect(spy).toHaveBeenCalledTimes(2);
+});
