@@ -60,6 +60,22 @@ export async function deletePairedBand(sql: SqlExecutor): Promise<void> {
   await sql.execute('DELETE FROM paired_band');
 }
 
+/** Gives a band a new id without starting a new period, because its sensors are the same. */
+export async function replaceBandId(
+  sql: SqlExecutor,
+  oldId: string,
+  newId: string,
+): Promise<void> {
+  await sql.execute('UPDATE paired_band SET id = ? WHERE id = ?', [
+    newId,
+    oldId,
+  ]);
+  await sql.execute('UPDATE band_periods SET band_id = ? WHERE band_id = ?', [
+    newId,
+    oldId,
+  ]);
+}
+
 /** Records that `bandId` supplies the readings from `firstDate` on. */
 export async function recordBandPeriod(
   sql: SqlExecutor,

@@ -69,7 +69,8 @@ export async function createBleTestBed(
   };
   await seedProfile(context);
 
-  const band = { ...peripheral, name: 'Band', rssi: -60, isRecognized: true };
+  const { id, name } = peripheral;
+  const band = { id, name: name ?? id, rssi: -60, isRecognized: true };
   const inspect = () => runUntilSettled(inspectBand(context, band));
   return {
     context,

@@ -74,6 +74,8 @@ export function createSimulatedAdapter(peripheral: SimulatedPeripheral) {
     packetCount: 0,
     filterPacket: (packet => [packet]) as PacketFilter,
     scanErrorCode: null as number | null,
+    /** An id that iOS no longer knows. */
+    discardedId: null as string | null,
     /** Further scan results, in the library's shape. */
     advertisements: [] as object[],
     connectOptions: [] as ConnectionOptions[],
@@ -139,9 +141,13 @@ export function createSimulatedAdapter(peripheral: SimulatedPeripheral) {
         ? [{ id: peripheral.id, name: peripheral.name, rssi: null }]
         : [],
 
-    connectToDevice(_: string, options: ConnectionOptions) {
+    connectToDevice(id: string, options: ConnectionOptions) {
       adapter.connectOptions.push(options);
       return new Promise<void>((resolve, reject) => {
+        if (id === adapter.discardedId) {
+          reject(createBleError(204));
+          return;
+        }
         if (adapter.isConnected || pendingConnection) {
           reject(createBleError(203));
           return;

@@ -40,6 +40,7 @@ const ERROR_PROBLEMS: Record<number, LinkProblem> = {
   100: 'bluetoothUnsupported',
   101: 'permissionDenied',
   102: 'bluetoothOff',
+  204: 'unknownId',
   601: 'locationOff',
 };
 

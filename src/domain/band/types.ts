@@ -9,8 +9,13 @@ export type BandSeries = (typeof BAND_SERIES)[number];
 export type BluetoothProblem =
   'permissionDenied' | 'bluetoothOff' | 'locationOff' | 'bluetoothUnsupported';
 
+/** `unknownId` means that iOS has discarded the id that it gave the band. */
 export type LinkProblem =
-  BluetoothProblem | 'scanFailed' | 'connectionFailed' | 'unsupportedDevice';
+  | BluetoothProblem
+  | 'scanFailed'
+  | 'unknownId'
+  | 'connectionFailed'
+  | 'unsupportedDevice';
 
 export type StorageProblem = 'storageFull' | 'saveFailed';
 

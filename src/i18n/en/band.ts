@@ -103,6 +103,10 @@ export const band = {
       message:
         'The phone’s Bluetooth is busy. Wait half a minute and try again.',
     },
+    unknownId: {
+      title: 'This phone has lost track of your band',
+      message: 'Hold the band next to this phone and search again.',
+    },
     connectionFailed: {
       title: 'Could not connect',
       message:

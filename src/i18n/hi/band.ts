@@ -102,6 +102,10 @@ export const band: Translation<typeof source> = {
       title: 'खोज शुरू नहीं हो पाई',
       message: 'फ़ोन का ब्लूटूथ अभी व्यस्त है। आधा मिनट रुककर फिर कोशिश करें।',
     },
+    unknownId: {
+      title: 'फ़ोन को आपका बैंड नहीं मिल रहा',
+      message: 'बैंड को फ़ोन के बिल्कुल पास रखकर फिर से ढूँढें।',
+    },
     connectionFailed: {
       title: 'बैंड जुड़ नहीं पाया',
       message:

@@ -43,6 +43,7 @@ const NOTICE_TONES: Partial<Record<BandNotice['kind'], Tone>> = {
 
 const RETRYABLE_KINDS: readonly BandNotice['kind'][] = [
   'bluetoothOff',
+  'unknownId',
   'storageFull',
   'saveFailed',
 ];

@@ -77,6 +77,7 @@ export function PairingActions({
   switch (step.problem) {
     case 'bluetoothUnsupported':
       return continueButton;
+    case 'unknownId':
     case 'unsupportedDevice':
       return renderSearchButton('primary');
     case 'permissionDenied':

@@ -13,6 +13,7 @@ export const PROBLEM_ICONS: Record<LinkProblem | StorageProblem, IconGlyph> = {
   locationOff: IconMapPinOff,
   bluetoothUnsupported: IconBluetoothX,
   scanFailed: IconBluetoothX,
+  unknownId: IconDeviceWatchOff,
   connectionFailed: IconDeviceWatchOff,
   unsupportedDevice: IconDeviceWatchQuestion,
   storageFull: IconAlertTriangle,

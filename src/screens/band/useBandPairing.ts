@@ -75,19 +75,13 @@ export function useBandPairing(): BandPairing {
 
   function startScan(): void {
     runAction(async (showStep, signal) => {
-      let bands: DiscoveredBand[] = [];
-      showStep({ name: 'scanning', bands });
+      showStep({ name: 'scanning', bands: [] });
       if (hasUnsavedBand.current) {
         hasUnsavedBand.current = false;
         await cancelPairing(context);
       }
-      await scanForBands(
-        context,
-        found => {
-          bands = found;
-          showStep({ name: 'scanning', bands });
-        },
-        signal,
+      const bands = await scanForBands(context, signal, found =>
+        showStep({ name: 'scanning', bands: found }),
       );
       showStep({ name: 'scanned', bands });
     });

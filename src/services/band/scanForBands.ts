@@ -5,23 +5,19 @@ import { expectPermissionDialog } from '../pin/permissionDialog';
 
 const SCAN_TIMEOUT_MS = 15 * SECOND_MS;
 
+type BandsListener = (bands: DiscoveredBand[]) => void;
+
 /**
- * Asks for permission, then scans until the timeout or until `signal` aborts.
- * `onBands` receives all devices so far in order of discovery, so that a row
- * never moves while she aims at it.
+ * Scans until the timeout or until `signal` aborts. `onBands` receives all devices
+ * so far in order of discovery, so that a row never moves while she aims at it.
  */
-export async function scanForBands(
-  context: ServiceContext,
-  onBands: (bands: DiscoveredBand[]) => void,
+export async function scanUntilTimeout(
+  { bandLink }: ServiceContext,
   signal: AbortSignal,
-): Promise<void> {
-  const { bandLink } = context;
-  expectPermissionDialog(context);
-  if ((await bandLink.requestPermission()) !== 'granted') {
-    throw new BandLinkError('permissionDenied');
-  }
+  onBands?: BandsListener,
+): Promise<DiscoveredBand[]> {
   if (signal.aborted) {
-    return;
+    return [];
   }
   const bands = new Map<string, DiscoveredBand>();
   const scanController = new AbortController();
@@ -31,9 +27,24 @@ export async function scanForBands(
   try {
     await bandLink.scan(band => {
       bands.set(band.id, band);
-      onBands([...bands.values()]);
+      onBands?.([...bands.values()]);
     }, scanController.signal);
+    return [...bands.values()];
   } finally {
     clearTimeout(timeout);
+    signal.removeEventListener('abort', stopScan);
   }
+}
+
+/** Asks for permission, then scans. */
+export async function scanForBands(
+  context: ServiceContext,
+  signal: AbortSignal,
+  onBands?: BandsListener,
+): Promise<DiscoveredBand[]> {
+  expectPermissionDialog(context);
+  if ((await context.bandLink.requestPermission()) !== 'granted') {
+    throw new BandLinkError('permissionDenied');
+  }
+  return scanUntilTimeout(context, signal, onBands);
 }

@@ -8,6 +8,7 @@ import { applyBandInfo } from './applyBandInfo';
 import { getBandRuntime, runBandTask, updateBandState } from './bandRuntime';
 import { connectWithRetries } from './connectWithRetries';
 import { getBandProblem } from './getBandProblem';
+import { recoverBandId } from './recoverBandId';
 import { storeHistory } from './storeBandData';
 
 async function transferHistory(
@@ -59,10 +60,14 @@ async function runSync(
     if (!(error instanceof BandLinkError)) {
       throw error;
     }
+    const id =
+      error.problem === 'unknownId'
+        ? await recoverBandId(context, band, signal)
+        : band.id;
     if (!signal.aborted) {
       runtime.connection = null;
       await context.bandLink.disconnect();
-      context.bandLink.watchForBand(band.id);
+      context.bandLink.watchForBand(id);
     }
   } finally {
     updateBandState(context, { progress: null });
