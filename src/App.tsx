@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { AppState, StatusBar, StyleSheet } from 'react-native';
+import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -17,7 +17,6 @@ import { LanguageGate } from './screens/startup/LanguageGate';
 import { RecoveryBoundary } from './screens/startup/RecoveryBoundary';
 import { StartupGate } from './screens/startup/StartupGate';
 import type { ServiceContext } from './services/context';
-import { resumeServices } from './services/lifecycle';
 import { createStore, reloadOnChange } from './store/createStore';
 import { colors } from './theme';
 
@@ -59,15 +58,6 @@ export function App({
     () => setSessionIndex(index => index + 1),
     [],
   );
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        void resumeServices(context);
-      }
-    });
-    return () => subscription.remove();
-  }, [context]);
 
   return (
     <ServicesContext value={context}>

@@ -1,6 +1,7 @@
 import { AppRegistry } from 'react-native';
 import { name as componentName } from '../app.json';
 import { App } from './App';
+import { resumeOnAppActive } from './resumeOnAppActive';
 import {
   createServiceContext,
   type Dependencies,
@@ -15,6 +16,7 @@ import { startServices } from './services/lifecycle';
 export function startApp(dependencies: Dependencies): ServiceContext {
   const context = createServiceContext(dependencies);
   startServices(context);
+  resumeOnAppActive(context);
   AppRegistry.registerComponent(componentName, () => () => (
     <App context={context} />
   ));

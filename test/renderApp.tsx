@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import type { FakeContext } from '../dev/fakes/createFakeContext';
 import { App } from '../src/App';
+import { resumeOnAppActive } from '../src/resumeOnAppActive';
 import { resumeServices, startServices } from '../src/services/lifecycle';
 
 const SAFE_AREA_METRICS = {
@@ -11,6 +12,7 @@ const SAFE_AREA_METRICS = {
 
 function RunningApp({ context }: { context: FakeContext }) {
   useEffect(() => startServices(context), [context]);
+  useEffect(() => resumeOnAppActive(context), [context]);
   return <App context={context} safeAreaMetrics={SAFE_AREA_METRICS} />;
 }
 

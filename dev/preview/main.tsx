@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { Linking } from 'react-native';
 import { App } from '../../src/App';
+import { resumeOnAppActive } from '../../src/resumeOnAppActive';
 import { startServices } from '../../src/services/lifecycle';
 import { createPreviewContext } from './createPreviewContext';
 import { DevPanel } from './DevPanel';
@@ -22,6 +23,7 @@ const context = await createPreviewContext(
 // Without the query, a reload continues from the saved state.
 history.replaceState(null, '', location.pathname);
 startServices(context);
+resumeOnAppActive(context);
 
 // Browser flows script the fakes through this handle.
 Object.assign(window, { previewContext: context });
