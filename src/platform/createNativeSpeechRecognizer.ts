@@ -25,7 +25,8 @@ const FAILURES_BY_ERROR_CODE: Record<string, SpeechFailure> = {
   // SFSpeechRecognitionTask.error
   102: 'languageUnavailable', // assets are not installed
   201: 'languageUnavailable', // Siri or Dictation is disabled
-  1110: 'nothingHeard',
+  1110: 'nothingHeard', // no speech was recognized
+  1700: 'microphoneDenied', // the request is not authorized
   // The patched iOS module
   on_device_unavailable: 'languageUnavailable',
   permission_denied: 'microphoneDenied',

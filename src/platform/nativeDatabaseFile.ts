@@ -21,6 +21,9 @@ function openDatabase(): DB {
 export const nativeDatabaseFile: DatabaseFile = {
   async open() {
     const database = openDatabase();
+    // The bundled SQLite may find no temporary directory on Android, which
+    // fails a large upsert or sort with a disk I/O error.
+    await database.execute('PRAGMA temp_store = MEMORY');
     return {
       async execute<Row>(statement: string, parameters?: readonly SqlValue[]) {
         const { rows } = await database.execute(
