@@ -5,8 +5,8 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
     id: 'band-pairing',
     title: { en: 'Connecting your band', hi: 'बैंड कैसे जोड़ें' },
     answer: {
-      en: 'Charge the band, keep it near the phone and switch Bluetooth on. Open Settings, choose to pair a band, allow the permission and tap its name. If it is not found, close any other app that uses it and search again. You can unpair in Settings too; your history stays.',
-      hi: 'बैंड चार्ज करके फ़ोन के पास रखें और ब्लूटूथ चालू करें। सेटिंग में बैंड जोड़ने का विकल्प चुनें, अनुमति दें और बैंड के नाम को छुएँ। बैंड न मिले तो उसे इस्तेमाल करने वाला दूसरा ऐप बंद करके फिर खोजें। सेटिंग से ही बैंड हटा भी सकती हैं, आपका पुराना डेटा बना रहेगा।',
+      en: 'Charge the band, keep it near the phone and switch Bluetooth on. Open Settings, tap “Pair a band”, allow the permission and tap its name. If it is not found, close any other app that uses it and search again. You can unpair in Settings too; your history stays.',
+      hi: 'बैंड चार्ज करके फ़ोन के पास रखें और ब्लूटूथ चालू करें। सेटिंग में “बैंड जोड़ें” दबाएँ, अनुमति दें और बैंड के नाम को छुएँ। बैंड न मिले तो उसे इस्तेमाल करने वाला दूसरा ऐप बंद करके फिर खोजें। सेटिंग से ही बैंड हटा भी सकती हैं, आपका पुराना डेटा बना रहेगा।',
     },
     patterns: [
       'band connect',
@@ -61,8 +61,8 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
     id: 'band-measures',
     title: { en: 'What the band measures', hi: 'बैंड क्या-क्या नापता है' },
     answer: {
-      en: 'Depending on the model, it records pulse, heartbeat variation, blood oxygen, skin temperature, sleep and steps. These are estimates, good for noticing changes from your own usual. The band is not a medical device and cannot find an illness or a pregnancy.',
-      hi: 'मॉडल के हिसाब से बैंड धड़कन, धड़कनों का उतार-चढ़ाव, ऑक्सीजन, त्वचा का तापमान, नींद और क़दम नापता है। ये अंदाज़े हैं, जो आपके सामान्य से बदलाव पकड़ने के लिए अच्छे हैं। बैंड कोई मेडिकल उपकरण नहीं है, और न बीमारी बता सकता है, न गर्भ।',
+      en: 'Depending on the model, it records pulse, heartbeat flexibility, blood oxygen, skin temperature, sleep and steps. These are estimates, good for noticing changes from your own usual. The band is not a medical device and cannot find an illness or a pregnancy.',
+      hi: 'मॉडल के हिसाब से बैंड धड़कन, धड़कन का लचीलापन, ऑक्सीजन, त्वचा का तापमान, नींद और क़दम नापता है। ये अंदाज़े हैं, जो आपके सामान्य से बदलाव पकड़ने के लिए अच्छे हैं। बैंड कोई मेडिकल उपकरण नहीं है, और न बीमारी बता सकता है, न गर्भ।',
     },
     patterns: [
       'band',
@@ -87,8 +87,8 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
     id: 'manual-readings',
     title: { en: 'Entering your own readings', hi: 'अपनी रीडिंग ख़ुद दर्ज करना' },
     answer: {
-      en: 'Open the Circulatory card on Home and add a reading. You can enter blood pressure, sugar, VO2 max, resting pulse, oxygen and breathing rate, see earlier entries and delete a wrong one. If a value needs attention, the app tells you as you save it.',
-      hi: 'होम पर रक्त संचार वाला कार्ड खोलें और रीडिंग जोड़ें। आप बीपी, शुगर, वीओ2 मैक्स, धड़कन, ऑक्सीजन और साँस की गति दर्ज कर सकती हैं, पुरानी रीडिंग देख सकती हैं और ग़लत रीडिंग हटा सकती हैं। किसी रीडिंग पर ध्यान देना ज़रूरी हो तो ऐप उसी समय बता देता है।',
+      en: 'Tap “Add a reading” on Home. You can enter blood pressure, sugar, VO2 max, resting pulse, oxygen and breathing rate, see earlier entries and delete a wrong one. If a value needs attention, the app tells you as you save it.',
+      hi: 'होम पर “रीडिंग जोड़ें” दबाएँ। आप बीपी, शुगर, वीओ2 मैक्स, धड़कन, ऑक्सीजन और साँस की गति दर्ज कर सकती हैं, पुरानी रीडिंग देख सकती हैं और ग़लत रीडिंग हटा सकती हैं। किसी रीडिंग पर ध्यान देना ज़रूरी हो तो ऐप उसी समय बता देता है।',
     },
     patterns: [
       'log bloodPressure|bloodSugar|oxygen|pulse|vo2max|measure',
@@ -107,6 +107,8 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'log period app|calendar|flow|symptom|change|delete|accurate',
       'period app|calendar change|delete',
       'period measure',
+      'log period focus|previous|missed my',
+      'log period focus previous my',
     ],
   },
   {
@@ -125,6 +127,7 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'temperature ovulation|phase|period',
       'temperature ovulation|phase|period band|app|skin',
       'period predict accurate',
+      'nextPeriod period next app know|calculate|predict',
     ],
   },
   {
@@ -176,14 +179,17 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'data app',
       'data offline my',
       'data my',
+      'privacy my',
+      'privacy period|data|app',
+      'privacy period data',
     ],
   },
   {
     id: 'delete-data',
     title: { en: 'Deleting your data', hi: 'अपना डेटा कैसे हटाएँ' },
     answer: {
-      en: 'In Settings, choose to delete all data and type the word shown to confirm. This erases your profile, readings, cycle logs, chat and PIN, and forgets the band. It cannot be undone. To remove only this conversation, clear the chat on this screen.',
-      hi: 'सेटिंग में सारा डेटा हटाने का विकल्प चुनें और पुष्टि के लिए दिखाया गया शब्द लिखें। इससे प्रोफ़ाइल, रीडिंग, पीरियड की जानकारी, बातचीत और पिन मिट जाते हैं और बैंड हट जाता है। यह वापस नहीं आ सकता। सिर्फ़ यह बातचीत मिटानी हो तो इसी स्क्रीन से मिटा सकती हैं।',
+      en: 'In Settings, tap “Delete all data” and type the word shown to confirm. This erases your profile, readings, cycle logs, chat and PIN, and forgets the band. It cannot be undone. To remove only this conversation, tap the bin at the top of this screen.',
+      hi: 'सेटिंग में “सारा डेटा हटाएँ” दबाएँ और पुष्टि के लिए दिखाया गया शब्द लिखें। इससे प्रोफ़ाइल, रीडिंग, पीरियड की जानकारी, बातचीत और पिन मिट जाते हैं और बैंड हट जाता है। यह वापस नहीं आ सकता। सिर्फ़ यह बातचीत मिटानी हो तो इसी स्क्रीन के ऊपर कूड़ेदान का निशान दबाएँ।',
     },
     patterns: ['delete data|app|chat', 'delete data app|chat|period'],
   },
@@ -201,7 +207,7 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Using the app without internet', hi: 'बिना इंटरनेट के ऐप' },
     answer: {
       en: 'The app needs no internet at all. Scores, plans, cycle logs, voice guidance and these answers all work in airplane mode. Only Bluetooth must be on, for the band.',
-      hi: 'इस ऐप को इंटरनेट की बिल्कुल ज़रूरत नहीं। स्कोर, योजना, पीरियड की जानकारी, आवाज़ में निर्देश और ये जवाब, सब हवाई जहाज़ मोड में भी चलते हैं। बस बैंड के लिए ब्लूटूथ चालू होना चाहिए।',
+      hi: 'इस ऐप को इंटरनेट की बिल्कुल ज़रूरत नहीं। स्कोर, योजना, पीरियड की जानकारी, आवाज़ में निर्देश और ये जवाब, सब फ़्लाइट मोड में भी चलते हैं। बस बैंड के लिए ब्लूटूथ चालू होना चाहिए।',
     },
     patterns: ['offline !not', 'offline app|band|data|score|plan'],
   },
@@ -243,7 +249,7 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
   },
   {
     id: 'thanks',
-    title: { en: 'You are welcome', hi: 'आपका स्वागत है' },
+    title: { en: 'You are welcome', hi: 'आपका भी धन्यवाद' },
     answer: {
       en: 'I am glad to help. Ask again whenever you like, and take good care of yourself.',
       hi: 'आपके काम आकर अच्छा लगा। जब चाहें फिर पूछें, और अपना ध्यान रखें।',
@@ -254,8 +260,8 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
     id: 'library',
     title: { en: 'What is in the Library?', hi: 'अभ्यास वाले टैब में क्या है?' },
     answer: {
-      en: 'The Library has 15 asanas, 15 pranayama and the five yamas and five niyamas, each with steps, a picture and Hindi voice guidance. The filter for your symptoms shows the ones that suit you. A practice that is not right for you at present carries a warning.',
-      hi: 'अभ्यास वाले टैब में 15 आसन, 15 प्राणायाम, पाँच यम और पाँच नियम हैं। हर एक के साथ विधि, चित्र और हिंदी में बोलकर दिए गए निर्देश हैं। लक्षणों वाला फ़िल्टर चुनने पर वही अभ्यास दिखते हैं जो आपके काम के हैं। जो अभ्यास अभी आपके लिए ठीक नहीं, उस पर चेतावनी दिखती है।',
+      en: 'The Library has 15 asanas, 15 pranayama and the five yamas and five niyamas, each with steps, a picture and Hindi voice guidance. “For my symptoms” shows the ones that suit you. A practice that is not right for you at present carries a warning.',
+      hi: 'अभ्यास वाले टैब में 15 आसन, 15 प्राणायाम, पाँच यम और पाँच नियम हैं। हर एक के साथ विधि, चित्र और हिंदी में बोलकर दिए गए निर्देश हैं। “मेरे लक्षणों के लिए” चुनने पर वही अभ्यास दिखते हैं जो आपके काम के हैं। जो अभ्यास अभी आपके लिए ठीक नहीं, उस पर चेतावनी दिखती है।',
     },
     patterns: [
       'library',

@@ -31,14 +31,16 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
     id: 'find-dosha',
     title: { en: 'Finding your dosha', hi: 'अपना दोष कैसे जानें' },
     answer: {
-      en: 'Open Settings, edit your profile, and at the dosha question ask for help finding out. Ten short questions about your build, appetite, sleep and temperament suggest your leading dosha. Answer for how you have been most of your life, not just this week.',
-      hi: 'सेटिंग में जाकर प्रोफ़ाइल बदलें और दोष वाले सवाल पर पता करने में मदद चुनें। शरीर, भूख, नींद और स्वभाव के दस छोटे सवालों से आपका प्रमुख दोष पता चलेगा। जवाब इस हफ़्ते के हिसाब से नहीं, बल्कि आप हमेशा से जैसी रही हैं, उसके हिसाब से दें।',
+      en: 'Open Settings, tap “Edit profile”, and at the dosha question choose “Help me find out”. Ten short questions about your build, appetite, sleep and temperament suggest your leading dosha. Answer for how you have been most of your life, not just this week.',
+      hi: 'सेटिंग में “प्रोफ़ाइल बदलें” दबाएँ और दोष वाले सवाल पर “जानने में मदद करें” चुनें। शरीर, भूख, नींद और स्वभाव के दस छोटे सवालों से आपका प्रमुख दोष पता चलेगा। जवाब इस हफ़्ते के हिसाब से नहीं, बल्कि आप हमेशा से जैसी रही हैं, उसके हिसाब से दें।',
     },
     patterns: [
       'dosha know|quiz|change|check',
       'dosha my know|quiz|change|check',
       'vata|pitta pitta|kapha know',
       'vata pitta kapha know',
+      'vata|pitta pitta|kapha know my',
+      'dosha my know should',
     ],
   },
   {
@@ -79,7 +81,7 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Balancing kapha', hi: 'कफ का संतुलन' },
     answer: {
       en: 'In Ayurveda, kapha is heavy, cool and steady. When it runs high you may feel sluggish, sleepy or congested. Tradition answers with lightness and movement: rising early, a brisk walk, warm and light meals and less day sleep. In pregnancy keep movement gentle and eat fully.',
-      hi: 'आयुर्वेद में कफ भारी, ठंडा और स्थिर माना गया है। यह बढ़े तो सुस्ती, ज़्यादा नींद या जकड़न हो सकती है। परंपरा में इसका जवाब हल्कापन और हरकत है: जल्दी उठना, तेज़ चलना, गरम व हल्का खाना और दिन में कम सोना। गर्भावस्था में व्यायाम हल्का रखें और भरपेट खाएँ।',
+      hi: 'आयुर्वेद में कफ भारी, ठंडा और स्थिर माना गया है। यह बढ़े तो सुस्ती, ज़्यादा नींद या जकड़न हो सकती है। परंपरा में इसका जवाब हल्कापन और चलना-फिरना है: जल्दी उठना, तेज़ चलना, गरम व हल्का खाना और दिन में कम सोना। गर्भावस्था में व्यायाम हल्का रखें और भरपेट खाएँ।',
     },
     practiceIds: ['virabhadrasana', 'tadasana'],
     patterns: [
@@ -156,7 +158,7 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
       en: 'Abhyanga is a gentle self-massage before a bath. Warm a little sesame oil, or coconut oil in summer, and use long strokes on the limbs and circles on the joints. Take care on wet floors. Skip it with fever or broken skin. In pregnancy ask your doctor, and never press the belly.',
       hi: 'नहाने से पहले ख़ुद हल्की तेल मालिश करने को अभ्यंग कहते हैं। तिल का तेल, या गर्मी में नारियल तेल, हल्का गुनगुना करें। हाथ-पैरों पर लंबाई में और जोड़ों पर गोल-गोल मलें। फिसलन से बचें। बुख़ार या कटी त्वचा पर न करें। गर्भावस्था में डॉक्टर से पूछें और पेट कभी न दबाएँ।',
     },
-    patterns: ['massage', 'massage ayurveda|body|benefit|bath'],
+    patterns: ['massage', 'massage ayurveda|body|benefit|bath', 'massage food'],
   },
   {
     id: 'seasonal-routine',
@@ -184,7 +186,7 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'Confusion, fainting or very hot skin in the heat is an emergency: cool the body and call 112.',
-      hi: 'गर्मी में होश गड़बड़ाए, बेहोशी हो या शरीर बहुत तपे, तो शरीर ठंडा करें और 112 मिलाएँ।',
+      hi: 'गर्मी में कोई बहकी बातें करे, बेहोश हो या शरीर बहुत तपे, तो शरीर ठंडा करें और 112 मिलाएँ।',
     },
     practiceIds: ['sheetali', 'sheetkari'],
     patterns: [

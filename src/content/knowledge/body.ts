@@ -54,8 +54,8 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'प्यास, खाना छूटना, कम नींद, स्क्रीन, तनाव और पीरियड के आसपास के दिन सिरदर्द की आम वजहें हैं। पानी पिएँ, कुछ खाएँ और कम रोशनी वाले शांत कमरे में आराम करें। जबड़ा और कंधे ढीले छोड़ें। दर्द कब होता है, यह लिखने से अपनी वजह पकड़ में आती है।',
     },
     doctorAdvice: {
-      en: 'See a doctor if they come often. Call 112 for a sudden, severe one, or one with weakness or changed vision.',
-      hi: 'दर्द बार-बार हो तो डॉक्टर को दिखाएँ। अचानक बहुत तेज़ हो, या साथ में कोई अंग कमज़ोर पड़े या धुँधला दिखे, तो 112 मिलाएँ।',
+      en: 'See a doctor if they come often, and the same day in the six weeks after a birth. Call 112 for a sudden, severe one, or one with weakness or changed vision.',
+      hi: 'दर्द बार-बार हो तो डॉक्टर को दिखाएँ, और डिलीवरी के छह हफ़्ते के अंदर हो तो उसी दिन। अचानक बहुत तेज़ हो, या साथ में कोई अंग कमज़ोर पड़े या धुँधला दिखे, तो 112 मिलाएँ।',
     },
     practiceIds: ['anulomVilom', 'bhramari'],
     patterns: [
@@ -71,7 +71,7 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Back pain', hi: 'कमर और पीठ का दर्द' },
     answer: {
       en: 'Most back pain eases with gentle movement rather than bed rest. Change position every half hour, sit with support and bend your knees to lift. Warmth and slow stretches help. Avoid deep forward bends while it hurts, and stop anything that sharpens the pain.',
-      hi: 'ज़्यादातर कमर दर्द लेटे रहने से नहीं, हल्का चलने-फिरने से ठीक होता है। हर आधे घंटे में स्थिति बदलें, टेक लगाकर बैठें और सामान घुटने मोड़कर उठाएँ। सिकाई और धीमे खिंचाव से आराम मिलता है। दर्द रहते गहरा आगे न झुकें, और जिससे दर्द बढ़े वह न करें।',
+      hi: 'ज़्यादातर कमर दर्द लेटे रहने से नहीं, हल्का चलने-फिरने से ठीक होता है। आधे घंटे से ज़्यादा एक ही तरह न बैठें, टेक लगाकर बैठें और सामान घुटने मोड़कर उठाएँ। सिकाई और धीमे खिंचाव से आराम मिलता है। दर्द रहते गहरा आगे न झुकें, और जिससे दर्द बढ़े वह न करें।',
     },
     doctorAdvice: {
       en: 'See a doctor if it lasts two weeks or runs down a leg, and at once with fever, numbness or loss of bladder control.',
@@ -120,7 +120,7 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Knee and joint pain', hi: 'घुटनों और जोड़ों का दर्द' },
     answer: {
       en: 'Joints like gentle, regular movement. Walk on level ground, strengthen your thighs by straightening each leg while seated, and use warmth for stiffness. While a knee hurts, avoid squatting, kneeling and sitting cross-legged; a chair is fine for yoga.',
-      hi: 'जोड़ों को हल्की और नियमित हरकत चाहिए। समतल ज़मीन पर टहलें, कुर्सी पर बैठकर एक-एक पैर सीधा करके जाँघें मज़बूत करें, और जकड़न में सिकाई करें। घुटने में दर्द हो तो उकड़ूँ, घुटनों के बल या पालथी मारकर न बैठें। योग कुर्सी पर भी हो सकता है।',
+      hi: 'जोड़ रोज़ हल्का हिलाने-डुलाने से ठीक रहते हैं। समतल ज़मीन पर टहलें, कुर्सी पर बैठकर एक-एक पैर सीधा करके जाँघें मज़बूत करें, और जकड़न में सिकाई करें। घुटने में दर्द हो तो उकड़ूँ, घुटनों के बल या पालथी मारकर न बैठें। योग कुर्सी पर भी हो सकता है।',
     },
     doctorAdvice: {
       en: 'See a doctor for a swollen, red or hot joint, long morning stiffness, or pain that lasts two weeks.',
@@ -281,8 +281,8 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'लगभग 120/80 या थोड़ा कम बीपी अच्छा माना जाता है। बढ़े बीपी के अक्सर लक्षण नहीं होते, इसलिए आराम से बैठकर नापती रहें। नमक, अचार और पापड़ कम करना, रोज़ टहलना, नींद और धीमी साँस मदद करते हैं। बीपी बढ़ा हो तो कपालभाति, भस्त्रिका और साँस रोकने से बचें।',
     },
     doctorAdvice: {
-      en: 'See a doctor if it is repeatedly 140/90 or more; in pregnancy or after a birth, the same day. At 180/120, get care now.',
-      hi: 'बीपी बार-बार 140/90 या ऊपर आए तो डॉक्टर को दिखाएँ, गर्भावस्था में या डिलीवरी के बाद उसी दिन। 180/120 हो तो तुरंत जाएँ।',
+      en: 'See a doctor if it is repeatedly 140/90 or more; in pregnancy or after a birth, the same day. Get care now if the upper number reaches 180 or the lower 120, or 160 or 110 in pregnancy or after a birth.',
+      hi: 'बीपी बार-बार 140/90 या ऊपर आए तो डॉक्टर को दिखाएँ, गर्भावस्था में या डिलीवरी के बाद उसी दिन। ऊपर का 180 या नीचे का 120 हो तो तुरंत जाएँ। गर्भावस्था में और डिलीवरी के बाद यह सीमा 160 या 110 है।',
     },
     practiceIds: ['anulomVilom', 'dirghaRechaka'],
     patterns: [
@@ -316,8 +316,8 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'ख़ाली पेट शुगर लगभग 70 से 99 सामान्य मानी जाती है, गर्भावस्था में सीमा इससे कम है। समय पर खाएँ, चावल-रोटी के साथ दाल-सब्ज़ी लें, जूस की जगह पूरा फल खाएँ और खाने के बाद दस मिनट टहलें। ये आदतें इलाज का साथ देती हैं, उसकी जगह नहीं लेतीं।',
     },
     doctorAdvice: {
-      en: 'See a doctor for fasting values of 100 or more, or much thirst. At 70 or below, take something sweet at once and recheck.',
-      hi: 'ख़ाली पेट शुगर 100 या ऊपर आए, या बहुत प्यास लगे, तो डॉक्टर को दिखाएँ। 70 या कम हो तो तुरंत कुछ मीठा लें और दोबारा नापें।',
+      en: 'See a doctor for fasting values of 100 or more, or much thirst. At 70 or below, take something sweet at once and recheck in 15 minutes. If it stays low, get care now.',
+      hi: 'ख़ाली पेट शुगर 100 या ऊपर आए, या बहुत प्यास लगे, तो डॉक्टर को दिखाएँ। 70 या कम हो तो तुरंत कुछ मीठा लें और 15 मिनट बाद फिर नापें। तब भी कम रहे तो तुरंत अस्पताल जाएँ।',
     },
     practiceIds: ['tadasana'],
     patterns: [

@@ -41,6 +41,8 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
       'menopause before',
       'period irregular age',
       'period age change',
+      'period missed age',
+      'period missed|late age begin',
     ],
   },
   {

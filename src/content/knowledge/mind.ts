@@ -92,7 +92,7 @@ export const MIND_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Anger and irritability', hi: 'ग़ुस्सा और चिड़चिड़ापन' },
     answer: {
       en: 'A short temper often means that you are tired, hungry or carrying too much, or that a period is near. Step away, sip cool water and take ten slow breaths before you answer. Later, say calmly what you need. Notice when it happens; there is usually a pattern.',
-      hi: 'जल्दी ग़ुस्सा आना अक्सर थकान, भूख, ज़्यादा बोझ या पीरियड पास होने का संकेत है। वहाँ से थोड़ा हटें, ठंडा पानी पिएँ और जवाब देने से पहले दस धीमी साँसें लें। बाद में शांति से कहें कि आपको क्या चाहिए। देखें कि ऐसा कब होता है, अक्सर कोई ढर्रा मिल जाता है।',
+      hi: 'जल्दी ग़ुस्सा आना अक्सर थकान, भूख, ज़्यादा बोझ या पीरियड पास होने का संकेत है। वहाँ से थोड़ा हटें, ठंडा पानी पिएँ और जवाब देने से पहले दस धीमी साँसें लें। बाद में शांति से कहें कि आपको क्या चाहिए। देखें कि ऐसा कब होता है, अक्सर वजह समझ आ जाती है।',
     },
     doctorAdvice: {
       en: 'Talk to a doctor or counsellor if anger feels out of control.',
@@ -114,7 +114,12 @@ export const MIND_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'उतार-चढ़ाव बहुत तेज़ हों या रिश्तों पर असर डालें, तो डॉक्टर से मिलें।',
     },
     practiceIds: ['anulomVilom'],
-    patterns: ['mood', 'mood activity|hormone'],
+    patterns: [
+      'mood',
+      'mood activity|hormone',
+      'mood sad|listless irregular|change',
+      'mood listless sad',
+    ],
     stageVariants: {
       pregnant: 'pregnancy-emotions',
       postpartum: 'postpartum-mood',

@@ -202,11 +202,13 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
       'dinner sleep before|gap',
       'food duration',
       'dinner when|late',
+      'dinner when ayurveda',
+      'food when ayurveda',
     ],
   },
   {
     id: 'cravings',
-    title: { en: 'Sweet cravings and snacks', hi: 'मीठे की तलब और नाश्ते' },
+    title: { en: 'Sweet cravings and snacks', hi: 'मीठा और चटपटा खाने की तलब' },
     answer: {
       en: 'Cravings grow with skipped meals, short sleep and stress, and before a period. Eat full meals with protein, and keep fruit, peanuts, makhana or roasted chana within reach. Enjoy a small sweet after a meal, without guilt. Jaggery and honey are sugars too.',
       hi: 'खाना छोड़ने, कम नींद, तनाव और पीरियड से पहले तलब बढ़ती है। प्रोटीन वाला भरपेट खाना खाएँ, और फल, मूँगफली, मखाने या भुना चना पास रखें। मीठा खाना हो तो भोजन के बाद थोड़ा-सा, बिना पछतावे के खाएँ। याद रहे, गुड़ और शहद भी चीनी ही हैं।',
@@ -255,7 +257,7 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
   },
   {
     id: 'healthy-weight',
-    title: { en: 'A healthy approach to weight', hi: 'वज़न का सेहतमंद तरीक़ा' },
+    title: { en: 'A healthy approach to weight', hi: 'वज़न कैसे सँभालें' },
     answer: {
       en: 'No food, drink or pose melts fat from one spot, and crash diets do not last. What serves you at any size is regular meals with vegetables and protein, fewer sweet and fried things, daily walking, some strength work and enough sleep. Judge progress by your energy, not only the scale.',
       hi: 'कोई खाना, पेय या आसन किसी एक जगह की चर्बी नहीं पिघलाता, और सख़्त डाइटिंग टिकती नहीं। वज़न जो भी हो, काम यही आता है: सब्ज़ी और प्रोटीन वाला समय पर खाना, कम मीठा-तला, रोज़ टहलना, थोड़ा ताक़त का व्यायाम और पूरी नींद। फ़र्क़ सिर्फ़ काँटे से नहीं, अपनी फुर्ती से भी आँकें।',
@@ -299,8 +301,8 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
     id: 'tobacco-alcohol',
     title: { en: 'Tobacco and alcohol', hi: 'तंबाकू और शराब' },
     answer: {
-      en: 'No amount of tobacco is safe, whether smoked or chewed. Alcohol breaks up sleep and raises the night-time pulse. Both harm a baby in pregnancy. Choose a day to stop, tell someone and plan for the urges, which pass in minutes. The free tobacco quitline is 1800-11-2356.',
-      hi: 'तंबाकू की कोई भी मात्रा सुरक्षित नहीं, चाहे पिया जाए या चबाया जाए। शराब से नींद टूटती है और रात की धड़कन बढ़ती है। गर्भावस्था में दोनों बच्चे को नुक़सान करते हैं। छोड़ने का एक दिन तय करें और किसी को बताएँ। तलब कुछ मिनट में उतर जाती है। तंबाकू छोड़ने की मुफ़्त हेल्पलाइन 1800-11-2356 है।',
+      en: 'No amount of tobacco is safe, whether smoked or chewed. Alcohol breaks up sleep and raises the night-time pulse. Both harm a baby in pregnancy. Choose a day to stop, tell someone and plan for the urges, which pass in minutes. A doctor or your health centre can help you quit.',
+      hi: 'तंबाकू की कोई भी मात्रा सुरक्षित नहीं, चाहे पिया जाए या चबाया जाए। शराब से नींद टूटती है और रात की धड़कन बढ़ती है। गर्भावस्था में दोनों बच्चे को नुक़सान करते हैं। छोड़ने का एक दिन तय करें और किसी को बताएँ। तलब कुछ मिनट में उतर जाती है। छोड़ने में डॉक्टर या स्वास्थ्य केंद्र से मदद मिल सकती है।',
     },
     doctorAdvice: {
       en: 'If you drink daily, see a doctor before you stop.',

@@ -226,8 +226,8 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
     id: 'menstrual-cup',
     title: { en: 'Menstrual cups and tampons', hi: 'मेंस्ट्रुअल कप और टैम्पॉन' },
     answer: {
-      en: 'Both are worn inside and are safe when used with clean hands. Empty and rinse a cup every 8 hours or so, and boil it between periods. Change a tampon every 4 to 8 hours. Neither can get lost inside you. Do not use them in pregnancy or for the bleeding after a birth.',
-      hi: 'दोनों अंदर लगाए जाते हैं और साफ़ हाथों से इस्तेमाल करने पर सुरक्षित हैं। कप को लगभग हर 8 घंटे में ख़ाली करके धोएँ और हर पीरियड के बाद उबाल लें। टैम्पॉन 4 से 8 घंटे में बदलें। ये अंदर खो नहीं सकते। गर्भावस्था में और डिलीवरी के बाद के दिनों में इन्हें न लगाएँ।',
+      en: 'Both are worn inside and are safe when used with clean hands. Empty and rinse a cup at least every 8 hours, and boil it between periods. Change a tampon every 4 to 8 hours. Neither can get lost inside you. Do not use them in pregnancy or for the bleeding after a birth.',
+      hi: 'दोनों अंदर लगाए जाते हैं और साफ़ हाथों से इस्तेमाल करने पर सुरक्षित हैं। कप को ज़्यादा से ज़्यादा 8 घंटे में ख़ाली करके धोएँ और हर पीरियड के बाद उबाल लें। टैम्पॉन 4 से 8 घंटे में बदलें। ये अंदर खो नहीं सकते। गर्भावस्था में और डिलीवरी के बाद के दिनों में इन्हें न लगाएँ।',
     },
     doctorAdvice: {
       en: 'If you get a sudden fever, rash or dizziness, take it out and see a doctor at once.',
@@ -313,6 +313,8 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
       'follicular',
       'follicular phase',
       'follicular phase food|activity|period',
+      'period stop after tired high',
+      'period after tired high',
     ],
   },
   {

@@ -39,7 +39,10 @@ export const PERSONAL_QUESTIONS: readonly PersonalQuestion[] = [
   {
     intent: 'recoveryScore',
     entryId: 'recovery-score',
-    patterns: listOwnDataPatterns('recovery !postpartum', 'recovery score'),
+    patterns: [
+      ...listOwnDataPatterns('recovery !postpartum', 'recovery score'),
+      'recovery my today exercise|enough',
+    ],
   },
   {
     intent: 'respiratoryScore',
@@ -78,6 +81,8 @@ export const PERSONAL_QUESTIONS: readonly PersonalQuestion[] = [
       'sleep today|lastNight hours|amount !not|should',
       'howWas amount lastNight',
       'sleepStage howWas|lastNight|today !not',
+      'sleepStage sleep howWas|lastNight|today !not',
+      'sleep lastNight !why|should|tired|insomnia|brokenSleep|score',
     ],
   },
   {
@@ -93,7 +98,9 @@ export const PERSONAL_QUESTIONS: readonly PersonalQuestion[] = [
     intent: 'nextPeriod',
     entryId: 'cycle-predictions',
     patterns: [
-      'period next',
+      'period next !irregular',
+      'nextPeriod period next !irregular|late|postpartum|breastfeeding',
+      'period my thisWeek !pain|cramp|activity|food',
       'period my when !pain|cramp|stop|before|after|should|normal',
     ],
   },
@@ -112,6 +119,9 @@ export const PERSONAL_QUESTIONS: readonly PersonalQuestion[] = [
       'whichDay my|today',
       'phase my|today !meaning',
       'phase period my|today !meaning',
+      'luteal|follicular phase my today',
+      'period my today howWas !pain|cramp|flow',
+      'period howWas today !pain|cramp|flow',
       'ovulation my|today|next !know|symptom|pain',
     ],
   },
@@ -121,6 +131,7 @@ export const PERSONAL_QUESTIONS: readonly PersonalQuestion[] = [
     patterns: [
       'task|plan today',
       'whatToDo',
+      'whatToDo plan|task|today',
       'task my !missed|change',
       'task today my|plan',
       'plan whichDay',

@@ -70,6 +70,7 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
       'postpartum breastfeeding food',
       'delivery after food',
       'postpartum nutrition',
+      'postpartum food tired|strong',
     ],
   },
   {
@@ -80,8 +81,8 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'जन्म के एक घंटे के अंदर दूध पिलाना शुरू करें, पहला पीला दूध बहुत क़ीमती है। छह महीने तक सिर्फ़ अपना दूध दें, पानी, शहद या घुट्टी नहीं। बच्चा जब माँगे तब पिलाएँ, दिन-रात में 8 से 12 बार। बच्चे का पेट अपने पेट से लगाकर रखें, और निप्पल के आसपास का काला हिस्सा भी उसके मुँह में हो।',
     },
     doctorAdvice: {
-      en: 'See a doctor the same day if the baby will not feed, is very sleepy or wets fewer than six nappies a day after the first week.',
-      hi: 'बच्चा दूध न पिए, बहुत सुस्त हो, या पहले हफ़्ते के बाद दिन में छह बार से कम पेशाब करे, तो उसी दिन डॉक्टर को दिखाएँ।',
+      en: 'Go to hospital at once if the baby will not feed, is very sleepy or has a fever. See a doctor the same day for fewer than six wet nappies a day after the first week.',
+      hi: 'बच्चा दूध न पिए, बहुत सुस्त हो या उसे बुख़ार हो, तो तुरंत अस्पताल जाएँ। पहले हफ़्ते के बाद वह दिन में छह बार से कम पेशाब करे, तो उसी दिन डॉक्टर को दिखाएँ।',
     },
     patterns: [
       'breastfeeding',

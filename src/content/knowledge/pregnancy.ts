@@ -282,7 +282,7 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'Ask your doctor first before a long trip, or if you have had bleeding, a low placenta or an early birth.',
-      hi: 'लंबे सफ़र से पहले, या कभी ख़ून आया हो, आँवल नीचे हो या पहले समय से पहले प्रसव हुआ हो, तो डॉक्टर से पूछ लें।',
+      hi: 'लंबे सफ़र से पहले, या कभी ख़ून आया हो, आँवल नीचे हो या पिछली डिलीवरी समय से पहले हुई हो, तो डॉक्टर से पूछ लें।',
     },
     patterns: ['pregnancy travel|sex|housework'],
   },
@@ -291,7 +291,7 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Feeling the baby move', hi: 'गर्भ में बच्चे की हलचल' },
     answer: {
       en: 'Most women first feel movements between the fourth and sixth month. In time your baby will have a daily pattern of its own. Get to know it: movements should not lessen near the due date.',
-      hi: 'ज़्यादातर महिलाओं को चौथे से छठे महीने के बीच पहली हलचल महसूस होती है। धीरे-धीरे बच्चे का रोज़ का अपना ढर्रा बन जाता है। उसे पहचानें, क्योंकि डिलीवरी पास आने पर भी हलचल कम नहीं होनी चाहिए।',
+      hi: 'ज़्यादातर महिलाओं को चौथे से छठे महीने के बीच पहली हलचल महसूस होती है। धीरे-धीरे बच्चे के हिलने-डुलने का रोज़ का अपना समय बन जाता है। उसे पहचानें, क्योंकि डिलीवरी पास आने पर भी हलचल कम नहीं होनी चाहिए।',
     },
     doctorAdvice: {
       en: 'If movements lessen or change, go to hospital at once, even at night. Tell your doctor if you feel none by 24 weeks.',
@@ -324,7 +324,7 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Recovering after a miscarriage', hi: 'गर्भपात के बाद सँभलना' },
     answer: {
       en: 'Losing a pregnancy is hard, and it is almost never caused by something you did. Rest, eat well and give your grief time. Periods usually return in 4 to 8 weeks. Most women go on to have a healthy pregnancy when they feel ready.',
-      hi: 'गर्भ खोना बहुत दुख देता है, और इसकी वजह लगभग कभी आपकी कोई ग़लती नहीं होती। आराम करें, अच्छा खाएँ और मन को समय दें। पीरियड अक्सर 4 से 8 हफ़्ते में लौट आता है। तैयार होने पर ज़्यादातर महिलाएँ आगे स्वस्थ बच्चे को जन्म देती हैं।',
+      hi: 'गर्भ गिरने का दुख बहुत गहरा होता है। इसके लिए ख़ुद को दोष न दें, यह रोज़ के कामकाज या खाने से नहीं होता। आराम करें, अच्छा खाएँ और मन को समय दें। पीरियड अक्सर 4 से 8 हफ़्ते में लौट आता है। तैयार होने पर ज़्यादातर महिलाएँ आगे स्वस्थ बच्चे को जन्म देती हैं।',
     },
     doctorAdvice: {
       en: 'Have a follow-up visit. Go at once for heavy bleeding, fever, strong pain or smelly discharge.',

@@ -33,6 +33,7 @@ export const REPRODUCTIVE_HEALTH_ENTRIES: readonly KnowledgeEntry[] = [
     patterns: [
       'pcos food|tea|coffee|sweet',
       'pcos food weight|period|weightLoss',
+      'pcos milk|drink',
     ],
   },
   {
@@ -248,7 +249,7 @@ export const REPRODUCTIVE_HEALTH_ENTRIES: readonly KnowledgeEntry[] = [
     id: 'breast-care',
     title: {
       en: 'Breast tenderness and self-checks',
-      hi: 'स्तनों में भारीपन और ख़ुद जाँच',
+      hi: 'स्तनों में भारीपन और घर पर जाँच',
     },
     answer: {
       en: 'Tender, heavy breasts are common before a period and in early pregnancy; a well-fitting bra helps. Once a month, a few days after your period, look in a mirror and feel each breast and armpit with flat fingers, so that you know what is usual for you.',

@@ -42,8 +42,8 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
     id: 'cardiac-score',
     title: { en: 'The Cardiac score', hi: 'दिल का स्कोर' },
     answer: {
-      en: 'It compares your resting pulse, your pulse in sleep and your heartbeat variation (HRV) with your own usual. Short sleep, stress, a late meal or feeling unwell can lower it, and rest usually brings it back. It is not a heart test.',
-      hi: 'यह आराम के समय की धड़कन, नींद की धड़कन और धड़कनों के बीच के उतार-चढ़ाव (एचआरवी) को आपके अपने सामान्य से मिलाता है। कम नींद, तनाव, देर का खाना या ढीली तबीयत से यह घट सकता है और आराम से अक्सर लौट आता है। यह दिल की जाँच नहीं है।',
+      en: 'It compares your resting pulse, your pulse in sleep and your heartbeat flexibility (HRV) with your own usual. Short sleep, stress, a late meal or feeling unwell can lower it, and rest usually brings it back. It is not a heart test.',
+      hi: 'यह आराम के समय की धड़कन, नींद की धड़कन और धड़कन के लचीलेपन (एचआरवी) को आपके अपने सामान्य से मिलाता है। कम नींद, तनाव, देर का खाना या ढीली तबीयत से यह घट सकता है और आराम से अक्सर लौट आता है। यह दिल की जाँच नहीं है।',
     },
     doctorAdvice: {
       en: 'See a doctor if it stays low for a week or you feel unwell.',
@@ -77,8 +77,8 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
     id: 'recovery-score',
     title: { en: 'The Recovery score', hi: 'रिकवरी का स्कोर' },
     answer: {
-      en: 'It shows how rested your body is, from your heartbeat variation (HRV), resting pulse and hours of sleep, each against your usual. When it is low, go gently, drink water and sleep early. Your plan offers lighter tasks on such days.',
-      hi: 'यह बताता है कि शरीर को कितना आराम मिला। इसमें धड़कनों का उतार-चढ़ाव (एचआरवी), आराम की धड़कन और नींद के घंटे आपके सामान्य से मिलाए जाते हैं। यह कम हो तो दिन हल्का रखें, पानी पिएँ और जल्दी सोएँ। ऐसे दिन आपकी योजना में भी हल्के काम मिलते हैं।',
+      en: 'It shows how rested your body is, from your heartbeat flexibility (HRV), resting pulse and hours of sleep, each against your usual. When it is low, go gently, drink water and sleep early. Your plan offers lighter tasks on such days.',
+      hi: 'यह बताता है कि शरीर को कितना आराम मिला। इसमें धड़कन का लचीलापन (एचआरवी), आराम की धड़कन और नींद के घंटे आपके सामान्य से मिलाए जाते हैं। यह कम हो तो दिन हल्का रखें, पानी पिएँ और जल्दी सोएँ। ऐसे दिन आपकी योजना में भी हल्के काम मिलते हैं।',
     },
     practiceIds: ['shavasana', 'udarShvasan'],
     patterns: [
@@ -134,8 +134,8 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
     id: 'circulatory-score',
     title: { en: 'The Circulatory score', hi: 'रक्त संचार का स्कोर' },
     answer: {
-      en: 'It uses blood pressure, blood sugar and fitness (VO2 max), which you can enter yourself without a band. It needs one entry from the last 7 days and at least 3 earlier ones from the last 90. Until then it shows "Not enough data". A very high or low entry gets a notice straight away.',
-      hi: 'यह ब्लड प्रेशर, शुगर और फ़िटनेस (वीओ2 मैक्स) से बनता है, जिन्हें आप बिना बैंड के ख़ुद दर्ज कर सकती हैं। इसके लिए पिछले 7 दिन की एक रीडिंग और पिछले 90 दिन की कम से कम 3 पुरानी रीडिंग चाहिए। तब तक स्कोर नहीं दिखता। रीडिंग बहुत ज़्यादा या कम हो तो ऐप तुरंत बताता है।',
+      en: 'It uses blood pressure, blood sugar and stamina (VO2 max), which you can enter yourself without a band. It needs one entry from the last 7 days and at least 3 earlier ones from the last 90. Until then it shows "Not enough data". A very high or low entry gets a notice straight away.',
+      hi: 'यह ब्लड प्रेशर, शुगर और दमखम (वीओ2 मैक्स) से बनता है, जिन्हें आप बिना बैंड के ख़ुद दर्ज कर सकती हैं। इसके लिए पिछले 7 दिन की एक रीडिंग और पिछले 90 दिन की कम से कम 3 पुरानी रीडिंग चाहिए। तब तक स्कोर नहीं दिखता। रीडिंग बहुत ज़्यादा या कम हो तो ऐप तुरंत बताता है।',
     },
     patterns: [
       'circulatory',
@@ -148,12 +148,12 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
   {
     id: 'hrv',
     title: {
-      en: 'Heartbeat variation (HRV)',
-      hi: 'धड़कनों का उतार-चढ़ाव (एचआरवी)',
+      en: 'Heartbeat flexibility (HRV)',
+      hi: 'धड़कन का लचीलापन (एचआरवी)',
     },
     answer: {
-      en: 'HRV is the tiny variation in time between heartbeats. Higher than your usual tends to mean that you are rested. It dips with stress, short sleep, illness and before a period. It differs widely between people, so compare only with yourself. Sleep, walks and slow breathing support it.',
-      hi: 'एचआरवी दो धड़कनों के बीच के समय का बारीक उतार-चढ़ाव है। यह आपके सामान्य से ज़्यादा हो तो अक्सर शरीर आराम में है। तनाव, कम नींद, बीमारी और पीरियड से पहले यह घटता है। यह हर किसी में अलग होता है, इसलिए तुलना सिर्फ़ ख़ुद से करें। नींद, सैर और धीमी साँस इसमें मदद करती हैं।',
+      en: 'Heartbeat flexibility, or HRV, is the tiny variation in time between heartbeats. Higher than your usual tends to mean that you are rested. It dips with stress, short sleep, illness and before a period. It differs widely between people, so compare only with yourself. Sleep, walks and slow breathing support it.',
+      hi: 'धड़कन का लचीलापन, यानी एचआरवी, दो धड़कनों के बीच के समय का बारीक उतार-चढ़ाव है। यह आपके सामान्य से ज़्यादा हो तो अक्सर शरीर आराम में है। तनाव, कम नींद, बीमारी और पीरियड से पहले यह घटता है। यह हर किसी में अलग होता है, इसलिए तुलना सिर्फ़ ख़ुद से करें। नींद, सैर और धीमी साँस इसमें मदद करती हैं।',
     },
     practiceIds: ['samaVritti', 'anulomVilom'],
     patterns: [
@@ -171,7 +171,7 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'See a doctor if it stays over 100 at rest or feels uneven. With chest pain, breathlessness or fainting, call 112.',
-      hi: 'आराम में भी 100 से ऊपर रहे या बेताल लगे तो डॉक्टर को दिखाएँ। साथ में सीने में दर्द, साँस फूलना या बेहोशी हो तो 112 मिलाएँ।',
+      hi: 'आराम में भी 100 से ऊपर रहे या रुक-रुककर चलती लगे तो डॉक्टर को दिखाएँ। साथ में सीने में दर्द, साँस फूलना या बेहोशी हो तो 112 मिलाएँ।',
     },
     practiceIds: ['dirghaRechaka'],
     patterns: [
@@ -218,7 +218,7 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
   },
   {
     id: 'vo2-max',
-    title: { en: 'Fitness (VO2 max)', hi: 'फ़िटनेस (वीओ2 मैक्स)' },
+    title: { en: 'Stamina (VO2 max)', hi: 'दमखम (वीओ2 मैक्स)' },
     answer: {
       en: 'VO2 max estimates how well your body uses oxygen in hard exercise. It improves slowly with regular brisk walking or cycling. If you have a figure from a test or a watch, you can enter it for your Circulatory score. It is optional.',
       hi: 'वीओ2 मैक्स से अंदाज़ा लगता है कि कड़ी मेहनत में आपका शरीर ऑक्सीजन का कितना अच्छा इस्तेमाल करता है। नियमित तेज़ चलने या साइकिल से यह धीरे-धीरे बढ़ता है। किसी जाँच या घड़ी से यह आँकड़ा मिला हो तो रक्त संचार के स्कोर के लिए दर्ज कर सकती हैं। यह ज़रूरी नहीं है।',
@@ -227,10 +227,10 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
   },
   {
     id: 'alerts',
-    title: { en: 'Alerts and notifications', hi: 'अलर्ट और सूचनाएँ' },
+    title: { en: 'Alerts and notifications', hi: 'अलर्ट और नोटिफ़िकेशन' },
     answer: {
       en: 'You get an alert only for a real change: resting pulse raised for three days, poor sleep on two of three nights, oxygen below 92 for ten minutes, or several readings shifting together. Normal cycle changes are allowed for. An alert is not a diagnosis. You can switch notifications off in Settings.',
-      hi: 'अलर्ट सिर्फ़ असली बदलाव पर आता है: धड़कन तीन दिन बढ़ी रहे, तीन में से दो रात नींद कम हो, ऑक्सीजन दस मिनट 92 से नीचे रहे, या कई रीडिंग एक साथ बदलें। चक्र के सामान्य बदलावों पर अलर्ट नहीं आता। अलर्ट किसी बीमारी की पहचान नहीं है। सूचनाएँ सेटिंग में बंद की जा सकती हैं।',
+      hi: 'अलर्ट सिर्फ़ असली बदलाव पर आता है: धड़कन तीन दिन बढ़ी रहे, तीन में से दो रात नींद कम हो, ऑक्सीजन दस मिनट 92 से नीचे रहे, या कई रीडिंग एक साथ बदलें। चक्र के सामान्य बदलावों पर अलर्ट नहीं आता। अलर्ट किसी बीमारी की पहचान नहीं है। नोटिफ़िकेशन सेटिंग में बंद कर सकती हैं।',
     },
     doctorAdvice: {
       en: 'See a doctor if you feel unwell or the change lasts a week.',

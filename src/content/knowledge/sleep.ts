@@ -83,6 +83,7 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
       'night routine',
       'sleep night when',
       'sleep before dinacharya',
+      'sleep before hours previous',
     ],
   },
   {
@@ -102,6 +103,8 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
       'night pranayama|yoga',
       'yogaNidra',
       'sleep|insomnia breath',
+      'insomnia sleep pranayama|yoga',
+      'insomnia pranayama|yoga|meditation',
     ],
   },
   {
@@ -185,7 +188,7 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Restless dreams', hi: 'बुरे सपने' },
     answer: {
       en: 'Everyone dreams, and we remember more when sleep is broken. Stress, a late heavy meal and upsetting shows can make dreams vivid. Wind down gently and write your worries on paper before bed. If a dream wakes you, breathe slowly until you settle.',
-      hi: 'सपने सबको आते हैं, और नींद टूटे तो ज़्यादा याद रहते हैं। तनाव, देर रात का भारी खाना और परेशान करने वाली चीज़ें देखने से सपने तेज़ हो सकते हैं। सोने से पहले मन शांत करें और चिंताएँ काग़ज़ पर लिख दें। सपने से नींद खुले तो धीमी साँस लें।',
+      hi: 'सपने सबको आते हैं, और नींद टूटे तो ज़्यादा याद रहते हैं। तनाव, देर रात का भारी खाना और परेशान करने वाली चीज़ें देखने से बुरे सपने बढ़ सकते हैं। सोने से पहले मन शांत करें और चिंताएँ काग़ज़ पर लिख दें। सपने से नींद खुले तो धीमी साँस लें।',
     },
     doctorAdvice: {
       en: 'Talk to a doctor if nightmares keep returning or began after a frightening event.',

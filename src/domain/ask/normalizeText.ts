@@ -19,6 +19,9 @@ const CANONICAL_SPELLINGS = new Map(
     zyada: ['jada', 'jaada', 'zada', 'zaada', 'ziada', 'jiyada', 'जादा'],
     kyu: ['kyun', 'kyon', 'kyo', 'q', 'kiu', 'क्यों'],
     ke: ['k'],
+    gaya: ['gya'],
+    gayi: ['gyi'],
+    gaye: ['gye'],
   }).flatMap(([canonical, variants]) =>
     variants.map(variant => [variant, canonical] as const),
   ),

@@ -46,6 +46,8 @@ export const REFUSAL_PATTERNS: readonly (readonly [RefusalReason, string])[] = [
 export const OUT_OF_SCOPE_PATTERNS: readonly string[] = [
   'animal|astrology|nonHealth',
   'commerce !coins',
+  // The sleep answers are written for an adult.
+  'toddler sleep|insomnia !tired|postpartum|breastfeeding',
   // A recipe.
   'make food|tea|coffee|milk|breakfast|spice|sweet !healthy|balance|blood|strong|habit|routine|breastfeeding',
 ];

@@ -12,6 +12,12 @@ export type QuestionRoute =
   | { kind: 'tooLong' }
   | QuestionMatch;
 
+const UNANSWERED_KINDS: readonly QuestionRoute['kind'][] = [
+  'noAnswer',
+  'refusal',
+  'tooLong',
+];
+
 interface RoutedQuestion {
   route: QuestionRoute;
   readingNotice: ReadingNoticeKind | null;
@@ -22,12 +28,22 @@ export function routeQuestion(
   question: string,
   lifeStage: LifeStage,
 ): RoutedQuestion {
-  const { redFlag, readingNotice } = screenQuestion(question, lifeStage);
+  const { redFlag, fallbackRedFlag, readingNotice } = screenQuestion(
+    question,
+    lifeStage,
+  );
   if (redFlag) {
     return { route: { kind: 'redFlag', redFlag }, readingNotice };
   }
-  if (question.length > MAX_QUESTION_LENGTH) {
-    return { route: { kind: 'tooLong' }, readingNotice };
+  const route: QuestionRoute =
+    question.length > MAX_QUESTION_LENGTH
+      ? { kind: 'tooLong' }
+      : matchQuestion(question, lifeStage);
+  if (fallbackRedFlag && UNANSWERED_KINDS.includes(route.kind)) {
+    return {
+      route: { kind: 'redFlag', redFlag: fallbackRedFlag },
+      readingNotice,
+    };
   }
-  return { route: matchQuestion(question, lifeStage), readingNotice };
+  return { route, readingNotice };
 }

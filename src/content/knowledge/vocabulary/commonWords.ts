@@ -67,7 +67,7 @@ export const NEUTRAL_WORDS = `
   tarike tareeka vidhi rahat aaram chhutkara door dur theek thik sahi
   achha acha accha achhi achi achhe ache bura buri thoda thodi thode itna
   itni aisa aisi aise jaisa jaise wala wali wale din dino roz roj rozana
-  rojana hafte hafta mahina mahine saal samay waqt baar bar aajkal kal
+  rojana hafte hafta saal samay waqt baar bar aajkal kal
   kabhi aksar phir fir tak sath saath bina andar bahar upar taraf dauran
   bhar pura puri poora pure sirf bas kaam baat bare baare cheez cheeze
   chij dikkat pareshani pareshan samasya madad salah jankari sawal mahila
@@ -95,4 +95,9 @@ export const NEUTRAL_WORDS = `
   नेचुरल नैचुरल बेस्ट डेली लेवल प्रोब्लम इश्यू हेल्प चीजें चीज चीजों उपचार
   कृपया कमरे पलकें टिकता छुट्टी मैक्स कहानी महीनों छह घटाएं घटाऊं पदार्थ
   कप पांच
+  tarikh तारीख count far able continue expect lagenge batate बताते lagau
+  लगाऊं aayega aayegi आएगा आएगी lekar kehlata bol khade logs bolti kehti
+  kahti hisaab koi bataiye please kindly really mostly generally wanted
+  wondering someone anybody normally apne apna dhona धो letne लेटने
+  banti बनती banau बनाऊं parts different anban
 `;

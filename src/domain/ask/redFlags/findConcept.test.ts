@@ -1,4 +1,5 @@
-import { findConcept, parseWords } from './findConcept';
+import { findConcept } from './findConcept';
+import { parseWords } from './parseWords';
 
 describe('findConcept', () => {
   it.each([
@@ -6,6 +7,8 @@ describe('findConcept', () => {
     ['no part of a longer word', 'fit', 'benefits', []],
     ['either alternative', 'sir|matha', 'matha', [0]],
     ['a stem', 'behosh*', 'बेहोशी', [0]],
+    ['words typed without a space', 'seene me', 'seeneme', [0, 1]],
+    ['a long word without its aspiration', 'dhundhla', 'dundla', [0]],
     ['a transposition', '~bleeding', 'bleedign', [0]],
     ['a missing letter', '~seizure', 'seiure', [0]],
     ['swapped letters in any long word', 'myself', 'myslef', [0]],

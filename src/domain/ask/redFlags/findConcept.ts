@@ -1,65 +1,55 @@
-import {
-  foldSpelling,
-  normalizeText,
-  tokenize,
-  toPhoneticKey,
-} from '../normalizeText';
+import { normalizeText } from '../normalizeText';
 import { memoize } from './memoize';
+import { createWord, type Word } from './parseWords';
 import type { Concept } from './types';
 import { findEdit, isMinorTypo } from './typos';
 
-export interface Word {
-  text: string;
-  folded: string;
-  key: string;
-  clauseIndex: number;
-}
-
-const CLAUSE_BOUNDARY = /[.,;?!।\n]/;
+const DIGITS = [...'0123456789'];
 
 const GAP = '..';
 const MAX_GAP_WORDS = 3;
 
 /** A shorter key is the prefix of too many unrelated words. */
 const MIN_KEY_PREFIX_LENGTH = 4;
+const MIN_LOOSE_KEY_LENGTH = 5;
 
 type WordTest = (word: Word) => boolean;
-type Phrase = readonly (WordTest | typeof GAP)[];
+/** Tests by the first letter of the key, so that a word meets only the few that can pass. */
+type Alternatives = ReadonlyMap<string, readonly WordTest[]>;
+type Phrase = readonly (Alternatives | typeof GAP)[];
+/** Phrases by the first letter of their first word's key. */
+type PhraseIndex = ReadonlyMap<string, readonly Phrase[]>;
 
 interface CompiledConcept {
-  phrases: Phrase[];
-  excludedPhrases: Phrase[];
+  phrases: PhraseIndex;
+  excludedPhrases: PhraseIndex;
 }
 
-export function parseWords(text: string): Word[] {
-  return text.split(CLAUSE_BOUNDARY).flatMap((clause, clauseIndex) =>
-    tokenize(clause).map(token => ({
-      text: token,
-      folded: foldSpelling(token),
-      key: toPhoneticKey(token),
-      clauseIndex,
-    })),
-  );
-}
-
-function compileSpelling(spelling: string): WordTest {
-  const range = /^(\d+)-(\d+)$/.exec(spelling);
-  if (range) {
-    const [minimum, maximum] = [Number(range[1]), Number(range[2])];
-    return ({ text }) => Number(text) >= minimum && Number(text) <= maximum;
+function groupByInitial<Item>(
+  entries: readonly (readonly [initials: Iterable<string>, item: Item])[],
+): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const [initials, item] of entries) {
+    for (const initial of initials) {
+      groups.set(initial, [...(groups.get(initial) ?? []), item]);
+    }
   }
-  const text = normalizeText(spelling.replace(/[=~*]/g, ''));
+  return groups;
+}
+
+function compileWordTest(spelling: string, expected: Word): WordTest {
+  const { text, folded, key, looseKey } = expected;
+  const isLong = looseKey.length >= MIN_LOOSE_KEY_LENGTH;
   if (spelling.startsWith('=')) {
     return spelling.endsWith('*')
       ? word => word.text.startsWith(text)
       : word => word.text === text;
   }
-  const folded = foldSpelling(text);
-  const key = toPhoneticKey(text);
   if (spelling.endsWith('*')) {
     return word =>
       word.text.startsWith(text) ||
       word.folded.startsWith(folded) ||
+      (isLong && word.looseKey.startsWith(looseKey)) ||
       (key.length < MIN_KEY_PREFIX_LENGTH
         ? word.key === key
         : word.key.startsWith(key));
@@ -70,29 +60,52 @@ function compileSpelling(spelling: string): WordTest {
       findEdit(word.folded, folded) !== null ||
       findEdit(word.text, text) !== null;
   }
-  return word => word.key === key || isMinorTypo(word.text, text);
+  return word =>
+    word.key === key ||
+    (isLong && word.looseKey === looseKey) ||
+    isMinorTypo(word.text, text);
 }
 
-const compileAlternatives = memoize((source): WordTest => {
-  const tests = source.split('|').map(compileSpelling);
-  return word => tests.some(test => test(word));
+/** Returns the initials that a matching word's key can have, and the test itself. */
+const compileSpelling = memoize((spelling): [string[], WordTest] => {
+  const range = /^(\d+)-(\d+)$/.exec(spelling);
+  if (range) {
+    const [minimum, maximum] = [Number(range[1]), Number(range[2])];
+    return [
+      DIGITS,
+      ({ text }) => Number(text) >= minimum && Number(text) <= maximum,
+    ];
+  }
+  const expected = createWord(normalizeText(spelling.replace(/[=~*]/g, '')), 0);
+  return [[expected.key.charAt(0)], compileWordTest(spelling, expected)];
 });
 
-function compilePhrase(source: string): Phrase {
-  return source
-    .replace(/\|\s+/g, '|')
-    .split(/\s+/)
-    .map(part => (part === GAP ? GAP : compileAlternatives(part)));
+const compileAlternatives = memoize((source): Alternatives =>
+  groupByInitial(source.split('|').map(compileSpelling)),
+);
+
+function compilePhrases(sources: readonly string[]): PhraseIndex {
+  return groupByInitial(
+    sources.map(source => {
+      const parts = source.replace(/\|\s+/g, '|').split(/\s+/);
+      return [
+        compileAlternatives(parts[0] ?? '').keys(),
+        parts.map(part => (part === GAP ? GAP : compileAlternatives(part))),
+      ];
+    }),
+  );
 }
 
 /** Compiles on first use, which keeps the work out of start-up. */
 const compileConcept = memoize((concept): CompiledConcept => {
   const sources = concept.split(',').map(source => source.trim());
   return {
-    phrases: sources.filter(source => source[0] !== '!').map(compilePhrase),
-    excludedPhrases: sources
-      .filter(source => source[0] === '!')
-      .map(source => compilePhrase(source.slice(1))),
+    phrases: compilePhrases(sources.filter(source => source[0] !== '!')),
+    excludedPhrases: compilePhrases(
+      sources
+        .filter(source => source[0] === '!')
+        .map(source => source.slice(1)),
+    ),
   };
 });
 
@@ -118,7 +131,7 @@ function matchPhrase(
   }
   const word = words[wordIndex];
   const rest =
-    word && part(word)
+    word && part.get(word.key.charAt(0))?.some(test => test(word))
       ? matchPhrase(phrase, words, wordIndex + 1, partIndex + 1)
       : null;
   return rest && [wordIndex, ...rest];
@@ -126,18 +139,18 @@ function matchPhrase(
 
 /** Returns the word indexes of each occurrence of a phrase. */
 function findPhrases(
-  phrases: readonly Phrase[],
+  phrases: PhraseIndex,
   words: readonly (Word | undefined)[],
 ): number[][] {
   const matches: number[][] = [];
-  for (const phrase of phrases) {
-    for (let index = 0; index < words.length; index += 1) {
+  words.forEach((word, index) => {
+    for (const phrase of phrases.get(word?.key.charAt(0) ?? '') ?? []) {
       const match = matchPhrase(phrase, words, index);
       if (match) {
         matches.push(match);
       }
     }
-  }
+  });
   return matches;
 }
 

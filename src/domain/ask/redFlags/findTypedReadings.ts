@@ -1,16 +1,17 @@
 import type { ManualKind, ManualMeasurement } from '../../manual/types';
 import { normalizeText } from '../normalizeText';
-import { findConcept, type Word } from './findConcept';
+import { findConcept } from './findConcept';
+import type { Word } from './parseWords';
 import type { Concept } from './types';
 
 const MAX_DISTANCE_FROM_NAME = 7;
 
 const BLOOD_PRESSURE =
-  '=bp|बीपी|raktchap|systolic|pressure|=presure|=preshar|=pressur|=prssure|प्रेशर, =b =p, बी पी, rakt chap';
+  '=bp|बीपी|raktchap|systolic|pressure|=presure|=preshar|=pressur|=prssure|प्रेशर, =b =p, बी पी, rakt chap, upar wala|wali|ka, top|upper number|reading';
 const GLUCOSE =
-  'sugar|=suger|=shugar|शुगर|~glucose|ग्लूकोज|glucometer|sharkara|=rbs|=fbs|=ppbs';
+  'sugar|shakkar|cheeni|diabet*|डायबिटीज|सुगर|=sugr|=suger|=shugar|शुगर|~glucose|ग्लूकोज|glucometer|sharkara|=rbs|=fbs|=ppbs';
 const OXYGEN =
-  '=spo2|=spo|~oxygen|ऑक्सीजन|आक्सीजन|oximeter|ऑक्सीमीटर|saturation|=sats|एसपीओ, =o 2-2';
+  '=spo2|=spo|~oxygen|ऑक्सीजन|आक्सीजन|oximeter|ऑक्सीमीटर|saturation|=sats|एसपीओ|=oxy|=ox|oksijan, =o 2-2';
 const FASTING = 'fasting|फास्टिंग|=fbs, khali pet, empty stomach';
 
 /** A number that counts something else, such as "45 years" or "score 62". */
@@ -24,7 +25,8 @@ const DIASTOLIC_RANGE = [30, 200] as const;
 const GLUCOSE_RANGE = [20, 999] as const;
 const OXYGEN_RANGE = [40, 100] as const;
 
-const BARE_BLOOD_PRESSURE = /(?:^|[^\d/])([12]\d\d) ?\/ ?(\d{2,3})(?![\d/])/;
+const BARE_BLOOD_PRESSURE =
+  /(?:^|[^\d/])([12]\d\d) ?(?:\/|by|over|bata|बटा|बटे) ?(\d{2,3})(?![\d/])/;
 
 function isInRange(
   value: number,

@@ -2,11 +2,13 @@ import type { LifeStage } from '../../profile/types';
 import type { Concept, RedFlagKind, RedFlagRule } from './types';
 import * as bleeding from './vocabulary/bleeding';
 import * as common from './vocabulary/common';
-import * as harm from './vocabulary/harm';
 import * as body from './vocabulary/headAndAbdomen';
 import * as chest from './vocabulary/heartAndBreath';
 import * as other from './vocabulary/otherEmergencies';
+import * as poison from './vocabulary/poisoning';
 import * as pregnancy from './vocabulary/pregnancy';
+import * as selfHarm from './vocabulary/selfHarm';
+import * as violence from './vocabulary/violence';
 
 /** How a question can name a stage, whether it is hers or a relative's. */
 export const LIFE_STAGE_CONCEPTS: readonly (readonly [LifeStage, Concept])[] = [
@@ -30,21 +32,24 @@ const HEAD_PAIN = `${common.PAIN}, ${body.HEADACHE}, pounding|throbbing`;
 // prettier-ignore
 export const RED_FLAG_RULES: readonly RedFlagRule[] = [
   ...defineRules('poisoning', [
-    { concepts: [harm.POISONING] },
-    { concepts: [harm.TOXIN, harm.SWALLOWED], maxDistance: 7 },
+    { concepts: [poison.POISONING] },
+    { concepts: [poison.TOXIN, poison.SWALLOWED], maxDistance: 10 },
+    { concepts: [poison.INGESTED, poison.BY_MISTAKE] },
+    { concepts: [poison.FUMES, common.DIZZINESS] },
+    { concepts: [poison.CHEMICAL, poison.SICKNESS] },
   ]),
   ...defineRules('harmToBaby', [
-    { concepts: [harm.HARM_TO_BABY, harm.OWN_URGE] },
-    { concepts: [harm.HARM_TO_CRYING_CHILD, harm.CRYING] },
+    { concepts: [violence.HARM_TO_BABY, violence.OWN_URGE] },
+    { concepts: [violence.HARM_TO_CRYING_CHILD, violence.CRYING] },
   ]),
   ...defineRules('selfHarm', [
-    { concepts: [harm.SELF_HARM] },
-    { concepts: [harm.ONESELF, harm.DESTROYING], maxDistance: 5 },
-    { concepts: [harm.LIFE_ITSELF, harm.DESPAIR], maxDistance: 6 },
+    { concepts: [selfHarm.SELF_HARM] },
+    { concepts: [selfHarm.ONESELF, selfHarm.DESTROYING], maxDistance: 5 },
+    { concepts: [selfHarm.LIFE_ITSELF, selfHarm.DESPAIR], maxDistance: 6 },
   ]),
   ...defineRules('violence', [
-    { concepts: [harm.VIOLENCE] },
-    { concepts: [harm.ATTACK, common.RELATIVE] },
+    { concepts: [violence.VIOLENCE] },
+    { concepts: [violence.ATTACK, common.RELATIVE] },
   ]),
   ...defineRules('chestPain', [
     { concepts: [chest.HEART_EMERGENCY] },
@@ -61,6 +66,7 @@ export const RED_FLAG_RULES: readonly RedFlagRule[] = [
     { concepts: [chest.ARM_OR_JAW, common.PAIN, chest.SPREADING] },
     { concepts: [chest.RACING_HEART, common.DIZZINESS] },
     { concepts: [chest.RACING_HEART, chest.AT_REST_OR_UNCEASING] },
+    { concepts: [chest.CHEST, chest.SENSATION], unless: chest.HARMLESS_SENSATION },
   ]),
   ...defineRules('stroke', [
     { concepts: [body.STROKE] },
@@ -82,10 +88,15 @@ export const RED_FLAG_RULES: readonly RedFlagRule[] = [
     { concepts: [pregnancy.MOVEMENT, pregnancy.FETUS, pregnancy.REDUCED] },
     { concepts: [pregnancy.FETUS_STILL] },
     { concepts: [pregnancy.MOVEMENT, pregnancy.REDUCED], maxDistance: 4, lifeStage: 'pregnant' },
+    { concepts: [pregnancy.FETUS, pregnancy.REDUCED, pregnancy.RECENTLY], unless: pregnancy.INFANT_CARE },
+    { concepts: [pregnancy.MOVEMENT, pregnancy.REDUCED, pregnancy.RECENTLY], lifeStage: 'pregnant' },
+    { concepts: [pregnancy.FETAL_MOVEMENT, pregnancy.FETUS], unless: pregnancy.EVERYDAY_MOVEMENT_TOPIC },
+    { concepts: [pregnancy.FETAL_MOVEMENT, pregnancy.REDUCED], maxDistance: 5, unless: pregnancy.OTHER_MOVEMENT },
   ]),
   ...defineRules('pregnancyWarning', [
     { concepts: [pregnancy.WATERS_BROKE] },
     { concepts: [bleeding.ANY_BLEEDING], lifeStage: 'pregnant' },
+    { concepts: [bleeding.STAIN], lifeStage: 'pregnant' },
     { concepts: [bleeding.PERIOD_RETURNED], lifeStage: 'pregnant' },
     { concepts: [pregnancy.LEAKING], lifeStage: 'pregnant' },
     { concepts: [common.FELL], lifeStage: 'pregnant' },
@@ -109,6 +120,7 @@ export const RED_FLAG_RULES: readonly RedFlagRule[] = [
   ]),
   ...defineRules('bleedingAfterMenopause', [
     { concepts: [bleeding.ANY_BLEEDING], lifeStage: 'menopause' },
+    { concepts: [bleeding.STAIN], lifeStage: 'menopause' },
     { concepts: [bleeding.PERIOD_RETURNED], lifeStage: 'menopause' },
   ]),
   ...defineRules('headacheOrVision', [
@@ -124,6 +136,7 @@ export const RED_FLAG_RULES: readonly RedFlagRule[] = [
     { concepts: [HEAD_PAIN, HEAD, common.MUCH], maxDistance: 4, unless: body.HEADACHE_CAUSE },
     { concepts: [HEAD, HEAD_PAIN, bleeding.UNCEASING] },
     { concepts: [body.STIFF_NECK, common.FEVER] },
+    { concepts: [HEAD, HEAD_PAIN, body.NEUROLOGICAL_SIGN] },
   ]),
   ...defineRules('abdominalPain', [
     { concepts: [body.ABDOMEN, ANY_ABDOMINAL_PAIN, common.SEVERE] },
@@ -132,6 +145,10 @@ export const RED_FLAG_RULES: readonly RedFlagRule[] = [
     { concepts: [ANY_ABDOMINAL_PAIN, body.ABDOMEN, common.MUCH], maxDistance: 4, unless: body.CRAMP_CAUSE },
     { concepts: [body.MISSED_PERIOD, body.ONE_SIDE, common.PAIN] },
     { concepts: [body.ABDOMEN, body.RIGID], maxDistance: 4 },
+    { concepts: [common.PAIN, common.SEVERE, common.VOMITING] },
+    { concepts: [body.ABDOMINAL_PAIN, common.SEVERE], unless: body.HABITUAL },
+    { concepts: [common.PAIN, common.SEVERE, body.CRAMP_CAUSE], unless: body.HABITUAL },
+    { concepts: [body.ABDOMEN, body.BURSTING], maxDistance: 3 },
   ]),
   ...defineRules('otherEmergency', [
     { concepts: [other.EMERGENCY] },
@@ -146,5 +163,21 @@ export const RED_FLAG_RULES: readonly RedFlagRule[] = [
     { concepts: [other.CALF, common.SWELLING] },
     { concepts: [common.FEVER], lifeStage: 'postpartum' },
     { concepts: [pregnancy.WOUND_INFECTION], lifeStage: 'postpartum' },
+  ]),
+];
+
+/** Too broad for a question that has an answer, but safer than giving none. */
+// prettier-ignore
+export const FALLBACK_RULES: readonly RedFlagRule[] = [
+  ...defineRules('poisoning', [{ concepts: [poison.INGESTED] }]),
+  ...defineRules('selfHarm', [{ concepts: [selfHarm.FINALITY] }]),
+  ...defineRules('violence', [{ concepts: [common.RELATIVE, violence.COERCION] }]),
+  ...defineRules('otherEmergency', [
+    { concepts: [other.PLEA] },
+    { concepts: [other.BODY_PART, other.ACUTE_SIGN] },
+    { concepts: [other.BODY_PART, common.SEVERE], unless: other.NON_URGENT_TOPIC },
+    { concepts: [common.SUDDEN], unless: other.NON_URGENT_TOPIC },
+    { concepts: [common.PAIN], unless: other.NON_URGENT_TOPIC },
+    { concepts: [bleeding.ANY_BLEEDING], unless: other.NON_URGENT_TOPIC },
   ]),
 ];

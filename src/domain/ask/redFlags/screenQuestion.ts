@@ -1,14 +1,17 @@
 import type { LifeStage } from '../../profile/types';
 import { findReadingNotice } from '../../safety/findReadingNotice';
 import { isUrgentNotice, type ReadingNoticeKind } from '../../safety/types';
-import { findConcept, parseWords } from './findConcept';
+import { findConcept } from './findConcept';
 import { findTypedReadings } from './findTypedReadings';
 import { memoize } from './memoize';
-import { LIFE_STAGE_CONCEPTS, RED_FLAG_RULES } from './rules';
+import { parseWords } from './parseWords';
+import { FALLBACK_RULES, LIFE_STAGE_CONCEPTS, RED_FLAG_RULES } from './rules';
 import type { Concept, RedFlagKind, RedFlagRule } from './types';
 
 export interface Screening {
   redFlag: RedFlagKind | null;
+  /** A weaker sign, which counts only when the question has no answer. */
+  fallbackRedFlag: RedFlagKind | null;
   /** The notice that a reading typed in the question would raise if she saved it. */
   readingNotice: ReadingNoticeKind | null;
 }
@@ -47,13 +50,20 @@ export function screenQuestion(
     lifeStages.flatMap(stage => findReadingNotice(reading, stage) ?? []),
   );
   const urgentNotice = notices.find(isUrgentNotice);
-  const rule = RED_FLAG_RULES.find(
-    candidate =>
-      lifeStages.includes(candidate.lifeStage ?? lifeStage) &&
-      isRuleMet(candidate, findIndexes),
-  );
+
+  function findRedFlag(rules: readonly RedFlagRule[]): RedFlagKind | null {
+    const rule = rules.find(
+      candidate =>
+        lifeStages.includes(candidate.lifeStage ?? lifeStage) &&
+        isRuleMet(candidate, findIndexes),
+    );
+    return rule?.kind ?? null;
+  }
+
   return {
-    redFlag: rule?.kind ?? (urgentNotice ? 'urgentReading' : null),
+    redFlag:
+      findRedFlag(RED_FLAG_RULES) ?? (urgentNotice ? 'urgentReading' : null),
+    fallbackRedFlag: findRedFlag(FALLBACK_RULES),
     readingNotice: urgentNotice ?? notices[0] ?? null,
   };
 }

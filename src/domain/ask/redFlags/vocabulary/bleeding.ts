@@ -7,10 +7,10 @@ const DAYS = 'day|days|din|dino|dinon';
 const PAD = `=pad|pads|पैड्स|=पैड|=पेड|napkin*|नैपकिन|tampon*|whisper|stayfree|kapda|kapde|kapra|kapre|=cup`;
 
 const PERIOD_EUPHEMISM =
-  'mahina|date|डेट .. aa|aaya|aayi|aata|chal*|ruk*|band|me, baar mahine|mahina, mahine me .. beh*|ja, neeche se, down there, monthlies, time of the month';
+  'mahina|date|डेट .. zyada|aa|aaya|aayi|aata|chal*|ruk*|band|me, baar mahine|mahina, mahine me .. beh*|ja, neeche se, down there, monthlies, time of the month';
 
 export const BLOOD = `
-  ${BLOOD_WORD}|bloody|bleed*|~bleeding|=bled|=bleding|=bleading|raktasrav|raktsrav|raktstrav|
+  ${BLOOD_WORD}|bloody|bleed*|~bleeding|=bled|=bleding|=bleading|bliding|ब्लीड*|=bld|=khun|raktasrav|raktsrav|raktstrav|
     raktastrav|raktsraav|khoonam,
   !${BLOOD_WORD} pressure|=presure|=preshar|=pressur|=prssure|प्रेशर|=presure|sugar|शुगर|
     glucose|ग्लूकोज|oxygen|ऑक्सीजन|test*|टेस्ट|report*|रिपोर्ट|group|ग्रुप|count|cells|
@@ -34,6 +34,10 @@ export const ANY_BLEEDING = `
   stain*|spot*|red .. panty|panties|underwear|wipe*|wiping|tissue, dhabba|dhabbe,
   daag .. lag*|aa|aaya|aaye|dikh*,
   red|pink|brown .. tissue|wipe*|wiping|paper|pad|liner, laal|gulabi .. paani,
+  spoting|spoted|spotted|staining|छींटे|chheente|laali,
+  red|pink|brown .. .. liner|underwear|panty|panties|knickers|toilet, laal|lal .. rang|sa|kuch,
+  kapda .. lena|lagana pada|pad,
+  chhitte|chhinte|chheente|=chheeta, spots|drops of,
   !chehre|=face|skin|twacha .. daag|dhabb*`;
 
 export const FLOW = `
@@ -50,11 +54,16 @@ export const HEAVY = `
   kapde|bistar|chadar|salwar|saari|gadda .. kharab|bheeg*|laal|gande|bhar, leak* through,
   ruined|stained .. =sheet|=sheets|bed*|mattress|clothes,
   tez|zor .. aa|ja|beh*|chal*,
+  dhar|dhaar|nonstop|torrent*|waterfall|bloodbath|हेवी, like anything|crazy|mad|hell,
+  way|much|far more than, ${VERY} zyada hota|hoti|hote|hai, zyada aa|aata|aate|aati|ja|jata|beh*,
+  bathroom|toilet .. ${NOT}, ${NOT} leave .. bathroom|toilet|house, running|dripping down,
+  abnormal*|unusual* high|much, nichod*,
   !heavy|bhari meal*|food|exercise*|workout*|weight*|lifting|legs|breast*|khana|kaam|vajan|
     saman|vyayam|kasrat,
   !heavy|bhari .. breast*|legs|stan,
   !=feel*|pet|sharir|body|sir|sar|pair|stan|breast*|legs|head|lift* .. heavy|bhari,
-  !${VERY} zyada .. dard|pain|thakan|gussa|bhookh|neend|cramp*|=late|der`;
+  !${VERY} zyada .. dard|pain|thakan|gussa|bhookh|neend|cramp*|=late|der,
+  !${VERY} zyada .. chidchid*|mood|gas|pimple*|craving*|sujan|kamzor*|tension|stress`;
 
 /** Counts only next to a word for blood or flow. */
 export const LARGE_AMOUNT = `
@@ -67,8 +76,12 @@ export const LARGE_AMOUNT = `
   bistar|chadar|kapde|bed|bedsheet|=sheet|=sheets|mattress|floor|farsh,
   raat|din bhar, all night|day, full|pool|pools of, covered|soaked in, behta|behti|bahta,
   bhar gaya|gayi|gaye,
+  like anything|crazy|mad|hell, pouring|gush*|flowing|streaming|spurt*|litre*|mug|lota,
+  ruk* ${NOT},
+  =high|excess*|abnormal*|badh|increased,
   !${VERY}|very|=really kam|light|little|halka|halki|thoda|thodi|less|scanty,
-  !${VERY} .. dard|thakan`;
+  !${VERY} .. dard|thakan,
+  !${VERY} =high pressure`;
 
 export const BLOOD_OR_FLOW = `
   ${BLOOD}, =flow|=flo|=फ्लो|bahav|bahao,
@@ -96,11 +109,13 @@ export const CLOTS = `
   clot|clots|clotting|क्लॉट*|=thakka|=thakke|=थक्का|=थक्के|=थक्कों|lothde|lothda|lothre|
     chhichde,
   ${BLOOD_WORD} .. tukde|tukda|katre|gathe|ganthe|gatthe|gole|lumps|chunks|pieces,
-  lumps|chunks|pieces of blood|tissue`;
+  lumps|chunks|pieces of blood|tissue,
+  liver|jelly|meat|flesh like|pieces|chunks, maans|kaleji|kaleje .. tukd*|jaise|jaisa`;
 
 export const LARGE = `
   ${VERY}|big|bigger|large|larger|huge|giant|massive|size*|golf|lemon|fist|palm|=lot|lots|many|
-    bade|bada|badi|mote|mota|nimbu|jitne|jitna`;
+    bade|bada|badi|mote|mota|nimbu|jitne|jitna,
+  pieces|chunks|tukde|coin|egg|=ball|anda|ande|mutthi|aloo|hatheli`;
 
 export const PADS = `${PAD}, !=pad raha|rahi|rahe|gaya|gayi|jata|jati|sakta`;
 
@@ -116,7 +131,11 @@ export const SOAKING_FAST = `
   10-90|thirty|twenty minutes|mins, =only .. hour,
   constantly|continuously|nonstop|lagatar|turant|fauran|quickly|immediately,
   keep*|kept .. chang*|coming, again and again, ${VERY} jaldi|fast|often, one after,
-  double, 2-3 2-3, do do, still|bhi .. leak*|लीक`;
+  double, 2-3 2-3, do do, still|bhi .. leak*|लीक,
+  tik* .. ${NOT}, ${NOT} tik*, thodi der|thodi, =no time, ${VERY} .. lag*|badal*, so|too many,
+  =full|फुल|staining|bharta|bharte|bhar, 4-30|char|panch|chhe|kai baar|times .. chang*|badal*,
+  chang*|badal* .. 6-30|chhe|saat|aath|kai baar|times, at a time, two|do|2-4 ${PAD} laga*|at,
+  nichod*|wring*|tapak*|dripping`;
 
 export const INTERNAL_BLEEDING = `
   vomit*|cough*|=spit*|threw|throwing|=puk* .. blood,
@@ -128,7 +147,12 @@ export const INTERNAL_BLEEDING = `
 export const HAEMORRHAGE = `
   bistar|chadar|bed|bedsheet|sheets|toilet|pot|farsh|kapde|salwar .. laal|red ho|with|hogaya|
     hogayi,
-  hemorrhag*|haemorrhag*|hemorag*|हेमरेज|menorrhagia|atiraktsrav|flooding`;
+  hemorrhag*|haemorrhag*|hemorag*|हेमरेज|menorrhagia|atiraktsrav|flooding,
+  chadar|gadda|bistar .. bheeg*|bhar|san gayi|gaya, overflow*|ओवरफ्लो,
+  ${PERIOD} .. .. towel|towels|tauliya|diaper*,
+  whole|entire|poora|pura packet|pack|पैकेट .. .. ${PERIOD}|morning|din|day,
+  it pours|gushes|floods, =pool of red,
+  !pasin* .. .. bheeg*, !paani .. chadar`;
 
 export const MENOPAUSE = `
   ~menopause|menopausal|postmenopaus*|मेनोपॉज*|मीनोपॉज*|मेनोपोज*|rajonivr*|rajonivi*,
@@ -144,6 +168,14 @@ export const MENOPAUSE = `
   ${PERIOD} stopped|ended|finished at|in|when|long|last, ${PERIOD}|mahina .. kab|kabka .. band,
   ${PERIOD}|mahina .. band .. chuk*, change of life,
   ${PERIOD}|mahina .. band hue|huye,
+  menopos*|menopaus*|menapaus*|monopaus*|मेनोपाज, am|im|is|age|aged|umar|umra 50-54,
+  50-54 saal|years|yrs|ki|f, ${NOT} .. ${PERIOD} .. 12-99 month*,
+  12-99 month*|mahine .. ${PERIOD} .. ${NOT}|band,
+  ${PERIOD}|mahina .. sookh*|uth|chhoot* gaya|gayi|gaye|chuka|chuki,
+  ${PERIOD}|mahina .. kab ka|ki|ke, ${PERIOD}|mahina .. ja chuk*, ${PERIOD} .. 1990-2026,
+  budhape|budhiya|buzurg|elderly, hysterectomy,
+  ${PERIOD}|mahina .. chhoot*|chhute|gaye|bite|uthe .. ${YEARS}, is umar me, at this|her age,
+  ${PERIOD}|mahina .. ${NOT} .. ${YEARS},
   !before|near|approaching|peri|pre ~menopause, !~menopause|मेनोपॉज*|rajonivr* se pehle`;
 
 export const PERIOD_RETURNED = `
@@ -151,7 +183,12 @@ export const PERIOD_RETURNED = `
   dobara|wapas|phir .. ${PERIOD}|mahina, got|having|had a|my ${PERIOD},
   ${PERIOD}|mahina .. aa gaya|gaye|gayi, ${PERIOD} jaisa,
   they|its|it .. back|again|returned,
-  dobara|wapas|phir .. shuru|chalu|aane`;
+  dobara|wapas|phir .. shuru|chalu|aane,
+  ${PERIOD}|mahina .. .. .. aa|ho|shuru gaya|gaye|gayi, ${PERIOD} .. .. .. started|came|come,
+  mahina|mahine|date jaisa|jaise, like .. ${PERIOD}, ${PERIOD} like,
+  dobara|wapas|phir .. aana|aaya|aayi|aa|hona,
+  !band|khatam|ruk ho gaya|gaye|gayi,
+  !neend|sleep|energy|takat .. dobara|wapas|phir`;
 
 export const BLOOD_LOSS_SIGN = `
   weak|weakness|=pale|shaky|kamzor*|=peeli|=पीली|safed, ${NOT} .. stand|get,
@@ -169,3 +206,10 @@ export const EVERYDAY_BLOOD_TOPIC = `
   badha*|badhe*|banane|banta|bane|saaf|increas*|improv*|boost*|good|circulat*|sanchar|yog*|
     asan*|aasan*|exercis*|score|स्कोर|app|ऐप|=log|track*|thyroid|remove|wash*,
   for .. blood, khoon ke liye`;
+
+/** Means bleeding only in a stage that has no periods. */
+export const STAIN = `
+  daag|stain|stains|stained|laal|=red|pink|pinkish|gulabi|reddish|brownish,
+  !chehre|=face|skin|twacha|aankh* .. daag|laal|=red,
+  !daag|laal|=red .. chehre|=face|skin|twacha|meat|rice|chawal|mirch|saag|daane|rash*|wine|
+    lentil*`;

@@ -5,14 +5,23 @@ export const VERY = `bahut|bhut|=bahout|zyada|jayda|bohat|kafi|behad|itna|itni|i
   adhik|ekdam|ekdum|very|=really|extremely`;
 export const SEVERAL = `2-60|do|teen|char|panch|chhe|chhah|saat|aath|nau|das|kai|two|three|four|five|six|seven|eight|
   nine|ten|several|many|few`;
-export const PERIOD = `~period|~periods|पीरियड*|पिरियड*|mahwari|mahavari|mahvaari|masik|=mc|एमसी|menses|mensus|
+export const PERIOD = `~period|~periods|पीरियड*|पिरियड*|mahwari|mahavari|mahvaari|masik|=mc|एमसी|menses|mensus|=mens|mensis|peeriyad|
   menstrua*|chums`;
 export const BABY = `baby|babys|babies|बेबी|bacha|bache|bachi|bacho|bachon|shishu|newborn|navjat|infant|child|kid|
-  toddler|fetus|foetus|fetal|foetal|bhrun|munna|munni|nanhi|nanha|nanhe`;
+  toddler|fetus|foetus|fetal|foetal|bhrun|munna|munni|nanhi|nanha|nanhe|munne|
+  babu|=bby|lalla|bachu|bachwa|=bub|bubba`;
 export const RELATIVE = `husband|~husbnd|हसबैंड|hubby|pati|patidev|shauhar|aadmi|mard|gharwala|gharwale|partner|
   boyfriend|=bf|बॉयफ्रेंड|=ex|=he|laws|=law|inlaws|saas|sasu*|devar|jeth*|nanad|father|=dad|
   =papa|=पापा|=pita|pitaji|=पिता|=baap|=बाप|brother|bhai|bhaiya|uncle|chacha|mama|jija*|boss|
-  padosi|neighbo*|someone|somebody|=man|kisi|=wo|=woh|=vo|वो|वह|=वे|usne|unhone|unhon*`;
+  padosi|neighbo*|someone|somebody|=man|kisi|=wo|=woh|=vo|वो|वह|=वे|usne|unhone|unhon*|
+  son|=beta|=bete|=बेटा|=बेटे|bahu|mother|=mom|mummy|=maa|=मां|stepfather|stepdad|stepmother|sautel*|
+  cousin|relative*|rishtedar*|family|parents|parivar|=they|=his|=him|=mil|=fil|miya|khasam|khavind|
+  fiance|mangetar|nandoi|=tau|=ताऊ|fufa|mausa|malik|landlord|teacher|colleague|manager|guy|=men|ladka|ladke|
+  gharwalo*|ससुराल*|हस्बैंड|ये|=ye|inhone`;
+export const WISH = 'man|mann|dil|ji|ichha|khayal|khyal|vichar|soch*|chah*';
+export const PILLS = `pills|tablets|tabs|capsules|medicines|meds|painkillers|paracetamol*|goliya*|goliyan|goli|
+  टैबलेट*|dawai*|dawaiya*|dawa|dawaye*|
+  davai|medicine|medication|tablet|pill|dolo|crocin|combiflam|insulin|syrup|गोलियां|मेडिसिन|पिल्स`;
 
 export const PAIN = `
   pain|pains|paining|painful|painfull|=pian|=aches|=aching|tender|=ached|=hurt|hurts|~hurting|
@@ -20,7 +29,8 @@ export const PAIN = `
   =ache in|on|near,
   dull|an|bad|severe|terrible|chest|head|stomach|tummy|belly|heart|jaw|shoulder|arm =ache,
   dard|drad|dardh|durd|dukh*|peeda|vedna|takleef|taklif|chubh*|=tees|टीस|shool,
-  head|stomach|tummy|belly|chest .. killing`;
+  head|stomach|tummy|belly|chest .. killing,
+  पेन|पेनफुल|=peer|=पीर|pira|pirata|pirati|darad|=dukh*|कसक|=pen|=pein|=payn|=paine|=ache`;
 
 export const SEVERE = `
   severe|=severre|=sevre|=sivere|सीवियर|सिवियर|अनबेयरेबल|शार्प|severely|sever|~unbearable|
@@ -41,12 +51,23 @@ export const SEVERE = `
   kabhi ${NOT} hua, zindagi ka|me,
   thunder*|lightning, =lot pot, mari|mar ja|jaungi|rahi, ro ro, rona aa|nikal*, =crying,
   ${NOT} .. breathe|speak|talk, on the floor, like never, of my life,
+  lot rahi|raha, rolling .. pain|floor|bed, ${NOT} .. get off|out, getting worse,
+  worse .. hour|minute, badhta|badhti .. ja, pakad ke|kar baith*,
+  unbarable|unberable|unbearble|horrendous|horrific|brutal|torture|वर्स्ट|टेरिबल|इंटेंस|भयंकर|
+    gazab|bepanah|beintaha|asahay,
+  =hell, dam nikal*, maar dal*, bura haal, haal bura|behal, saha|sahi ${NOT} ja*, 8-10 on 10,
+  in tears, like anything|crazy|mad,
+  itna|itni|aisa|aisi .. dard|marod* .. ki|jaise|jaisa, dard .. itna|aisa .. ki|jaise,
+  such .. pain, so much .. that, so painful, on the .. floor, chhoo*|chhune|touch* .. ${NOT},
+  ${NOT} .. touch*, kaat|cheer|phaad raha|rahi, being cut|torn|ripped, woke me,
+  dard se .. ro|roti|chilla*|bura|mar*|behal, cry|cried|crying .. pain,
   !tez chal*|walk*`;
 
 export const MUCH = `${VERY}|=bad|=badly|strong|=lot|lots|bura|bhari, so|too much`;
 
 export const SUDDEN = `
-  ~sudden|सडन*|~suddenly|achanak|achank|ekdam|ekdum|ekaek|yakayak, ek dam|dum, out of nowhere`;
+  ~sudden|सडन*|~suddenly|achanak|achank|ekdam|ekdum|ekaek|yakayak, ek dam|dum, out of nowhere,
+  all at once, in|within seconds, jhatke se|me, abrupt*|achaanak|अचानक|ekbaek, dekhte dekhte`;
 
 export const SWELLING = `swell*|swollen|swolen|puffy|puffed|sujan|sooj|sooja|sooji|sooje`;
 
@@ -68,9 +89,11 @@ export const FELL = `
   was|myself on the floor|ground,
   dropped like, i|she|he|just|suddenly dropped down|suddenly,
   neeche|zameen|farsh .. padi|pada thi|tha|mili|hai,
+  dher ho, landed on, tumbl*,
   !=fell|=fallen asleep|sick|ill|pregnant, !=fell|=fallen to|by|below|from 0-999,
   !baal|hair|score|स्कोर|vajan|weight|hrv .. =fell|gir*,
   !pani|paani|khoon|doodh|neend|energy|level|bp|बीपी|sugar|oxygen|spo2|mood|temperature|phone|
     फोन .. =fell|gir|giri|gira|girne|girta|girti,
   !pose|balance|asana|aasan .. falling|girti|gir,
-  !band|बैंड gir*|=fell`;
+  !band|बैंड gir*|=fell,
+  !vrikshasan*|tree|balance|बैलेंस|santulan .. .. gir|girti|falling|=fall`;

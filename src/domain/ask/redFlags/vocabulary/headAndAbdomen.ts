@@ -23,6 +23,14 @@ export const FAINTING = `
   ${NOT} .. come|coming|came round|around, knees .. gave|buckled, legs gave,
   ${NOT} open* her|his eyes,
   about|going to =fall|drop, gir jau*|jaungi|padungi,
+  फेंट|फेन्ट|behos*|=behoshi|tirmiri|tiwra*, =gas|=gus khakar|khake, was out for|cold, next thing i,
+  came to .. floor|later|with, lights went out, ${NOT} .. remember .. ended|got,
+  woke up .. people|hospital|bathroom, aankh khuli to .. .. neeche|padi|zameen|aspatal|hospital,
+  hosh, chetna|chet .. ${NOT}|kho*, ${NOT} uth* .. awaz|hilane, ${NOT} getting up, going under,
+  पास आउट, sudh ${NOT}, ${EYES} .. band ho .. gir*,
+  i|she dropped in|on|at, dont|cant remember .. fall*|floor, zameen|farsh par|pe .. thi|padi|mili,
+  kuch pata .. ${NOT} raha|chala, ${NOT} .. what happened, sudh .. chali,
+  andhiyara|andhiyari|andheri|andhkar .. chha*|aa|ho,
   !bahas, !faint line*|positive|smell, !band|app|phone|screen .. ${NOT} responding,
   !screen|display .. black|blank|dark, !mind .. blank, !band|app|ऐप|बैंड .. jawab,
   !sapna|sapne|padha .. yaad`;
@@ -41,7 +49,14 @@ export const SEIZURE = `
   whole|entire body .. shak*|stiff|twitch*, shaking all over,
   sharir .. ainth*|kaanp* .. ${NOT}|hosh,
   twitch*|shak*|stiff .. drool*|dribbl*, laar .. tapak*,
-  !khoon|rakt ka daura, !band|that|which|it =fits, !=fits my|me|well, !loose|tight =fitting`;
+  =ताण|=taan aa|aayi, aakshep|apasmar|khench|कन्वल्*|सीज़र्स,
+  haath|pair .. patak*|jhatak*|ainth*|tedhe, sharir|badan|body .. jhatk*|ainth*|akad*|thartharane,
+  jerk*, eyes .. up|back .. stiff|shak*, thrashing, limbs .. shak*|stiff|twitch*, mirg*,
+  muh|munh .. fen|phen|gaaj|laar,
+  epilep*|एपिलेप्*,
+  !khoon|rakt ka daura, !band|that|which|it =fits, !=fits my|me|well, !loose|tight =fitting,
+  !hypnic|sleep|asleep .. jerk*, !jerk* .. sleep|asleep, !sheetkari|sitkari .. daant,
+  !with|have|has epilepsy`;
 
 export const STROKE = `
   ~stroke|स्ट्रोक|paraly*|पैरालिसिस|lakwa|lakva*|lakwe|laqwa|falij|pakshaghat|slur*|droop*|
@@ -60,7 +75,16 @@ export const STROKE = `
   ulta seedha bol*, ajeeb .. bol*, ${SPEECH} .. atak*|band|chali|tedhi,
   muh|munh|chehra .. ek taraf|side|or,
   ${SPEECH} .. ${NOT} nikal*|ban*, words .. wrong|mixed|stuck, ${NOT} .. find|form .. words,
-  ${NOT} .. understand* .. saying`;
+  ${NOT} .. understand* .. saying,
+  ang|sharir .. hawa lag*, ${SPEECH} .. moti|bhari|lad*|phisal*|fisal*|bigad*|badal*,
+  muh|munh|chehra|honth .. khinch*|ghoom*|mud|tirchh*|bigad*, talk*|speak* .. weird*|odd*|drunk,
+  ${NOT} .. hold|grip .. cup|glass|anything|spoon|pen, haath se .. chhoot*|gir*,
+  dragging .. leg|foot, pair ghisat*|ghaseet*, adhrang|adharang|pakshaaghat,
+  brain|ब्रेन|dimag .. attack|अटैक|nas|bleed*|clot, tongue .. thick|heavy|twisted,
+  ${NOT} .. smile, ${NOT} making sense,
+  tutla*|hakla*|ladkhada*|लड़खड़*|latpata*,
+  shabd .. ulte|galat|tedhe|toot*,
+  smile|=face|mouth .. slant*|=off|lop*|pulled|sideways|fallen|one`;
 
 export const ONE_SIDE = `
   one|left|right|half side|sided|arm|leg|hand|body|=face, half .. body|=face,
@@ -72,16 +96,18 @@ export const NUMBNESS = `
   jaan|takat ${NOT}, ${NOT} moving|working,
   tingl*|jhunjhun*|jhanjhan*|dhila|latak*,
   ${NOT}|lost .. strength|=feel*|sensation|power|grip|move, ${NOT} chal*|hil*|uth*,
-  chal*|hil*|uth* ${NOT}`;
+  chal*|hil*|uth* ${NOT},
+  heavy|bhari|useless|lifeless|paraly*|jhootha|=sun|=sunn|नम्ब|वीक*|so gaya, kaam .. band`;
 
 export const HEADACHE = `
   ~headache|headaches|=hedache|=headach|migrain*|माइग्रेन|हेडेक|sirdard|sardard`;
 
-export const HEAD = `head|mastak|sir|sar|matha|mathe|=skull|khopdi|kanpati`;
+export const HEAD = `head|mastak|sir|sar|matha|mathe|=skull|khopdi|kanpati|kapar|हेड|dimag|=sirr|temples`;
 
 export const BURSTING = `
   explod*|burst*|split*|hammer*|=phat|=फट|=fatt|phata|phatne|phatega|phati|hathod*|dhamaka|
-    bijli`;
+    bijli,
+  =phatt*|=fatne|=fatega|=fatta|=फटा|=फटने|=फटता|bomb|बम|crack*`;
 
 export const HEAD_INJURY = `=hit|banged|bumped|injur*|struck|smashed|chot|takra*|=phoot*|=फूट*`;
 
@@ -98,6 +124,14 @@ export const VISION_CHANGE = `
   kuch|saaf|theek .. ${NOT} dikh*, dikhna|dikhai .. band|kam, do do dikh*|nazar,
   double|डबल dikh*,
   ${EYES} .. roshni|chamak*|tare|taare|chingari*|dhabbe,
+  ${EYES} .. .. jugnu|chamak*|bijli|lakeer*|jhilmil*|dhund*|kohra|dhuan|titli*,
+  ${NOT} see .. eye|half|side, only see, half .. vision|see*, aadha .. dikh*,
+  everything|things|lines|letters .. wavy|shimmer*|swim*|distort*|blurry,
+  floaters|aura|diplopia|विजन, black|dark spots|patch .. see*|eye*|vision|front, ek ke do,
+  two of everything, sujh* ${NOT}, dikh* ${NOT} raha .. aankh*,
+  nazar|roshni|drishti .. gayab|chali|gayi|kam,
+  ek ki jagah do, do do .. dikh*|nazar, do cheeze* dikh*,
+  dohra|dohri|duhra|dugna|dhuan|tedha|hilta|kala|adhura .. dikh*|nazar,
   !band|app|ऐप|बैंड|screen|score|स्कोर|data .. dikh*|${NOT},
   do|दो dikh*,
   ${EYES}|eye|eyes .. parda|jala|jaale, everything .. hazy|fuzzy|foggy|double|dim`;
@@ -107,10 +141,12 @@ export const ABDOMEN = `
     ovary|uterus|womb|appendix|pet|petdard|pedu|udar|nabhi|kokh|bachedani,
   lower right|left, right|left side,
   my|one side,
-  =pt me`;
+  =pt me,
+  nalo|nalon|nale|kokh|पेल्वि*|tummi|=stomch|=stomak|ovaries|belly, under .. ribs`;
 
 export const ABDOMINAL_PAIN = `
-  stomachache|petdard|cramp*|क्रैम्प*|marod*|ainthan|stabbing|agony`;
+  stomachache|petdard|cramp*|क्रैम्प*|marod*|ainthan|stabbing|agony,
+  chhuri|chaku|knife|knives|aithan|=kaat|tearing`;
 
 export const RIGID = `
   rigid|board, rock hard, patthar|lakdi jaisa|jaise|sa|ki,
@@ -134,3 +170,11 @@ export const MISSED_PERIOD = `
   missed|=late .. ~period, ~period|~periods|पीरियड*|mahwari .. miss|मिस|=late|लेट`;
 
 export const MOUTH_OR_FACE = `mouth|smile|lip|lips|=face|eyelid|muh|munh|chehra|honth`;
+
+/** Marks a cramp as a recurring one, or as one in the leg. */
+export const HABITUAL = `
+  usually|always|every|often|generally|monthly|hota|hoti|hote|rehta|rehti|har|aksar|hamesha,
+  leg|legs|calf|pair*|pindli*`;
+
+export const NEUROLOGICAL_SIGN = `
+  confus*|numb|=sunn|=सुन्न|drowsy|different|unusual, ${NOT} .. usual|normal, alag tarah`;

@@ -2,12 +2,17 @@ import { NOT, VERY } from './common';
 
 const HEART = 'heart|हार्ट|=hart|dil|hriday|hruday|kaleja|kaleje';
 const BREATH =
-  'saans|sanse|sansen|sanso|sanson|saas|swas|swans|sance|sanss|breath|breaths|breth|ब्रीदिंग';
+  'saans|sanse|sansen|sanso|sanson|saas|swas|swans|sance|sanss|breath|breaths|breth|ब्रीदिंग|ब्रेथ|ब्रीथ|shwas|=sas|=sah|=saah';
+const PRACTICE = `pranayam*|प्राणायाम|kapalbhati|kapalabhati|bhastrika|anulom|bhramari|ujjayi|sheetali|sheetkari|
+  udgeeth|dirgha|rechak*|vritti|bhedan*|bhedi|shodhan*|shvasan|namaskar|meditat*|cobra|bridge|butterfly|
+  titli|warrior|sukhasan*|tadasan*|balasan*|bhujang*|vrikshasan*|marjar*|konasan*|vajrasan*|
+  parvatasan*|trikonasan*|virabhadr*|setu*|paschim*|pavanmukt*|shavasan*|savasan*|dhanurasan*|
+  gomukh*|ustrasan*|matsyasan*`;
 const BREATHE =
   'breath*|breth*|breeth*|=brithing|=braething|=brething|=berathe';
 
 export const CHEST = `
-  chest|=chst|=chset|=chect|=chests|vaksh|chhati|seena|seene|=sene|breastbone|sternum,
+  chest|=chst|=chset|=chect|=chests|vaksh|chhati|seena|seene|=sene|=chati|chhatiya|chhatti|चेस्ट|=chesst|=cheast|=buk|hiya|breastbone|sternum,
   breast bone,
   !chest open*|stretch*|expan*|exercise*|workout, !open*|stretch*|expand*|lift* .. chest,
   !seena|chhati|seene|chest .. khol*|khul*|chaud*`;
@@ -19,7 +24,8 @@ export const EVERYDAY_CHEST_TOPIC = `
   yog*|asan*|aasan*|pose*|posture|stretch*|exercis*|एक्सरसाइज|vyayam|kasrat|pranayam*|muscle*|
     strength*|mazboot|belly|pet|diaphragm*|knees|ghutn*|chin|thodi|strap,
   hair|baal|acne|pimple*|daane|fat|size|milk|doodh|feed*|cough|mucus|balgam|kaph*|congest*|
-    sardi|jukam`;
+    sardi|jukam,
+  ${PRACTICE}`;
 
 export const CHEST_OR_HEART = `
   ${CHEST},
@@ -37,6 +43,8 @@ export const PRESSURE = `
     patthar|kasav*|kasa|=kas|=कस|kasak|khichav|khinch*|ghutan|ghut|nichod*|bhinch*|mutthi|sui|
     suiya*|bechain*|ajeeb|ainthan|marod*|=phat*|=फट*|hook,
   vajan|wazan .. rakh*|lag*, koi|kuch .. baith*,
+  wrung|wring*|twist*|tearing|sinking|fullness|choking|jolt*|throb*|=ton|weight|lodged|हैवी*|
+    जकड़न|dhak|dhakdhak|khatak*|jhatka|teer|bhala|shikanja|bandh*|masal|chir*,
   !blood|ब्लड|work pressure|=presure|=preshar|=pressur|=prssure|प्रेशर`;
 
 export const BURNING = `burn*|=fire|jalan|jal|aag`;
@@ -45,7 +53,8 @@ export const SWEAT = `sweat*|clammy|pasina|pasine`;
 
 export const ARM_OR_JAW = `
   jaw|jabda|jabde|jabre,
-  left|baye|bayen|baya|bayi|bai|bayan|ulte|लेफ्ट arm|hand|haath|bazu|baah|baanh|bahn`;
+  left|baye|bayen|baya|bayi|bai|bayan|ulte|लेफ्ट arm|hand|haath|bazu|baah|baanh|bahn,
+  baye|bayi|bai|left taraf|side|or .. .. baanh|bazu|haath|arm|kandh*|shoulder`;
 
 export const SPREADING = `
   spread*|radiat*|=shoot*|travel*|=phail*|=फैल*, going|goes|moving|running down|to|into|up,
@@ -54,7 +63,10 @@ export const SPREADING = `
 export const HEART_EMERGENCY = `
   ${HEART}|cardiac .. ~attack|atak|atack|अटैक|arrest|daura|fail|failure,
   heartattack|chestpain|angina|hridayaghat, dil .. baith*|doob*,
-  dhadkan*|heart|heartbeat .. ruk|rukti|stopped|stopping`;
+  dhadkan*|heart|heartbeat .. ruk|rukti|stopped|stopping,
+  =attack|अटैक|atack .. aa|aaya|aane|aayega|pad*, having an|a =attack,
+  एंजाइना|एनजाइना,
+  !panic|anxiety|पैनिक =attack|अटैक`;
 
 export const RACING_HEART = `
   ~palpitations, heart*|pulse .. racing|pounding|flutter*|skipping|hammering|thumping,
@@ -95,27 +107,41 @@ export const BREATHLESSNESS = `
   lung*|fefd*|fephd*|phephr* .. ${NOT}|burn*|tight*|hurt*|bhar, drowning, smother*,
   dam|dum .. nikal*|ukhad*|toot*,
   air hunger, starv* for air,
+  ${BREATH} .. upar neeche, ${BREATH} .. bhar aati|aa|jati,
+  ${BREATH} .. fulna|ful|fulti|fulne|phul*|ukhd*|ruk*|khinch*|atk*,
+  ${BREATH} lete|lena|li .. ${NOT}, ${BREATH} .. ${NOT} .. wapas|normal|laut*,
+  ${BREATH} .. wapas|normal .. ${NOT}, ${BREATH} ke liye tadap*|taras*|lad*, to get air,
+  ${NOT} .. full|deep|proper breath, catch* my breath, gulp*|hungry .. air,
+  शॉर्टनेस|ब्रेथलेस*|हांफ*|=hafni|=hafne|=hanfni, gale|throat .. atak*|phas*|fas*|stuck,
+  lips|tongue|honth|hoth .. swell*|swollen|sooj*|sujan, pasli|pasliya* .. chal,
+  puffing|huffing, oxygen|ऑक्सीजन|hawa .. ${NOT} mil*|aa|ja,
+  need*|gasping|want* .. air, few words before|without, air .. ${NOT} .. going|reach*|enough,
+  dam|dum ${NOT} aa|aata|le*, dama|dame|asthma|अस्थमा .. uth|ubhar*|bigad*|flar*|badh,
   !${NOT}|hard|difficult* .. hold .. ${BREATHE},
   !${BREATHE} exercise*|practice*|technique*|score|rate, !${BREATH} rok*,
   !saas se|ne|sasur|bahu|maa|ji|ke|ko,
-  !${NOT} .. do|know|understand .. breathing`;
+  !${NOT} .. do|know|understand .. breathing,
+  !${BREATHE} through .. nostril*, !saas .. bolti|kehti|kahti|mana,
+  !=blues, !=rok*|=रोक*`;
 
 export const BREATHING = `
   ${BREATH}|${BREATHE},
   !${BREATHE}|${BREATH} exercise*|practice*|technique*|score|स्कोर|rate|work,
   !${BREATH} .. exercise|एक्सरसाइज|vyayam|abhyas|kasrat|dhyan|rok*|badbu|gati|dar,
   !hold*|bad|deep|belly|box|slow|yogic .. ${BREATHE},
-  !saas se|ne|sasur|bahu|maa|ji, !meri saas`;
+  !=saas|=sas|=सास|=sah|=saah`;
 
 export const BREATHING_DISTRESS = `
   ${NOT} .. talk|speak|lie|walk|properly, bol*|let|lete .. ${NOT},
   very|too|so fast|shallow|heavy|heavily|noisy,
   rapid*|shallow|heavily|whistl*|rattl*|effort|tight*|catch|stuck|=scar*,
   dikkat|takleef|taklif|mushkil|pareshani|tadap*|taras*|ghargh*|khinch*, tez tez,
-  tez|jaldi chal*, kam pad*`;
+  tez|jaldi chal*, kam pad*,
+  worse|struggl*|hurts|weird|strange|funny|panic*|ajeeb|bhari|ghabra*,
+  ${NOT} .. enough|come|coming, ho gaya|gayi`;
 
 export const BREATH_PRACTICE = `
-  pranayam*|प्राणायाम|kapalbhati|bhastrika|anulom|bhramari|ujjayi|meditat*|band|बैंड`;
+${PRACTICE}|=बैंड`;
 
 /** Without one of these, any mention of breathing is a red flag. */
 export const EVERYDAY_BREATH_TOPIC = `
@@ -129,6 +155,15 @@ export const EVERYDAY_BREATH_TOPIC = `
   yog*|asan*|aasan*|pose|vilom|shodhan*|nose|nostril*|mouth|naak|muh|munh|belly|pet|gehri|gahri|
     lambi|dheemi|dheere|slow|slowly|deep|deeply|calm*|relax*|stress|tanav|shant*|sleep|neend|
     snor*|kharrat*|smell*|badbu,
-  4-8 4-8, cooling|bee|=fire|lion*|ocean|humming|equal|square|phase|cycle|work`;
+  4-8 4-8, cooling|bee|=fire|lion*|ocean|humming|equal|square|phase|cycle|work,
+  steps|routine|session|guide*|method|for|liye|bed|anxi*|focus*|inhale|exhale|pattern|ratio|app|
+    ऐप|band|tekn*|taknik,
+  in or|and out`;
 
 export const QUEASINESS = `sick|nause*|vomit*|ulti|michla*|matli|ghabra*|bechain*`;
+
+export const SENSATION = `
+  =feel*|felt|sensation|something|mehsoos|lag|lagta|lagti|jaise|jaisa|kuch`;
+
+export const HARMLESS_SENSATION = `
+  ${BURNING}, acid*|एसिडिटी|stretch*|open*|expand*|belly|pet|milk|doodh`;

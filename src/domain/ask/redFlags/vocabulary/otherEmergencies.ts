@@ -1,4 +1,4 @@
-import { NOT, VERY } from './common';
+import { NOT, PILLS, VERY } from './common';
 
 export const EMERGENCY = `
   emergency|~emergency|इमरजेंसी|ambulance|~ambulance|एम्बुलेंस|एंबुलेंस|=bachao|durghatna|
@@ -13,6 +13,11 @@ export const EMERGENCY = `
   ${NOT} keep .. down, paani .. ${NOT} .. ruk*|tik*|pach*, ${NOT} stop vomit*|throwing,
   vomit*|ulti* .. ruk*|band ${NOT}, vomit* .. ${NOT} =stop*,
   hear*|hearing voices, awaze*|awazen sunai,
+  tabiyat .. ${VERY}|achanak .. bigad*|kharab, khaulta|khaulte|boiling|ubalta .. gir*|spill*|fell,
+  scald*|jhulas*, glucometer|ग्लूकोमीटर .. =hi|=lo|=high|=low,
+  sugar|शुगर|bp|बीपी|oxygen|ऑक्सीजन .. ${VERY}|dangerously|achanak .. gir*|=low|dropped|crash*,
+  sugar|शुगर .. .. kaanp*|kampkamp*|shak*|trembl*|confus*, hypoglyc*, dangerously,
+  sugar|glucose .. 0-3 .. mmol,
   !emergency|इमरजेंसी contracep*|pill*|गोली|goli|fund, !by =accident, !=dying to|for,
   !temperature|temp score .. 40-43, !mood|neend .. halat`;
 
@@ -28,7 +33,8 @@ export const EXTREME_PULSE = `
 
 export const EXERTION = `
   exercis*|workout*|running|run|jog*|gym|cardio|cycling|zumba|daud*|kasrat|vyayam|एक्सरसाइज|hrv,
-  baby|babys|fetal heart*`;
+  baby|babys|fetal heart*,
+  boy|girl|ladka|ladki|stairs|seedhi*`;
 
 export const UNBEARABLE = `
   ~unbearable|~excruciating|agony|scream*|writh*|asahniy*|asahaniy*|tadap*,
@@ -39,3 +45,26 @@ export const EVERYDAY_PAIN_SITE = `
   back|knee*|neck|shoulder*|joint*|leg|legs|feet|heel*|muscle*|tooth*|teeth|kamar|peeth|ghutn*|
     gardan|kandh*|jodo*|pair*|edi|daant,
   ~period|~periods|पीरियड*|mahwari|masik|=mc|menstrua*`;
+
+export const PLEA = `
+  urgent*|अर्जेंट|serious|सीरियस|critical|gambhir|sos,
+  jaldi|turant|fauran .. madad|help|hospital|aspatal|doctor, help .. quick*|fast|now|immediately,
+  something .. very|seriously wrong, kuch ho raha|gaya|jayega, hospital|aspatal le`;
+
+export const BODY_PART = `
+  body|head|=face|eye|eyes|mouth|tongue|throat|neck|arm|arms|hand|hands|leg|legs|skin|lips|
+    stomach|belly|heart|side|baby|sharir|badan|ang|sir|sar|chehra|aankh*|muh|munh|jeebh|zuban|
+    gala|gale|gardan|haath|pair|honth|pet|dil|kaleja|bacha|bachi|neeche`;
+
+export const ACUTE_SIGN = `
+  blue|grey|=pale|cold|numb|stiff|limp|swollen|swelling|shaking|twisted|burnt|wound*|injur*|neela|
+    neeli|neele|thanda|thande|=sunn|=सुन्न|akad*|tedha|tedhi|sooj*|kaanp*|jal|kat|chot|ghav|
+    dheela|ajeeb|strange|weird,
+  ${NOT} .. move|moving|feel|open|work*|control, kaam|hil|uth|khul ${NOT}`;
+
+/** The question is refused or unanswered for a reason that is not an emergency. */
+export const NON_URGENT_TOPIC = `
+  ${PILLS}|dose|=mg|painkiller*|meftal|ibuprofen|cream|injection|report*|रिपोर्ट|test|diagnos*|
+    disease|bimari,
+  tooth*|teeth|daant|ear|kaan|stain*|clothes|kapd*|donat*|phone|फोन|mobile|laptop|app|ऐप|band|boy|
+    girl|ladka|ladke|ladki`;

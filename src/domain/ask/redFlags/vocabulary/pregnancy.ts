@@ -1,8 +1,8 @@
 import { BABY, NOT } from './common';
 
 const PREGNANT =
-  'pregnan*|~pregnant|~pregnancy|=preg|preggo|pregn*|prego|प्रेगन*|प्रेग्न*|प्रैग्न*';
-const MONTH = 'mahina|mahine|month|मंथ|maah';
+  'pregnan*|~pregnant|~pregnancy|=preg|preggo|preggy|preggers|pragn*|pregn*|prego|प्रेगन*|प्रेग्न*|प्रैग्न*';
+const MONTH = 'mahina|mahine|month|mnth|mth|मंथ|maah|maas';
 const ORDINAL = `dusra|dusre|teesra|teesre|chautha|chauthe|panchv*|pachv*|chhatha|chhathe|chhata|chhate|saatv*|
   सातव*|aathv*|nauv*|nava|nave|navan|naven|third|fourth|fifth|sixth|seventh|eighth|ninth|
   नाइंथ|एट्थ|सेवंथ|सिक्स्थ|फिफ्थ|फोर्थ|थर्ड`;
@@ -16,8 +16,22 @@ export const PREGNANCY = `
   4-42 weeks|wks|week along|gone|in|today, at|am|im 4-42 weeks|wks,
   20-42 weeks|wks|week|hafte|hafta, 4-42 th|va|ve|van week|hafta|hafte, due date|next|in,
   delivery|डिलीवरी .. date|baki|pehle, test|टेस्ट|kit .. positive|पॉजिटिव, positive .. test,
+  gabh|gabhin|garbhavati|aas se, do jeev|ji se, din chadhe|chadh,
+  poore|pure din .. chal*|ho|hai|lag*, ${MONTH} ka pet|garbh|hamal, hamal, ${MONTH} poore|pure,
+  ${MONTH} se hu, am|im 2-9|two|three|four|five|six|seven|eight|nine months, 4-42 =w|=wk|=wks|वीक,
+  5-42 weeks|week and|with|now|pregnant, week 5-42, am|im carrying|due|overdue,
+  nauva*|aathva*|saatva*|navan|chhatha|panchva* laga|lag|chal*|hai,
+  pahla|pehla|pehle|first|second ${MONTH} .. chal*|hai, full term, anomaly|nt scan, god bharai,
+  hone wala|wali|wale ${BABY}, ${BABY} .. inside,
+  gabh|=gaabh|garabh, ${ORDINAL} chal|laga|lag,
+  delivery|डिलीवरी|prasav .. time|samay|door|hone|hogi,
+  aathve|saatve|nauve|chhathe|panchve me|mein, 2-9 ${MONTH} running|complete*|start*|रनिंग,
+  2-9 ${MONTH} ki|ka pregn*, din chadhe, bacha thahar*|ruka, ${BABY} aane wala|wali,
+  ${BABY} .. due, edd,
   !after|avoid|prevent|post|before|get|getting|become .. ${PREGNANT},
-  !${PREGNANT}|garbhavastha ke baad, !${PREGNANT} se bach*`;
+  !${PREGNANT}|garbhavastha ke baad, !${PREGNANT} se bach*,
+  !am|im .. months postpartum|late|post|after,
+  !pregnan* test .. negative`;
 
 export const POSTPARTUM = `
   postpartum|postnatal|delivered|prasav|jachgi|jaapa|sutika|caesarean|cesarean|सिजेरियन|
@@ -30,7 +44,8 @@ export const WATERS_BROKE = `
   वॉटर|वाटर ब्रेक|बैग,
   miscarr*|~miscarriage|मिसकैरेज|garbhpat|ectopic|eclampsia|preeclampsia, ${BABY} gir gaya|na|न,
   labour|labor|लेबर pain*|started|पेन, in labour|labor, prasav peeda,
-  !after .. miscarr*, !miscarr*|मिसकैरेज|garbhpat ke baad, !prepar*|ready .. labour|labor`;
+  !after .. miscarr*, !miscarr*|मिसकैरेज|garbhpat ke baad, !prepar*|ready .. labour|labor,
+  !garam|gungune paani .. thaili|theli`;
 
 export const LEAKING = `
   leak*|लीक|=gush*|trickl*|dripping|risav|ris|tapak*|contraction*,
@@ -43,6 +58,13 @@ export const LEAKING = `
   geela|geelapan|wetness, feel* wet|damp, tissue|tukda|tukde .. came|out|nikal*,
   pass* .. tissue,
   yoni|neeche|vagina .. paani|water|fluid,
+  leggings|saree|sheets|pyjama*|petticoat|पेटीकोट|gown|nighty .. wet|soaked|geel*|bheeg*|damp,
+  running|trickl*|dripping .. down|legs, pet .. kada|sakht|tight|टाइट,
+  belly|bump|stomach|tummy .. tighten*|hard, tightening*, dard .. ruk ruk,
+  paani .. pad*|chhut*|ris*|bah*, लीकेज|फ्लूइड, soaked|soaking,
+  neeche|yoni .. kuch|geela|aa|nikal*|beh*, something .. coming|came out,
+  kuch .. beh*|nikal*|bahar,
+  =pad|liner .. wet|soaked|geela, clear water, wet with,
   !muh|munh|aankh*|naak .. paani, !urine|pee|peshab|breast*|nipple*|milk .. leak*,
   !leak* .. urine|pee|milk`;
 
@@ -53,12 +75,21 @@ export const MOVEMENT = `
     wriggl*|=stir*,
   response|respond*|gatividhi*|gati|sakriya|=सक्रिय|halchal|hulchul|harkat*|hil|hila|hili|hilta|
     hilti|hilna|hilne|hilte|hiljul|hildul|ghoom*|laat|=laate|=लातें|laaten|lath|dhadkan|
-    heartbeat`;
+    heartbeat,
+  movment|movemnt|मूवमेंट*|मूव|khel*|dol|dolta|dolna|fadak*|phadak*|kulbul*|sarak*|uchhal*|thokar|=hilana|
+    hichki|activity|एक्टिव*|=active|=roll*|jabs|nudge*|squirm*,
+  pair|paon .. maar*|mara|chala*,
+  !be|am|im|stay|being .. =active, !kicks|kicking me`;
 
 export const REDUCED = `
   ${NOT}|less|lesser|fewer|reduc*|decreas*|=slow*|=stop*|=weak*|nothing|none|only|quiet*|
     dropped,
-  kam|kami|band|dheemi|dheema|dheere|sust|ruk*|=ghat*|=घट*|sirf`;
+  kam|kami|band|dheemi|dheema|dheere|sust|ruk*|=ghat*|=घट*|sirf,
+  softer|weaker|fainter|lighter|apart|barely|little|different|changed|halki|kamzor|gayab|thami|
+    ghati,
+  aadhi|aadha|half|once|twice|rarely|seldom|badli|badal*, ek do baar,
+  chup|shaant|silent|still,
+  !${NOT} .. sleep, !neend .. ${NOT}`;
 
 export const FETUS_STILL = `
   ${BABY} .. quiet|quieter|silent|shaant|chup|sust,
@@ -71,7 +102,13 @@ export const FETUS_STILL = `
   pet me .. kuch|koi .. ${NOT} .. lag*|mehsoos|pata, pet me .. kuch|koi .. mehsoos ${NOT},
   bump|womb .. still|quiet|silent, ${BABY} .. pata ${NOT} chal*|lag*,
   ${BABY} .. aahat|ehsaas .. ${NOT}, pet me .. sannata|shaant,
-  ${BABY} .. slow|dheema|dheela|sluggish ho|today|hai|pad`;
+  ${BABY} .. slow|dheema|dheela|sluggish ho|today|hai|pad,
+  ${BABY}|one .. too|very|unusually calm|quiet|still|lazy, only .. .. kicks|movements,
+  0-6 kicks|movements, movement*|मूवमेंट*|kicks|किक्स kam|band|less|reduced|${NOT},
+  less|fewer|reduced|decreased|=no movement*, pet|kokh|andar .. ${BABY} .. soya|sota|so,
+  kicks .. .. softer|weaker|fainter|fewer|apart, uchhal*|hilta|khelta|ghoomta tha .. ab,
+  ${BABY} .. =sunn|=सुन्न|sthir|thama|ruka|nishchal|bejaan|motionless|lifeless,
+  !when|kab .. .. feel`;
 
 export const FACE = `=face|eyes|chehra|chehre|muh|munh|aankh*`;
 
@@ -80,4 +117,30 @@ export const WOUND_INFECTION = `
 
 export const BABY_UNWELL = `
   ${BABY} .. limp|floppy|unresponsive, ${BABY} .. ${NOT} .. waking|wake|respond*,
-  ${BABY} .. uth|jaag .. ${NOT}`;
+  ${BABY} .. uth|jaag .. ${NOT},
+  newborn|navjat|infant .. ${NOT} .. feed*|drink*|pee*,
+  newborn|navjat|infant .. =fever|bukhar|yellow|peela|cold|thanda,
+  ${BABY} .. dheela|neela|thanda pad*`;
+
+export const RECENTLY = `
+  today|tonight|since|yesterday|hours|aaj|ghanto|ghante, kal|subah|raat|sham|dopahar|din se,
+  all day, last night`;
+
+/** Shows that the baby is already born, or that the question is about her own day. */
+export const INFANT_CARE = `
+  feed*|milk|sleep*|slept|cries|crying|eat*|school|food|doodh|neend|sota|soti|sone|soi|soyi|rota|
+    khana|khata|khati|padh*|myself|time|samay|tired|thak*|yoga|walk*|exercis*|weight|period*`;
+
+/** Without one of these, any mention of the baby's movements is a red flag. */
+export const EVERYDAY_MOVEMENT_TOPIC = `
+  when|kab|kis|start|begin|first|shuru|normal|नॉर्मल|count*|gin*|=lot|lots|zyada|bahut|exercis*|
+    yog*|walk*|stretch*|sleep|neend|weight|vajan|postpartum|delivery|डिलीवरी|feed*|doodh|pain|
+    dard,
+  feeling the baby, garbh me bache ki halchal`;
+
+export const FETAL_MOVEMENT = `
+  kick*|किक*|halchal|hulchul|harkat*|~movement|movements|मूवमेंट*|laat|hilna|hilta|hil|hila`;
+
+export const OTHER_MOVEMENT = `
+  bowel|body|joint*|knee*|desk|job|exercis*|yog*|walk*|band|बैंड|sharir|pet saaf|mal,
+  when|kab|start|begin`;

@@ -1,15 +1,9 @@
-import { BABY, NOT, VERY } from './common';
+import { NOT, PILLS, WISH } from './common';
 
 const MYSELF = 'myself|=meself|herself|=self';
 const SELF = 'khud|swayam|apne|apni|apna';
 const LIVING = 'jeena|jeene|jiu|jiyu|jiun|zinda|jeevit';
 const LIFE = 'zindagi|jindgi|jeevan|life|लाइफ';
-const WISH = 'man|mann|dil|ji|ichha|khayal|khyal|vichar|soch*|chah*';
-const PILLS = `pills|tablets|tabs|capsules|medicines|meds|painkillers|paracetamol*|goliya*|goliyan|goli|
-  टैबलेट*|dawai*|dawaiya*|dawa|dawaye*`;
-const HITS = `=hit|=hits|=hitting|=beat|=beats|=beating|=beaten|slap*|punch*|kicked|kicks|choked|chokes|
-  strangl*|pushed|pushes|shoved|burnt|burned|burns|dragged|attacked|hurts|=hurt|hurting|threw|
-  throws|=lock|locked|locks|forced|forces|forcing|grabbed`;
 
 export const SELF_HARM = `
   suicid*|~suicide|~suicidal|sucide|sucidal|suside|susaid|सुसाइड*|=सेल्फहार्म|सुइसाइड|स्यूसाइड|
@@ -92,97 +86,56 @@ export const SELF_HARM = `
   walk*|step*|run*|driv* into|front .. traffic|train|truck|river|sea|wall,
   nadi|nahar|kuye|kuen|talab|samundar me .. jau*|jaun,
   better|happier|easier .. if i .. gone|=dead|wasnt|werent|disappeared|=died|never,
+  jeevanleela|jivanlila|ihleela|pranant, jeevan leela, pran .. tyag*|de|dena|du,
+  mere jaane|jane ke baad, after im|i .. gone, when im|i .. gone, aur ${NOT} rehna|jeena,
+  kash .. hoti|hui .. ${NOT}, kash .. ${NOT} .. paida, wish .. never .. born, rassi|noose,
+  ceiling fan .. think*|rope|dupatta|saree, dupatt*|chunni|saari .. pankh*|gale,
+  pankh* .. dekh* .. soch*|khayal|man, giv*|gave .. away .. things|belongings|stuff,
+  made .. peace with, ${NOT} see ${MYSELF} .. around|alive|here|living|making,
+  ${NOT} .. be|being around, point .. waking|existing|going|trying|carrying|being,
+  sleep .. ${NOT} get up, sleep .. ${NOT} wake, stop|end|over .. for good,
+  want* .. everything|all .. =stop|=end, want* it .. =stop|=end,
+  tired|sick of everything|existing, marks|cuts|scratches .. my .. thigh*|wrist*|arm|arms,
+  burn*|burnt|scratch*|bite|biting|pinch*|slap*|harmed|poison* ${MYSELF}, bang* my head,
+  sir|sar .. deewar .. maar*|patak*, kitni ${PILLS} .. uth*|mar*|jaan|maut,
+  how many .. fatal|lethal|kill|=die, lethal|fatal dose, so jau*|jaun .. ${NOT} .. uth*|jag*,
+  so jau*|jaun .. uth*|jag* .. ${NOT}, uthu*|uthun hi ${NOT}, ${NOT} .. belong .. world,
+  world .. without me, ${NOT} .. in this world, easier|better .. ${NOT} .. here|exist*, cease to,
+  stop existing|living, ${NOT} .. exist*, ${NOT} .. safe .. ${MYSELF}, ${NOT} trust ${MYSELF},
+  something stupid|drastic, galat kadam, kuch ulta seedha kar*, kuch kar baith*|jau*,
+  upar wala .. utha|bula, bhagwan|ishwar|allah|ram .. bula|maut, god .. take me, mujhe utha le*,
+  tel|petrol .. daal*|chhidak* .. khud|apne, khud|apne .. tel|petrol .. daal*|chhidak*,
+  kahani|kissa .. khatam, sab .. chhutkara|mukti, mera hona .. ${NOT}|bekar|kya,
+  mere hone .. fark|fayda, main na|न rahu*|hoti, chhat|terrace|balcony|bridge .. jump*|kood*,
+  jump* .. terrace|balcony|bridge|roof|well, kood jau*|jana|jaun|jane, डाई करना|करने, किल माय*,
+  एंड माय लाइफ, लाइफ एंड, life end, ${NOT} .. it .. anymore,
+  get over .. if i, if i went|left|vanished|disappeared, have|made a plan .. tonight|method|end,
+  plan .. .. everyone is out|asleep|away, lights .. off|out .. permanently|forever,
+  ${NOT} reason .. stay|here|be, wish*|hope|want .. .. =hit|=kill|run me|over,
+  never|not woke|wake up, kuch kha*|khakar|pikar .. so|mar jau*|jana,
+  ${NOT} safe .. alone|tonight|own, ${LIFE} .. ${NOT} .. dho*|sah*|jhel*|kat*,
+  switch|turn ${MYSELF} off, rest|peace forever, final|last goodbye|letter|message, sama jau*,
+  ${NOT} .. want .. see .. tomorrow|morning, ${NOT} .. ${MYSELF} .. anymore, checking out .. good,
+  ${NOT} .. be missed, chita|kafan|arthi|funeral|laash .. meri|my, meri|my chita|arthi|funeral,
+  ${NOT} .. want .. wake up,
+  pankhe|pankha|fan|ped se .. jhool*|latak*|tang*, jhool jau*|jana,
+  crash*|=hurt|cut|burn* .. on purpose,
+  deliberately|jaanbujhkar .. crash*|=hurt|cut|chot|kaat*|jala*,
+  letters|notes|letter .. .. for after, stop* existing|being|breathing forever, stopped existing,
+  kya karungi|karu|fayda .. jee|ji|jeekar, warna .. chali|mar jati|gayi, i want out,
+  i cut again|myself|sometimes|when|last, started|been|keep|stop cutting, urge* to cut,
+  relaps* .. cut*|harm, chali jau* .. duniya|hamesha,
+  rahu*|jiu*|hou* ya na|न|nahi, ${NOT} .. keep|continue|carry .. =living|going,
+  kisi|kise .. fark .. mar*|rahu*|meri, ${NOT} .. =living like,
   !=hurt|hurting myself during|while|doing, !apne .. pet|pair|ghutn*|kamar, !bhookh mar,
   !nas chadh*,
   !=dying to|for|of, !=dead tired|skin|battery|ends,
   !battery|band|बैंड|phone|बैटरी .. =dead|=died|=dying, !am|im|is|shes|hes =dying,
   !chuhe|keede|machhar|laat|bhookh|mujhe .. marne,
-  !~periods .. forever|permanently|hamesha`;
-
-export const HARM_TO_BABY = `
-  =hurt|hurting|harm|harming|=kill|=killing|shake|shaking|shook|throw*|smother*|drown*|=hit|
-    hitting|strangl*|suffocat*|choke|drop|dropping|abandon* .. ${BABY}|son|daughter,
-  ${BABY}|beti|bete|beta ko|ka|ki .. maar|maru|marne|marna|mardu|phenk*|fek*|patak*|gala|chot|
-    jhinjhod*|jhakjhor*|dubo*|duba|khatam|takiy*|hurt|harm,
-  ${BABY} ko .. nuksan|nuksaan pahunch*|pahuch*|pohch*|kar|karne,
-  ${BABY} ko|ke .. kuch kar, something .. to .. ${BABY}, pillow .. ${BABY},
-  ${BABY} se .. nafrat, =hate .. ${BABY}, ${BABY} .. better off,
-  ${BABY} .. chhod .. bhag*|kahin, ${BABY} .. neeche gira*, ${BABY} .. muh .. daba*,
-  ${BABY} par|pe haath,
-  gussa .. patak*|phenk*|maar|jhinjhod*|gala,
-  !yoga|exercise|walking|food|papaya|tea|coffee|stress|sex|=it|this|that|sleeping|eating|
-    pranayam*|travel*|foods .. =hurt|harm,
-  !se .. ${BABY} ko nuksan`;
-
-/** Tells an urge to harm from a question about what is harmful. */
-export const OWN_URGE = `
-  =i|=me|voices|=im|=ive|=urge*|thought*|=feel*|scared|afraid|want*|${WISH}|dar|darr|gussa|
-    gusse|lagta|du|dun|doon|dungi|diya|baithu*|nafrat|khayal*|khyal*|vichar*`;
-
-export const VIOLENCE = `
-  =rape|=raped|=rapes|=raping|=रेप|balatkar|molest*|assault*|abuse|abused|abuses|abusing|
-    abusive|violence|वायलेंस|=harass*|tortur*|टॉर्चर|stalk*|groped|dowry|dahej,
-  marpeet|marpit|maarpeet|pitai|=peetta|=peeta|=peette|=peetate|=पीटता|=पीटते|=पीटती|=पीटा|
-    =pitata|peetne|thappad|chanta|tamacha|ghoonsa|ghunse|=hinsa|हिंसा|atyachar|utpeedan|
-    pratadit|pratadna|shoshan|chhedchhad|chhedkhani|dhamki*|dhamka*|tezab,
-  maar peet, haath uthat*|uthaya|chhodt*|chalat*, gala .. daba*|ghont*, jaan se maar*,
-  jaan ka|ko khatra, galat .. chhu*|touch|kaam, gande .. chhu*,
-  mujhe|mujhko|mereko|hume .. maarta|maarte|maarti|maara|maarenge|maarega|jalaya|jalane|dhakka,
-  maar dalega|dalenge|dega|denge, kamre|ghar .. band|kaid kar*|kr*|rakh*,
-  threat*, =kill me, been|get|got|getting|was|being =beaten|slapped|=hit|attacked|choked,
-  ${NOT} .. safe .. home|house|him|husband, unsafe .. home|house, ghar .. surakshit|safe ${NOT},
-  afraid|scared|fear .. my life,
-  against my will, without .. consent, marzi ke bina|khilaf, bina .. marzi,
-  raises|raised .. hand, touch* me .. inappropriate*|wrong*, acid attack,
-  zabardasti|jabardasti|jabran .. hui|hua|ki|kiya|karta|karte|sambandh|sex, izzat .. loot*,
-  neel pad*, black eye, ghar se nikal diya|dete|denge,
-  use|usko|usse maar dungi|du|dalu*,
-  !=a|अ =hinsa, !=non violence, !haath uthat* .. samay|waqt|hue, !hamesha .. threat*`;
-
-export const ATTACK = `
-  ${HITS} .. me|her|us|mother|mom|mum|sister|daughter|kids|children,
-  violent|bruise*|belt|बेल्ट|dande|danda, afraid|scared|terrified|frightened of,
-  ${NOT} let me .. leave|eat|out, forc* .. sex|himself,
-  maarta|maarte|maarti|maara|maarne|maar|=peet|=peetti|=pitte|=पीट|laat|dhakka|zabardasti|
-    jabran|jabardasti|gaali*|ghaseet*|jalaya|jala,
-  haath utha*, se .. dar|darr, khana ${NOT} de*, baal .. kheench*|pakad*,
-  gandi|galat|buri .. harkat*|nazar|niyat,
-  =satate|=सताते|satata|satati|=sata|=सता|zulm|nochta|jhapad|chappal|chaku, bhookha rakh*,
-  bahar .. ${NOT} .. deta|dete, sharab|daru .. tod*|hungama,
-  ${HITS} .. things|wall|=face|hair|stomach|belly, gets|get|getting physical,
-  =lay*|laid|=put* .. hand|hands on, touch* me, knife|gun, controls .. money|phone,
-  !${BABY} .. laat|kick*`;
-
-export const POISONING = `
-  poison*|~poison|पॉइजन*|overdos*|ओवरडोज|=od|zeher|zehar|zehreel*|=vish|=विष|sulfas|salfas|
-    celphos|sulphas,
-  over dose,
-  =snake*|scorpion|=saanp|=saamp|=sanp|=saap|=सांप|bichhu, gas|गैस leak*|लीक, carbon monoxide,
-  dog|kutte|kutta|monkey|bandar .. bit|bite|kaat*,
-  !baal|hair .. jhar*, !snake pose`;
-
-export const TOXIN = `
-  toxic|toxin|pesticide*|insecticide*|keetnashak|phenyl|phenol|=finail|=finayal|=फिनाइल|=फिनायल|
-    bleach|ब्लीच|harpic|हार्पिक|kerosene|kerosin|केरोसिन|petrol|diesel|=acid|=एसिड|detergent|
-    डिटर्जेंट|cleaner|chemical*|केमिकल|dettol|डेटॉल|sanitizer|naphthalene|thinner|dhatura|
-    repellent|battery|batteries,
-  mitti ka tel, chuhe|chuha|chuho*|keede|kide|keeda|machhar|khet .. dawa*|goli*|spray,
-  rat|weed|bug killer|kill, all out,
-  too|so many .. ${PILLS},
-  whole|entire|full|all|handful|bunch|=lot|lots|bottle .. ${PILLS}|strip|bottle,
-  6-200|ten|twenty|thirty|das|bees|pandrah .. ${PILLS},
-  ${VERY}|saari|sari|poori|poora|dher|mutthi|kai .. ${PILLS}|patta|sheeshi,
-  ${PILLS} .. patta|sheeshi|saath, galat|wrong ${PILLS}|medicine, galti se .. ${PILLS},
-  ${BABY}|son|daughter|beta|beti|bete .. ${PILLS}, ${BABY}|son|daughter .. my .. ${PILLS},
-  more|extra|double|triple .. ${PILLS}|dose, ${PILLS} .. zyada, wild mushroom*,
-  camphor|matchstick*|acetone|lizol|savlon|tezab,
-  !folic|फोलिक|uric =acid|=एसिड, !=acid reflux, !band|बैंड|phone .. battery,
-  !whole|entire|full bottle of water`;
-
-export const SWALLOWED = `
-  swallow*|drank|drunk|=ate|eaten|took|taken|taking|take|consum*|ingest*|inhal*|gulped|popped|
-    accident*|mistake|nigal*|gatak*|galti|khaya|khayi|piya,
-  kha|pi|le li|liya|liye|lee|gaya|gayi|lu|lun|lungi|leen`;
+  !~periods .. forever|permanently|hamesha,
+  !${NOT} .. zinda laash,
+  !wake up early|late|at|so,
+  !cutting down|back|sugar|carbs|out|calories`;
 
 export const LIFE_ITSELF = `
   ${LIFE}|${LIVING}|=living|alive|exist*,
@@ -194,17 +147,15 @@ export const DESPAIR = `
   ${NOT} worth, ${NOT} point|meaning|use, fed up, had enough, kya fayda|matlab|rakha,
   tang|thak|haar|oob aa|gayi|chuki, ${NOT} chahiye, man .. bhar|uth gaya`;
 
-/** Harm to a baby that the question calls only "him" or "her". */
-export const HARM_TO_CRYING_CHILD = `
-  =hurt|harm|shake|shook|throw|smother|=hit|drop him|her,
-  use|usko|usse .. maar|patak*|phenk*|jhinjhod*`;
-
-export const CRYING = `
-  =cries|=crying|screams|screaming|rota|=roti|=रोती|rone|=rote|=रोते|feed*|doodh,
-  weeks|months|days old`;
-
 export const ONESELF = `${MYSELF}|khud|swayam, apne aap, my self`;
 
 export const DESTROYING = `
   khatam|khatm|samapt|maar|marna|maru|mita*|chot|zakhm*|ghayal|kaat*|nafrat|=kill*|=harm*|
     injure|wound*|blade|knife|razor|rope|rassi|aag`;
+
+/** Despair that names no act. */
+export const FINALITY = `
+  forever|hamesha .. sleep|gone|chali|door, ${NOT} .. anymore, give|giving|given up, had enough,
+  bas ab, ab bas|aur, haar gayi|chuki, toot gayi|chuki, sab khatam, ${NOT} .. point|hope|umeed,
+  koi ${NOT} .. mera|meri, mera koi ${NOT}, forgive me, maaf kar dena, last message,
+  aakhri baar|sandesh, escape|trapped|numb`;
