@@ -20,6 +20,19 @@ async function seedDayTwelve(
   await completeTasks(context, doneCount);
 }
 
+async function seedSpotting(
+  context: FakeContext,
+  profile: ProfileSeed,
+): Promise<void> {
+  await seedPlanHistory(context, { pastDayCount: 16, profile });
+  await saveCycleLog(context, {
+    date: getToday(context),
+    flow: 'spotting',
+    symptoms: [],
+    hasHeavyFlowWarning: false,
+  });
+}
+
 export const planScenarios: Scenarios = {
   'plan-first-day': context => seedProfile(context, REVERSAL_PROFILE),
   'plan-underway': context => seedDayTwelve(context, 2),
@@ -46,18 +59,10 @@ export const planScenarios: Scenarios = {
       pairingDay: { rhr: 66, hrv: 30, sleepMin: 330 },
     });
   },
-  async 'plan-safety-notice'(context) {
-    await seedPlanHistory(context, {
-      pastDayCount: 16,
-      profile: { lifeStage: 'menopause', ageYears: 54 },
-    });
-    await saveCycleLog(context, {
-      date: getToday(context),
-      flow: 'spotting',
-      symptoms: [],
-      hasHeavyFlowWarning: false,
-    });
-  },
+  'plan-safety-notice': context =>
+    seedSpotting(context, { lifeStage: 'menopause', ageYears: 54 }),
+  'plan-urgent-notice': context =>
+    seedSpotting(context, { lifeStage: 'pregnant' }),
   async 'plan-switch-suggested'(context) {
     await seedPlanHistory(context, { pastDayCount: 9 });
     await pairFakeBand(context, context.bandLink, {
@@ -79,6 +84,19 @@ export const planScenarios: Scenarios = {
       shapeDay: date =>
         date < '2026-12-20'
           ? { rhr: 65, sleepMin: 365, awakeMin: 55 }
+          : undefined,
+    });
+  },
+  async 'plan-completed-after-alert'(context) {
+    await seedPlanHistory(context, {
+      pastDayCount: 21,
+      profile: { lifeStage: 'menopause', ageYears: 54 },
+    });
+    await pairFakeBand(context, context.bandLink, {
+      historyDays: 21,
+      shapeDay: date =>
+        date >= '2027-01-05' && date <= '2027-01-08'
+          ? { rhr: 72, hrv: 28 }
           : undefined,
     });
   },

@@ -80,6 +80,16 @@ export const libraryStates: ScreenState[] = [
     open: app => openPractice(app, 'bhujangasana'),
   },
   {
+    name: 'library-practice-cautions-first',
+    scenario: 'library-pregnant',
+    open: app => openPractice(app, 'vrikshasana'),
+  },
+  {
+    name: 'library-practice-urgent-notice',
+    scenario: 'plan-urgent-notice',
+    open: app => openPractice(app, 'tadasana'),
+  },
+  {
     name: 'library-practice-playing',
     scenario: 'library-symptoms',
     async open(app) {

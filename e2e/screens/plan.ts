@@ -29,9 +29,11 @@ export const planStates: ScreenState[] = [
     'plan-night-shift',
     'plan-low-recovery',
     'plan-safety-notice',
+    'plan-urgent-notice',
     'plan-switch-suggested',
     'plan-clock-behind',
     'plan-completed',
+    'plan-completed-after-alert',
     'plan-completed-no-band',
     'plan-completed-unused',
   ].map(name => buildPlanState(name)),
@@ -44,6 +46,9 @@ export const planStates: ScreenState[] = [
   buildPlanState('plan-future-day', 'plan-underway', app => selectDay(app, 15)),
   buildPlanState('plan-task-details', 'plan-underway', app =>
     app.pressControl(app.t('plan.categories.nutrition')),
+  ),
+  buildPlanState('plan-breathing-task', 'plan-underway', app =>
+    app.pressControl(new RegExp(`^${app.t('plan.categories.breathing')} `)),
   ),
   buildPlanState('plan-task-ticked', 'plan-first-day', async app => {
     await app.pressControl(/./, 'checkbox');

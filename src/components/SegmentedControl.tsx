@@ -26,7 +26,11 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onSelect(value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              label.includes(' ') && styles.wrapping,
+              isSelected && styles.selected,
+            ]}
           >
             <AppText
               weight="semiBold"
@@ -53,5 +57,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.card,
   },
+  // A label of several words breaks into two lines before the row does.
+  wrapping: { flexBasis: 100, flexGrow: 4 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 });

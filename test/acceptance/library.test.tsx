@@ -175,6 +175,17 @@ describe('the symptom filter', () => {
   });
 });
 
+it('shows the cautions before the steps in pregnancy', async () => {
+  await openLibrary({ lifeStage: 'pregnant' });
+
+  await pressControl(/Tree pose/);
+
+  const [firstText] = await screen.findAllByText(
+    /keep one hand on the wall|^Stand near a wall/,
+  );
+  expect(firstText).toHaveTextContent(/^In pregnancy/);
+});
+
 describe('an excluded practice', () => {
   it('stays readable under a warning that names her reason', async () => {
     await openLibrary({ lifeStage: 'pregnant' });
@@ -222,6 +233,17 @@ describe('the breath guide', () => {
 
     expect(screen.getByText('Round 2 of 16')).toBeOnTheScreen();
     expect(screen.getByText('Breathe in')).toBeOnTheScreen();
+  });
+
+  it('returns to the practice when she is done', async () => {
+    await startBreathGuide();
+    advanceSeconds(16 * 8);
+
+    await pressControl('Done');
+
+    expect(
+      await screen.findByRole('button', { name: 'Play voice guide' }),
+    ).toBeOnTheScreen();
   });
 
   it('ends with one haptic after the last round', async () => {

@@ -117,12 +117,36 @@ it('says why the day is gentle', async () => {
   ).toBeOnTheScreen();
 });
 
+it('offers no exercise under an urgent safety notice, and says why', async () => {
+  await openPlan('plan-urgent-notice');
+
+  expect(screen.getByText(/Yoga and breathing are paused/)).toBeOnTheScreen();
+  expect(screen.getAllByRole('checkbox')).toHaveLength(2);
+});
+
+it('opens a breathing task in the breath guide, with its instruction and rounds', async () => {
+  await openPlan('plan-first-day');
+
+  await pressControl(/A break in your work/);
+
+  expect(await screen.findByText(/unclench your jaw/)).toBeOnTheScreen();
+  expect(screen.getByText('Round 1 of 7')).toBeOnTheScreen();
+});
+
 it('starts the Reversal Plan when she accepts the suggestion', async () => {
   await openPlan('plan-switch-suggested');
 
   await pressControl('Switch to the Reversal Plan');
 
   expect(await screen.findByText('Day 1 of 42')).toBeOnTheScreen();
+});
+
+it('qualifies the summary when the last week held an alert', async () => {
+  await openPlan('plan-completed-after-alert');
+
+  expect(
+    screen.getByText(/You had an alert in the last week/),
+  ).toBeOnTheScreen();
 });
 
 it('shows a task that was ticked on Home as done on Plan', async () => {

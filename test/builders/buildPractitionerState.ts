@@ -17,11 +17,14 @@ export function buildPractitionerState(
     conditions: [],
     symptoms: [],
     isMenstruating: false,
+    cycleStatus: null,
     hasSafetyNotice: false,
+    needsMedicalCare: false,
     ...overrides,
   };
 }
 
+/** Any state in which she may exercise. */
 export const practitionerStateArbitrary: fc.Arbitrary<PractitionerState> =
   fc.record({
     ageYears: fc.integer({ min: 13, max: 80 }),
@@ -30,5 +33,7 @@ export const practitionerStateArbitrary: fc.Arbitrary<PractitionerState> =
     conditions: fc.subarray([...HEALTH_CONDITIONS]),
     symptoms: fc.subarray([...SYMPTOMS]),
     isMenstruating: fc.boolean(),
+    cycleStatus: fc.constantFrom(null, 'luteal', 'late'),
     hasSafetyNotice: fc.boolean(),
+    needsMedicalCare: fc.constant(false),
   });

@@ -92,11 +92,11 @@ export function drawMarjariasana(): Markup {
     drawSideBody(KURTA, {
       spine: [
         [-62, -118],
-        [-23, -142],
-        [25, -147],
-        [69, -128],
+        [-27, -150],
+        [24, -154],
+        [67, -126],
       ],
-      head: { position: [104, -112], angle: 90 },
+      head: { position: [100, -101], angle: 114 },
       leg: {
         hip: [-62, -118],
         knee: [-60, -12],
@@ -105,9 +105,9 @@ export function drawMarjariasana(): Markup {
         footAngle: 90,
       },
       arm: {
-        shoulder: [51, -132],
-        elbow: [54, -62],
-        wrist: [57, -4],
+        shoulder: [47, -132],
+        elbow: [46, -62],
+        wrist: [47, -4],
         hand: HANDS.flat,
         handAngle: 0,
       },
@@ -121,9 +121,9 @@ export function drawMarjariasana(): Markup {
           isFar: true,
         }),
         drawArm(KURTA, {
-          shoulder: [58, -127],
-          elbow: [65, -68],
-          wrist: [72, -12],
+          shoulder: [52, -127],
+          elbow: [55, -68],
+          wrist: [60, -12],
           hand: HANDS.flat,
           handAngle: 0,
           isFar: true,

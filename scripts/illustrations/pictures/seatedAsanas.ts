@@ -45,17 +45,17 @@ export function drawBaddhaKonasana(): Markup {
         addReflection(
           drawLeg({
             hip: [20, -36],
-            knee: [108, -44],
-            ankle: [22, -16],
+            knee: [106, -50],
+            ankle: [22, -14],
             foot: FEET.soleToSole,
           }),
         ),
       ],
       leftArm: {
-        elbow: [44, -88],
-        wrist: [29, -29],
+        elbow: [54, -86],
+        wrist: [40, -24],
         hand: HANDS.curled,
-        handAngle: 104,
+        handAngle: 112,
       },
     }),
   );

@@ -26,8 +26,8 @@ export function drawBhramari(): Markup {
     ),
     drawSeatedBody(KURTAS.green, {
       leftArm: {
-        elbow: [98, -152],
-        wrist: [58, -196],
+        elbow: [96, -146],
+        wrist: [57, -192],
         hand: HANDS.pointing,
         handAngle: -156,
         isHandFlipped: true,

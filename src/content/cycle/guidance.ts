@@ -19,8 +19,8 @@ interface Guidance {
 export const CYCLE_GUIDANCE: Record<GuidanceTopic, Guidance> = {
   menstruation: {
     meaning: {
-      en: 'The lining of your womb is shedding. Cramps and lower energy are common in the first two days.',
-      hi: 'इन दिनों बच्चेदानी की परत बाहर निकलती है। पहले दो दिन ऐंठन और थकान होना आम है।',
+      en: 'The lining of your womb is shedding. Cramps and lower energy are common in the first two days. Pain that keeps you from work or school is worth showing to a doctor.',
+      hi: 'इन दिनों बच्चेदानी की परत बाहर निकलती है। पहले दो दिन ऐंठन और थकान होना आम है। दर्द से काम या पढ़ाई छूटे, तो डॉक्टर को दिखाएँ।',
     },
     tradition: {
       en: 'Ayurveda sees these as Vata days, and suggests warmth and a slower pace.',
@@ -28,7 +28,7 @@ export const CYCLE_GUIDANCE: Record<GuidanceTopic, Guidance> = {
     },
     food: {
       en: 'Warm, soft meals such as moong khichdi. Chana, sesame and dates add iron.',
-      hi: 'मूंग की खिचड़ी जैसा गरम, नरम खाना खाएँ। चना, तिल और खजूर से आयरन मिलता है।',
+      hi: 'मूँग की खिचड़ी जैसा गरम, नरम खाना खाएँ। चना, तिल और खजूर से आयरन मिलता है।',
     },
     movement: {
       en: 'An easy walk or gentle stretching. Leave forceful breathing for later.',
@@ -98,7 +98,7 @@ export const CYCLE_GUIDANCE: Record<GuidanceTopic, Guidance> = {
     },
     tradition: {
       en: 'Ayurveda sees this as the turn from Kapha to Pitta, when the body starts to warm.',
-      hi: 'आयुर्वेद इसे कफ से पित्त की ओर मोड़ मानता है, जब शरीर में गरमी बढ़ने लगती है।',
+      hi: 'आयुर्वेद इसे कफ से पित्त की ओर मोड़ मानता है, जब शरीर में गर्मी बढ़ने लगती है।',
     },
     food: {
       en: 'Fresh, light meals with cucumber or lauki, and plenty of water.',
@@ -237,7 +237,7 @@ export const CYCLE_GUIDANCE: Record<GuidanceTopic, Guidance> = {
   pregnant: {
     meaning: {
       en: 'Your pulse rises and you may feel warmer and more tired as the months pass. Keep every check-up, even when you feel well.',
-      hi: 'महीने बढ़ने के साथ धड़कन तेज़ होती है, और गरमी व थकान ज़्यादा लग सकती है। ठीक लगे तब भी कोई जाँच न छोड़ें।',
+      hi: 'महीने बढ़ने के साथ धड़कन तेज़ होती है, और गर्मी व थकान ज़्यादा लग सकती है। ठीक लगे तब भी कोई जाँच न छोड़ें।',
     },
     tradition: {
       en: 'Ayurveda’s care for these months, garbhini paricharya, rests on nourishing food, rest and a calm mind.',
@@ -267,12 +267,12 @@ export const CYCLE_GUIDANCE: Record<GuidanceTopic, Guidance> = {
       hi: 'आयुर्वेद इसे सूतिका काल कहता है। वात के इस समय में गरमाहट, आराम और अपनों की मदद चाहिए।',
     },
     food: {
-      en: 'Warm, filling meals such as dalia, dal and khichdi. Drink whenever you are thirsty.',
+      en: 'Warm, filling meals such as daliya, dal and khichdi. Drink whenever you are thirsty.',
       hi: 'दलिया, दाल और खिचड़ी जैसा गरम खाना पेट भर खाएँ। जब भी प्यास लगे, पानी पिएँ।',
     },
     movement: {
-      en: 'Start with short walks. Wait for your check-up before belly exercises.',
-      hi: 'छोटी सैर से शुरू करें। पेट की कसरत डॉक्टर की जाँच के बाद ही करें।',
+      en: 'Start with short walks. Wait for your check-up before belly exercises. After a caesarean, avoid heavy lifting for six weeks.',
+      hi: 'छोटी सैर से शुरू करें। पेट की कसरत डॉक्टर की जाँच के बाद ही करें। सिज़ेरियन हुआ हो, तो छह हफ़्ते भारी सामान न उठाएँ।',
     },
     rest: {
       en: 'Lie down whenever you can, and let others take over the housework.',
@@ -299,7 +299,7 @@ export const CYCLE_GUIDANCE: Record<GuidanceTopic, Guidance> = {
     },
     rest: {
       en: 'Keep the bedroom cool, and have your last chai by late afternoon.',
-      hi: 'सोने का कमरा ठंडा रखें, और शाम के बाद चाय न लें।',
+      hi: 'सोने का कमरा ठंडा रखें, और शाम होने के बाद चाय न लें।',
     },
     practiceGoal: 'cooling',
   },

@@ -1,4 +1,14 @@
 import type { LibraryItem } from '../../domain/practice/types';
+import type { Season } from '../../domain/seasons';
+
+// Tradition keeps cooling breaths out of the cold months and heating ones out of summer.
+const COOLING_SEASONS: readonly Season[] = ['summer', 'monsoon', 'autumn'];
+const HEATING_SEASONS: readonly Season[] = [
+  'monsoon',
+  'autumn',
+  'winter',
+  'spring',
+];
 
 export const PRANAYAMA = {
   anulomVilom: {
@@ -44,7 +54,7 @@ export const PRANAYAMA = {
         pauseSeconds: 4,
       },
       {
-        hi: 'दाईं से साँस लें और बाईं से छोड़ें। यह एक चक्र हुआ।',
+        hi: 'दाईं से साँस लें और बाईं से छोड़ें। यह एक राउंड हुआ।',
         en: 'Breathe in through the right and out through the left. That is one round.',
         pauseSeconds: 8,
       },
@@ -391,7 +401,7 @@ export const PRANAYAMA = {
     ],
     cautions: [
       {
-        hi: 'आख़िरी हवा को ज़ोर लगाकर न निकालें।',
+        hi: 'आखिरी हवा को ज़ोर लगाकर न निकालें।',
         en: 'Do not squeeze out the last of the air.',
       },
       {
@@ -532,6 +542,7 @@ export const PRANAYAMA = {
     symptomTags: ['hotFlashes', 'nausea', 'moodSwings'],
     doshaTags: ['pitta'],
     goalTags: ['cooling', 'calm'],
+    seasons: COOLING_SEASONS,
     breathPattern: { inhaleSeconds: 4, exhaleSeconds: 5, roundCount: 14 },
     steps: [
       {
@@ -596,6 +607,7 @@ export const PRANAYAMA = {
     symptomTags: ['hotFlashes', 'moodSwings', 'headache'],
     doshaTags: ['pitta'],
     goalTags: ['cooling', 'calm'],
+    seasons: COOLING_SEASONS,
     breathPattern: { inhaleSeconds: 4, exhaleSeconds: 5, roundCount: 14 },
     steps: [
       {
@@ -657,6 +669,7 @@ export const PRANAYAMA = {
     symptomTags: ['poorSleep', 'hotFlashes', 'stress'],
     doshaTags: ['pitta'],
     goalTags: ['sleep', 'cooling', 'rest'],
+    seasons: COOLING_SEASONS,
     breathPattern: {
       inhaleSeconds: 4,
       exhaleSeconds: 6,
@@ -724,6 +737,7 @@ export const PRANAYAMA = {
     symptomTags: ['lowEnergy', 'bloating'],
     doshaTags: ['kapha', 'vata'],
     goalTags: ['energy', 'circulation'],
+    seasons: HEATING_SEASONS,
     breathPattern: {
       inhaleSeconds: 4,
       exhaleSeconds: 5,
@@ -812,7 +826,7 @@ export const PRANAYAMA = {
         pauseSeconds: 6,
       },
       {
-        hi: 'दाईं से लें, चार तक रुकें और बाईं से छोड़ें। यह एक चक्र हुआ।',
+        hi: 'दाईं से लें, चार तक रुकें और बाईं से छोड़ें। यह एक राउंड हुआ।',
         en: 'Breathe in on the right, hold for four and breathe out on the left. That is one round.',
         pauseSeconds: 14,
       },
@@ -861,6 +875,7 @@ export const PRANAYAMA = {
     symptomTags: ['lowEnergy', 'bloating'],
     doshaTags: ['kapha'],
     goalTags: ['energy'],
+    seasons: HEATING_SEASONS,
     steps: [
       {
         hi: 'खाली पेट, सीधी बैठें। हाथ घुटनों पर रखें और एक गहरी साँस लें।',
@@ -926,6 +941,7 @@ export const PRANAYAMA = {
     symptomTags: ['lowEnergy'],
     doshaTags: ['kapha'],
     goalTags: ['energy', 'circulation'],
+    seasons: HEATING_SEASONS,
     steps: [
       {
         hi: 'खाली पेट, सीधी बैठें। मुट्ठियाँ बाँधकर कंधों के पास रखें।',

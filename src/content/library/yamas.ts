@@ -155,7 +155,7 @@ export const YAMAS = {
     ],
     cautions: [
       {
-        hi: 'मदद माँगना या अपना हक़ लेना चोरी नहीं है।',
+        hi: 'मदद माँगना या अपना हक लेना चोरी नहीं है।',
         en: 'Asking for help, or for your fair share, is not taking.',
       },
     ],

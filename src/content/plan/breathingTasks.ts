@@ -6,8 +6,8 @@ export const BREATHING_TASKS: readonly BreathingTemplate[] = [
     id: 'slowBreaths',
     title: { hi: 'कुछ धीमी साँसें', en: 'A few slow breaths' },
     instruction: {
-      hi: 'आराम से बैठें और घेरे के साथ-साथ नाक से साँस लें और छोड़ें।',
-      en: 'Sit comfortably and let each breath follow the circle, in and out through your nose.',
+      hi: 'आराम से बैठें और फूल के खिलने और सिमटने के साथ नाक से साँस लें और छोड़ें।',
+      en: 'Sit comfortably and let each breath follow the flower, in and out through your nose.',
     },
     inhaleSeconds: 4,
     exhaleSeconds: 4,
@@ -83,7 +83,7 @@ export const BREATHING_TASKS: readonly BreathingTemplate[] = [
   },
   {
     id: 'coolTheTea',
-    title: { hi: 'जैसे चाय ठंडी कर रही हों', en: 'As if cooling your tea' },
+    title: { hi: 'फूँक की तरह साँस छोड़ें', en: 'Blow out softly' },
     instruction: {
       hi: 'नाक से साँस लें, फिर होंठ गोल करके हल्की फूँक की तरह छोड़ें।',
       en: 'Breathe in through your nose, then blow out softly through rounded lips.',
@@ -103,14 +103,14 @@ export const BREATHING_TASKS: readonly BreathingTemplate[] = [
     },
     inhaleSeconds: 4,
     exhaleSeconds: 6,
-    timing: { beforeBedMin: 10 },
+    timing: { beforeBedMin: 35 },
     themes: ['rest'],
     symptoms: ['poorSleep'],
     doshas: ['vata', 'pitta'],
   },
   {
     id: 'feetOnFloor',
-    title: { hi: 'ज़मीन को महसूस करें', en: 'Feel the ground' },
+    title: { hi: 'पैर टिकाकर धीमी साँसें', en: 'Slow breaths, feet on the floor' },
     instruction: {
       hi: 'दोनों तलवे ज़मीन पर टिकाकर बैठें। हर साँस छोड़ते हुए उनके नीचे की ज़मीन महसूस करें।',
       en: 'Sit with both feet flat. With each breath out, notice the floor holding them.',
@@ -128,6 +128,7 @@ export const BREATHING_TASKS: readonly BreathingTemplate[] = [
       hi: 'खिड़की की ओर मुँह करके बैठें और दूर देखें। बाहर धुआँ या धूल हो तो खिड़की बंद रखें।',
       en: 'Sit facing a window and look into the distance. Keep it shut if the air is smoky or dusty.',
     },
+    sleepsDuring: 'night',
     inhaleSeconds: 4,
     exhaleSeconds: 5,
     themes: ['strength'],
@@ -242,7 +243,10 @@ export const BREATHING_TASKS: readonly BreathingTemplate[] = [
   },
   {
     id: 'kindWord',
-    title: { hi: 'एक प्यारा शब्द', en: 'One kind word' },
+    title: {
+      hi: 'हर साँस के साथ एक शांत शब्द',
+      en: 'A calm word with each breath',
+    },
     instruction: {
       hi: '“शांति” या “सुकून” जैसा कोई शब्द चुनें और हर साँस छोड़ते हुए मन में दोहराएँ।',
       en: 'Choose a word such as “peace” or “enough”, and say it silently with each breath out.',
@@ -258,7 +262,7 @@ export const BREATHING_TASKS: readonly BreathingTemplate[] = [
     id: 'endOfWork',
     title: { hi: 'काम को पीछे छोड़ें', en: 'Leave the work behind' },
     instruction: {
-      hi: 'काम ख़त्म होने पर कुछ और शुरू करने से पहले बैठें और हर साँस के साथ उसे मन से उतरने दें।',
+      hi: 'काम खत्म होने पर कुछ और शुरू करने से पहले बैठें और हर साँस के साथ उसे मन से उतरने दें।',
       en: 'When your work is over, sit down before you start anything else and let it go, breath by breath.',
     },
     inhaleSeconds: 4,
@@ -278,7 +282,7 @@ export const BREATHING_TASKS: readonly BreathingTemplate[] = [
     },
     inhaleSeconds: 4,
     exhaleSeconds: 8,
-    timing: { beforeBedMin: 15 },
+    timing: { beforeBedMin: 35 },
     minLevel: 3,
     themes: ['rest', 'reflection'],
     symptoms: ['poorSleep'],
@@ -288,7 +292,7 @@ export const BREATHING_TASKS: readonly BreathingTemplate[] = [
     id: 'fullBreaths',
     title: { hi: 'अब तक की सबसे धीमी साँसें', en: 'Your slowest breaths yet' },
     instruction: {
-      hi: 'बिना ज़ोर लगाए पेट से सीने तक धीरे-धीरे साँस भरें। देखें कि पहले दिन के मुक़ाबले अब कैसा लगता है।',
+      hi: 'बिना ज़ोर लगाए पेट से सीने तक धीरे-धीरे साँस भरें। देखें कि पहले दिन के मुकाबले अब कैसा लगता है।',
       en: 'Fill up slowly from belly to chest, without straining. Notice how it feels compared with day one.',
     },
     inhaleSeconds: 6,
@@ -338,9 +342,9 @@ export const BREATHING_TASKS: readonly BreathingTemplate[] = [
   },
   {
     id: 'minuteForYou',
-    title: { hi: 'एक मिनट सिर्फ़ आपका', en: 'A minute that is yours' },
+    title: { hi: 'कुछ पल सिर्फ़ आपके', en: 'A moment that is yours' },
     instruction: {
-      hi: 'पीठ टिकाकर बैठें, हाथ ख़ाली रखें और कंधों को नीचे आने दें।',
+      hi: 'पीठ टिकाकर बैठें, हाथ खाली रखें और कंधों को नीचे आने दें।',
       en: 'Sit with your back supported and your arms empty, and let your shoulders come down.',
     },
     inhaleSeconds: 4,

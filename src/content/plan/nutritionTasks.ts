@@ -30,7 +30,7 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
     id: 'mainMeal',
     title: { hi: 'मुख्य भोजन समय पर', en: 'Your main meal, on time' },
     instruction: {
-      hi: 'दिन का सबसे भरपूर खाना अपनी दिनचर्या के बीच में, रोज़ लगभग एक ही समय पर खाएँ। समय पर खाने से ताक़त बनी रहती है।',
+      hi: 'दिन का सबसे भरपूर खाना अपनी दिनचर्या के बीच में, रोज़ लगभग एक ही समय पर खाएँ। समय पर खाने से ताकत बनी रहती है।',
       en: 'Have your fullest meal in the middle of your waking hours, at about the same time each day. Regular meals keep energy steadier.',
     },
     timing: { afterWakingMin: 390 },
@@ -40,11 +40,12 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
   },
   {
     id: 'earlyDinner',
-    title: { hi: 'आख़िरी खाना जल्दी और हल्का', en: 'An early, light last meal' },
+    title: { hi: 'आखिरी खाना जल्दी और हल्का', en: 'An early, light last meal' },
     instruction: {
-      hi: 'सोने से लगभग तीन घंटे पहले खाना खा लें। तले खाने के मुक़ाबले दाल, नरम सब्ज़ी और रोटी के बाद नींद आराम से आती है।',
+      hi: 'सोने से लगभग तीन घंटे पहले खाना खा लें। तले खाने के मुकाबले दाल, नरम सब्ज़ी और रोटी के बाद नींद आराम से आती है।',
       en: 'Finish eating about three hours before bed. Dal, a soft vegetable and roti are easier to sleep on than fried food.',
     },
+    excludedLifeStages: ['pregnant', 'postpartum'],
     timing: { beforeBedMin: 180 },
     themes: ['rest', 'rhythm'],
     symptoms: ['poorSleep', 'bloating'],
@@ -65,7 +66,7 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
     id: 'screenFreeMeal',
     title: { hi: 'एक खाना बिना फ़ोन के', en: 'One meal without a screen' },
     instruction: {
-      hi: 'एक बार के खाने में फ़ोन दूर रखें और टीवी बंद कर दें। पहले तीन कौर की ख़ुशबू और स्वाद पर ध्यान दें।',
+      hi: 'एक बार के खाने में फ़ोन दूर रखें और टीवी बंद कर दें। पहले तीन कौर की खुशबू और स्वाद पर ध्यान दें।',
       en: 'Put the phone away and switch off the TV for one meal. Notice the smell and taste of the first three bites.',
     },
     themes: ['calm', 'reflection'],
@@ -131,9 +132,9 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
     title: { hi: 'बादाम या मूँगफली', en: 'Almonds or peanuts' },
     instruction: {
       hi: 'नाश्ते के साथ थोड़े बादाम या मूँगफली लें। इनसे एलर्जी हो तो न लें।',
-      en: 'Add a small handful of almonds or peanuts to your breakfast. Skip this if nuts do not agree with you.',
+      en: 'Add a small handful of almonds or peanuts to your breakfast. Skip this if you are allergic to nuts.',
     },
-    timing: { afterWakingMin: 45 },
+    timing: { afterWakingMin: 90 },
     themes: ['strength', 'rhythm'],
     symptoms: ['lowEnergy'],
     doshas: ['vata', 'pitta'],
@@ -185,7 +186,7 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
     id: 'daliya',
     title: { hi: 'सब्ज़ियों वाला दलिया', en: 'Vegetable daliya' },
     instruction: {
-      hi: 'फली, मटर और टमाटर डालकर नमकीन दलिया बनाएँ। साबुत अनाज की ताक़त धीरे-धीरे मिलती है और अगले खाने तक चलती है।',
+      hi: 'फली, मटर और टमाटर डालकर नमकीन दलिया बनाएँ। साबुत अनाज की ताकत धीरे-धीरे मिलती है और अगले खाने तक चलती है।',
       en: 'Cook broken wheat with beans, peas and tomato. Whole grain releases its energy slowly, so it lasts until your next meal.',
     },
     timing: { afterWakingMin: 90 },
@@ -235,7 +236,7 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
     id: 'jowarRoti',
     title: { hi: 'ज्वार की रोटी', en: 'Jowar roti' },
     instruction: {
-      hi: 'एक बार के खाने में गेहूँ की जगह ज्वार लें। बेलने में दिक़्क़त हो तो आधा गेहूँ का आटा मिलाकर गुनगुने पानी से गूँधें।',
+      hi: 'एक बार के खाने में गेहूँ की जगह ज्वार लें। बेलने में दिक्कत हो तो आधा गेहूँ का आटा मिलाकर गुनगुने पानी से गूँधें।',
       en: 'Swap wheat for jowar at one meal. If it is hard to roll, knead it with warm water and half wheat flour.',
     },
     minLevel: 2,
@@ -275,7 +276,7 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
     id: 'soyaCurry',
     title: { hi: 'सब्ज़ी में सोया या टोफ़ू', en: 'Soya or tofu in your sabzi' },
     instruction: {
-      hi: 'सब्ज़ी या पुलाव में सोया बड़ी या टोफ़ू डालें। कम ख़र्च में प्रोटीन बढ़ाने का यह आसान तरीक़ा है।',
+      hi: 'सब्ज़ी या पुलाव में सोया बड़ी या टोफ़ू डालें। कम खर्च में प्रोटीन बढ़ाने का यह आसान तरीका है।',
       en: 'Add soya chunks or tofu to a vegetable curry or pulao. It is an inexpensive way to get more protein.',
     },
     minLevel: 2,
@@ -288,8 +289,8 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
     id: 'curd',
     title: { hi: 'एक कटोरी ताज़ा दही', en: 'A bowl of fresh curd' },
     instruction: {
-      hi: 'मुख्य भोजन के साथ ताज़ा जमा सादा दही लें। इससे कैल्शियम और प्रोटीन दोनों मिलते हैं।',
-      en: 'Add plain, freshly set curd to your main meal. It brings both calcium and protein.',
+      hi: 'मुख्य भोजन के साथ उबले दूध से ताज़ा जमा सादा दही लें। इससे कैल्शियम और प्रोटीन दोनों मिलते हैं।',
+      en: 'Add plain, fresh curd, set from boiled milk, to your main meal. It brings both calcium and protein.',
     },
     timing: { afterWakingMin: 390 },
     foodTraits: ['dairy'],
@@ -301,7 +302,7 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
     id: 'paneer',
     title: { hi: 'सब्ज़ियों के साथ पनीर', en: 'Paneer with vegetables' },
     instruction: {
-      hi: 'पनीर को शिमला मिर्च, मटर और टमाटर के साथ भून लें। खाने में प्रोटीन हो तो मांसपेशियों को ताक़त मिलती है।',
+      hi: 'पनीर को शिमला मिर्च, मटर और टमाटर के साथ भून लें। खाने में प्रोटीन हो तो मांसपेशियों को ताकत मिलती है।',
       en: 'Toss crumbled paneer with capsicum, peas and tomato. Protein at a meal supports your muscles as you move more.',
     },
     minLevel: 2,
@@ -328,7 +329,7 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
     id: 'boiledEgg',
     title: { hi: 'नाश्ते में अंडा', en: 'An egg at breakfast' },
     instruction: {
-      hi: 'अंडे को ज़र्दी सख़्त होने तक उबालें और रोज़ के नाश्ते के साथ खाएँ। प्रोटीन से ताक़त देर तक बनी रहती है।',
+      hi: 'अंडे को ज़र्दी सख्त होने तक उबालें और रोज़ के नाश्ते के साथ खाएँ। प्रोटीन से ताकत देर तक बनी रहती है।',
       en: 'Boil an egg until the yolk is firm, and have it with your usual breakfast. The protein keeps you going for longer.',
     },
     timing: { afterWakingMin: 90 },
@@ -379,8 +380,8 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
     id: 'lauki',
     title: { hi: 'लौकी या तोरी की सब्ज़ी', en: 'Lauki or turai sabzi' },
     instruction: {
-      hi: 'सिर्फ़ जीरे के छौंक में सादी सब्ज़ी बनाएँ। पकाने से पहले छोटा टुकड़ा चख लें; कड़वी निकले तो फेंक दें।',
-      en: 'Cook it simply, with cumin. Taste a small piece before cooking, and throw the gourd away if it is bitter.',
+      hi: 'सिर्फ़ जीरे के छौंक में सादी सब्ज़ी बनाएँ। पकाने से पहले छोटा टुकड़ा जीभ से लगाकर देखें; कड़वी निकले तो थूक दें और पूरी फेंक दें।',
+      en: 'Cook it simply, with cumin. Touch a small piece to your tongue first. If it is bitter, spit it out and throw the gourd away.',
     },
     themes: ['rest'],
     symptoms: ['bloating', 'hotFlashes'],
@@ -439,6 +440,7 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
       hi: 'सब्ज़ी या दलिये पर कद्दू के भुने बीज या पिसी अलसी छिड़कें। स्वाद के साथ रेशा और अच्छी चिकनाई मिलती है।',
       en: 'Sprinkle roasted pumpkin seeds or ground flaxseed over your sabzi or daliya. They add crunch, fibre and good fats.',
     },
+    excludedLifeStages: ['pregnant'],
     minLevel: 2,
     themes: ['nourishment', 'strength'],
     symptoms: ['moodSwings', 'cramps'],
@@ -473,7 +475,7 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
     id: 'mildSpice',
     title: { hi: 'मिर्च थोड़ी कम', en: 'Go easy on the chilli' },
     instruction: {
-      hi: 'आख़िरी खाने में मिर्च की जगह धनिया, सौंफ और जीरा डालें। कम तीखा खाकर लेटने में आराम रहता है।',
+      hi: 'आखिरी खाने में मिर्च की जगह धनिया, सौंफ और जीरा डालें। कम तीखा खाकर लेटने में आराम रहता है।',
       en: 'Season your last meal with coriander, fennel and cumin instead of chilli. A milder meal is easier to lie down after.',
     },
     themes: ['rest', 'calm'],
@@ -566,7 +568,7 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
     id: 'carrotSoup',
     title: { hi: 'गाजर-चुकंदर का सूप', en: 'Carrot and beetroot soup' },
     instruction: {
-      hi: 'गाजर, चुकंदर और टमाटर उबालकर पीस लें और काली मिर्च डालें। आख़िरी खाने से पहले गरम-गरम पिएँ।',
+      hi: 'गाजर, चुकंदर और टमाटर उबालकर पीस लें और काली मिर्च डालें। आखिरी खाने से पहले गरम-गरम पिएँ।',
       en: 'Boil carrot, beetroot and tomato, blend them, and add black pepper. Have it hot, before your last meal.',
     },
     seasons: ['winter'],
@@ -591,7 +593,7 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
     id: 'chaas',
     title: { hi: 'एक गिलास छाछ', en: 'A glass of chaas' },
     instruction: {
-      hi: 'ताज़े दही में ख़ूब पानी, भुना जीरा और पुदीना डालकर मथ लें। मुख्य भोजन के साथ कोल्ड ड्रिंक की जगह पिएँ।',
+      hi: 'ताज़े दही में खूब पानी, भुना जीरा और पुदीना डालकर मथ लें। मुख्य भोजन के साथ कोल्ड ड्रिंक की जगह पिएँ।',
       en: 'Whisk fresh curd with plenty of water, roasted cumin and mint. Have it with your main meal in place of a cold drink.',
     },
     timing: { afterWakingMin: 390 },
@@ -653,7 +655,7 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
     id: 'freshHotFood',
     title: { hi: 'आज ताज़ा और गरम खाना', en: 'Fresh and hot today' },
     instruction: {
-      hi: 'बरसात में खाना जल्दी ख़राब होता है। ताज़ा पका खाना खाएँ और खुले में रखे कटे फल या चटनी से बचें।',
+      hi: 'बरसात में खाना जल्दी खराब होता है। ताज़ा पका खाना खाएँ और खुले में रखे कटे फल या चटनी से बचें।',
       en: 'Food spoils quickly in the rains. Eat it freshly cooked, and pass on cut fruit and chutneys that have stood in the open.',
     },
     seasons: ['monsoon'],
@@ -702,7 +704,7 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
     id: 'pomegranate',
     title: { hi: 'अनार या नाशपाती', en: 'A pomegranate or a pear' },
     instruction: {
-      hi: 'इन दिनों दोनों अच्छे मिलते हैं। खाने से ठीक पहले ख़ुद धोकर काटें।',
+      hi: 'इन दिनों दोनों अच्छे मिलते हैं। खाने से ठीक पहले खुद धोकर काटें।',
       en: 'Both are good at this time of year. Wash and cut the fruit yourself, just before you eat it.',
     },
     seasons: ['monsoon', 'autumn'],
@@ -795,10 +797,10 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
     id: 'drySnack',
     title: { hi: 'उठते ही कुछ सूखा खाएँ', en: 'A dry bite on waking' },
     instruction: {
-      hi: 'खाखरा या मुरमुरे सिरहाने रखें और उठने से पहले थोड़ा खा लें। ख़ाली पेट जी ज़्यादा मिचलाता है।',
+      hi: 'खाखरा या मुरमुरे सिरहाने रखें और उठने से पहले थोड़ा खा लें। खाली पेट जी ज़्यादा मिचलाता है।',
       en: 'Keep khakhra or murmura by your bed, and nibble some before you get up. An empty stomach can make nausea worse.',
     },
-    timing: { afterWakingMin: 5 },
+    timing: { afterWakingMin: 0 },
     lifeStages: ['pregnant'],
     symptoms: ['nausea'],
   },
@@ -820,7 +822,7 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
       en: 'Water and a snack beside you',
     },
     instruction: {
-      hi: 'जहाँ आप सबसे ज़्यादा बैठती हैं, वहाँ पानी और एक हाथ से खाने लायक़ कुछ रखें। घर में किसी से कहें कि इन्हें भरते रहें।',
+      hi: 'जहाँ आप सबसे ज़्यादा बैठती हैं, वहाँ पानी और एक हाथ से खाने लायक कुछ रखें। घर में किसी से कहें कि इन्हें भरते रहें।',
       en: 'Keep water and something you can eat with one hand wherever you sit most. Ask someone at home to refill them.',
     },
     lifeStages: ['postpartum'],
@@ -840,7 +842,7 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
   },
   {
     id: 'coolDrink',
-    title: { hi: 'एक गरम प्याली कम', en: 'Swap one hot drink' },
+    title: { hi: 'एक कप चाय या कॉफ़ी कम', en: 'One less tea or coffee' },
     instruction: {
       hi: 'गरम चाय-कॉफ़ी से अचानक गर्मी और पसीना बढ़ सकता है। एक कप की जगह पुदीने वाला ठंडा पानी लें और देखें कैसा लगता है।',
       en: 'Hot tea and coffee can set off hot flushes. Replace one cup with cool water and mint, and see how you feel.',
@@ -849,5 +851,41 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
     themes: ['calm'],
     symptoms: ['hotFlashes', 'poorSleep'],
     doshas: ['pitta'],
+  },
+  {
+    id: 'prescribedTablets',
+    title: {
+      hi: 'डॉक्टर की दी गोलियाँ याद रखें',
+      en: 'Remember your prescribed tablets',
+    },
+    instruction: {
+      hi: 'डॉक्टर ने आयरन या कैल्शियम दिया हो, तो जैसे बताया है वैसे लें। आयरन को चाय और कैल्शियम के साथ न लें, और गोलियाँ बच्चों से दूर रखें।',
+      en: 'If your doctor has given you iron or calcium, take it as advised. Keep iron apart from tea and calcium, and out of the reach of children.',
+    },
+    lifeStages: ['pregnant', 'postpartum'],
+    themes: ['rhythm'],
+    symptoms: ['lowEnergy'],
+  },
+  {
+    id: 'fibreAndWater',
+    title: { hi: 'पेट साफ़ रखने वाला खाना', en: 'Food that keeps you regular' },
+    instruction: {
+      hi: 'इन दिनों कब्ज़ होना आम है। आज दलिया या छिलके वाली दाल और एक फल खाएँ, और हर खाने के साथ एक गिलास पानी पिएँ।',
+      en: 'Constipation is common now. Have daliya or whole dal and a fruit today, with a glass of water at each meal.',
+    },
+    lifeStages: ['pregnant', 'postpartum'],
+    themes: ['nourishment'],
+    symptoms: ['bloating'],
+  },
+  {
+    id: 'fortifiedFood',
+    title: { hi: 'पैकेट पर विटामिन बी12 देखें', en: 'Look for vitamin B12' },
+    instruction: {
+      hi: 'पौधों से मिलने वाले खाने में विटामिन बी12 लगभग नहीं होता। ऐसा आटा या सोया पेय चुनें जिसमें यह मिलाया गया हो, और डॉक्टर से इसकी जाँच के बारे में पूछें।',
+      en: 'Plant foods have almost no vitamin B12. Choose an atta or soya drink that has it added, and ask a doctor about checking your level.',
+    },
+    diets: ['vegan'],
+    themes: ['nourishment', 'strength'],
+    symptoms: ['lowEnergy'],
   },
 ];

@@ -2,7 +2,7 @@ import type {
   PracticeTemplate,
   TaskTiming,
 } from '../../domain/plan/taskTemplate';
-import type { Season, TaskLevel, WeekTheme } from '../../domain/plan/types';
+import type { TaskLevel, WeekTheme } from '../../domain/plan/types';
 import {
   ASANA_IDS,
   PRANAYAMA_IDS,
@@ -38,25 +38,12 @@ const BEDTIME_PRACTICE_IDS: readonly PracticeId[] = [
   'chandraBhedana',
 ];
 
-const EXCEPT_WINTER: readonly Season[] = ['summer', 'monsoon', 'autumn'];
-const EXCEPT_SUMMER: readonly Season[] = ['monsoon', 'autumn', 'winter'];
-
-/** Tradition keeps cooling breaths out of winter and heating ones out of summer. */
-const PRACTICE_SEASONS: Partial<Record<PracticeId, readonly Season[]>> = {
-  sheetali: EXCEPT_WINTER,
-  sheetkari: EXCEPT_WINTER,
-  chandraBhedana: EXCEPT_WINTER,
-  suryaBhedana: EXCEPT_SUMMER,
-  kapalbhati: EXCEPT_SUMMER,
-  bhastrika: EXCEPT_SUMMER,
-};
-
 function toTemplate(
   practiceId: PracticeId,
   wakingTiming: TaskTiming,
   bedTiming: TaskTiming,
 ): PracticeTemplate {
-  const { intensity, goalTags, symptomTags, doshaTags } =
+  const { intensity, goalTags, symptomTags, doshaTags, seasons } =
     LIBRARY_ITEMS[practiceId];
   return {
     id: practiceId,
@@ -65,7 +52,7 @@ function toTemplate(
       ? bedTiming
       : wakingTiming,
     minLevel: INTENSITY_LEVELS[intensity],
-    seasons: PRACTICE_SEASONS[practiceId],
+    seasons,
     themes: goalTags.map(goal => GOAL_THEMES[goal]),
     symptoms: symptomTags,
     doshas: doshaTags,

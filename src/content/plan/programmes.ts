@@ -39,7 +39,7 @@ export const PROGRAMMES: Record<PlanType, readonly PlanWeek[]> = {
       reflectionId: 'brahmacharya',
       title: { hi: 'भरपूर पोषण', en: 'food that sustains' },
       introduction: {
-        hi: 'घर के खाने में छोटे बदलाव, जिनसे ताक़त देर तक टिके। अभ्यास भी एक क़दम आगे बढ़ता है।',
+        hi: 'घर के खाने में छोटे बदलाव, जिनसे ताकत देर तक टिके। अभ्यास भी एक कदम आगे बढ़ता है।',
         en: 'Small changes to home food, so that your energy lasts. Your practice also moves up a step.',
       },
     },
@@ -57,7 +57,7 @@ export const PROGRAMMES: Record<PlanType, readonly PlanWeek[]> = {
       theme: 'strength',
       level: 3,
       reflectionId: 'tapas',
-      title: { hi: 'ताक़त और फुर्ती', en: 'strength and energy' },
+      title: { hi: 'ताकत और फुर्ती', en: 'strength and energy' },
       introduction: {
         hi: 'चार हफ़्ते की नींव पर अब थोड़ी और मेहनत। उतना ही करें जितने में साँस सहज रहे।',
         en: 'With four weeks behind you, you can ask a little more of your body. Go only as far as your breath stays easy.',
@@ -69,7 +69,7 @@ export const PROGRAMMES: Record<PlanType, readonly PlanWeek[]> = {
       reflectionId: 'svadhyaya',
       title: { hi: 'अपनी लय', en: 'making it yours' },
       introduction: {
-        hi: 'देखें कि किन आदतों से आपको सबसे ज़्यादा फ़र्क़ पड़ा, और चुनें कि आगे किन्हें साथ रखना है।',
+        hi: 'देखें कि किन आदतों से आपको सबसे ज़्यादा फ़र्क पड़ा, और चुनें कि आगे किन्हें साथ रखना है।',
         en: 'Notice which habits made the most difference, and choose the ones that you will keep.',
       },
     },
@@ -89,9 +89,9 @@ export const PROGRAMMES: Record<PlanType, readonly PlanWeek[]> = {
       theme: 'strength',
       level: 2,
       reflectionId: 'asteya',
-      title: { hi: 'दमख़म और संतुलन', en: 'stamina and balance' },
+      title: { hi: 'दमखम और संतुलन', en: 'stamina and balance' },
       introduction: {
-        hi: 'इस हफ़्ते अभ्यास एक क़दम आगे बढ़ता है और थाली में ताक़त देने वाली चीज़ें आती हैं।',
+        hi: 'इस हफ़्ते अभ्यास एक कदम आगे बढ़ता है और थाली में ताकत देने वाली चीज़ें आती हैं।',
         en: 'Your practice moves up a step, with food that gives you the strength for it.',
       },
     },
@@ -101,7 +101,7 @@ export const PROGRAMMES: Record<PlanType, readonly PlanWeek[]> = {
       reflectionId: 'aparigraha',
       title: { hi: 'ठहराव और एकाग्रता', en: 'focus and ease' },
       introduction: {
-        hi: 'आख़िरी हफ़्ते में साँसें सबसे धीमी और अभ्यास सबसे गहरा है। जल्दी न करें, ध्यान से करें।',
+        hi: 'आखिरी हफ़्ते में साँसें सबसे धीमी और अभ्यास सबसे गहरा है। जल्दी न करें, ध्यान से करें।',
         en: 'The last week has the slowest breathing and the fullest practice. Give it attention, not speed.',
       },
     },

@@ -4,7 +4,7 @@ import type { HabitTemplate } from '../../domain/plan/taskTemplate';
 export const SLEEP_TASKS: readonly HabitTemplate[] = [
   {
     id: 'phoneAway',
-    title: { hi: 'पहले फ़ोन को सुलाएँ', en: 'Put your phone to bed first' },
+    title: { hi: 'फ़ोन बिस्तर से दूर रखें', en: 'Phone away from the bed' },
     instruction: {
       hi: 'अलार्म लगाकर फ़ोन ऐसी जगह रखें जहाँ बिस्तर से हाथ न पहुँचे। रखने से ठीक पहले इस काम पर निशान लगा दें।',
       en: 'Set your alarm, then leave the phone where you cannot reach it from bed. Tick this off just before you do.',
@@ -21,6 +21,7 @@ export const SLEEP_TASKS: readonly HabitTemplate[] = [
       hi: 'अपने रोज़ के समय से आधे घंटे के अंदर लेटने की कोशिश करें। समय तय हो तो नींद भी उसी समय आने लगती है।',
       en: 'Aim to lie down within half an hour of your usual bedtime. A steady time teaches your body when to feel sleepy.',
     },
+    excludedLifeStages: ['postpartum'],
     timing: { beforeBedMin: 0 },
     themes: ['rhythm'],
     symptoms: ['poorSleep', 'irregularPeriods'],
@@ -33,6 +34,7 @@ export const SLEEP_TASKS: readonly HabitTemplate[] = [
       hi: 'उठकर बैठें, दोनों पैर ज़मीन पर रखें और अंगड़ाई लें। रोज़ एक समय पर उठने से अगली नींद भी आसानी से आती है।',
       en: 'Sit up, put both feet on the floor and stretch your arms. A steady waking time makes the next bedtime easier too.',
     },
+    excludedLifeStages: ['postpartum'],
     timing: { afterWakingMin: 0 },
     isDemanding: true,
     themes: ['rhythm', 'strength'],
@@ -54,7 +56,7 @@ export const SLEEP_TASKS: readonly HabitTemplate[] = [
   },
   {
     id: 'lastTea',
-    title: { hi: 'आज की आख़िरी चाय या कॉफ़ी', en: 'Your last tea or coffee' },
+    title: { hi: 'आज की आखिरी चाय या कॉफ़ी', en: 'Your last tea or coffee' },
     instruction: {
       hi: 'चाय-कॉफ़ी का असर कई घंटे रहता है। इस समय के बाद पानी लें, या ऐसा कुछ जिसमें चायपत्ती, कॉफ़ी या कोला न हो।',
       en: 'Caffeine stays in the body for many hours. After this time, choose water or a drink without tea leaves, coffee or cola.',
@@ -90,9 +92,9 @@ export const SLEEP_TASKS: readonly HabitTemplate[] = [
   },
   {
     id: 'worryList',
-    title: { hi: 'कल के काम काग़ज़ पर', en: 'Put tomorrow on paper' },
+    title: { hi: 'कल के काम कागज़ पर', en: 'Put tomorrow on paper' },
     instruction: {
-      hi: 'मन में जो भी चल रहा है, लिख लें और हर काम का पहला क़दम भी। फिर कॉपी बंद कर दें; अब याद रखना उसका काम है।',
+      hi: 'मन में जो भी चल रहा है, लिख लें और हर काम का पहला कदम भी। फिर कॉपी बंद कर दें; अब याद रखना उसका काम है।',
       en: 'Write down what is on your mind and the first step for each thing. Close the notebook; it will remember for you.',
     },
     timing: { beforeBedMin: 60 },
@@ -152,7 +154,7 @@ export const SLEEP_TASKS: readonly HabitTemplate[] = [
     id: 'readPages',
     title: { hi: 'किताब के कुछ पन्ने', en: 'A few pages of a book' },
     instruction: {
-      hi: 'काग़ज़ की किताब से कुछ हल्का-फुल्का पढ़ें। पहली जम्हाई आते ही रुक जाएँ, चाहे पन्ना अधूरा हो।',
+      hi: 'कागज़ की किताब से कुछ हल्का-फुल्का पढ़ें। पहली जम्हाई आते ही रुक जाएँ, चाहे पन्ना अधूरा हो।',
       en: 'Read something unhurried, on paper. Stop at the first yawn, even in the middle of a page.',
     },
     timing: { beforeBedMin: 25 },
@@ -167,6 +169,7 @@ export const SLEEP_TASKS: readonly HabitTemplate[] = [
       hi: 'घर में या किसी सुरक्षित जगह दस मिनट धीरे-धीरे टहलें। पेट हल्का हो तो नींद चैन की आती है।',
       en: 'Walk slowly for ten minutes, indoors or somewhere safe. A settled stomach makes for a quieter sleep.',
     },
+    excludedConditions: ['recentSurgery', 'kneeInjury'],
     timing: { beforeBedMin: 150 },
     isDemanding: true,
     themes: ['nourishment', 'strength'],
@@ -239,6 +242,7 @@ export const SLEEP_TASKS: readonly HabitTemplate[] = [
       hi: 'बीच में नींद खुले तो समय न देखें। देर तक नींद न आए तो हल्की रोशनी में बैठें और झपकी आने पर लौटें।',
       en: 'If you wake up, do not check the time. If sleep stays away, sit somewhere dim and go back when you feel drowsy.',
     },
+    excludedLifeStages: ['postpartum'],
     timing: { beforeBedMin: 5 },
     themes: ['rest'],
     symptoms: ['poorSleep', 'stress'],
@@ -248,9 +252,10 @@ export const SLEEP_TASKS: readonly HabitTemplate[] = [
     id: 'sipEarlier',
     title: { hi: 'पानी थोड़ा पहले पी लें', en: 'Drink your water earlier' },
     instruction: {
-      hi: 'आख़िरी पूरा गिलास अभी पी लें; बाद में प्यास लगे तो घूँट-घूँट पिएँ। इससे बीच में कम उठना पड़ेगा।',
+      hi: 'आखिरी पूरा गिलास अभी पी लें; बाद में प्यास लगे तो घूँट-घूँट पिएँ। इससे बीच में कम उठना पड़ेगा।',
       en: 'Have your last full glass about now, and sip after that if you are thirsty. You may get up less often.',
     },
+    excludedLifeStages: ['pregnant', 'postpartum'],
     timing: { beforeBedMin: 90 },
     minLevel: 2,
     themes: ['nourishment'],
@@ -258,9 +263,9 @@ export const SLEEP_TASKS: readonly HabitTemplate[] = [
   },
   {
     id: 'noNews',
-    title: { hi: 'न ख़बरें, न रील', en: 'No news or reels' },
+    title: { hi: 'न खबरें, न रील', en: 'No news or reels' },
     instruction: {
-      hi: 'सोने से पहले का एक घंटा ख़बरों, रील और बहस से दूर रखें। किसी अपने से बात करें या यूँ ही बैठें।',
+      hi: 'सोने से पहले का एक घंटा खबरों, रील और बहस से दूर रखें। किसी अपने से बात करें या यूँ ही बैठें।',
       en: 'Keep your last hour free of news, reels and arguments. Talk with someone you like, or just sit.',
     },
     timing: { beforeBedMin: 60 },
@@ -276,6 +281,9 @@ export const SLEEP_TASKS: readonly HabitTemplate[] = [
       hi: 'घर में या किसी सुरक्षित जगह पंद्रह मिनट ऐसी चाल से चलें कि बात भी कर सकें। जागते समय शरीर चलता रहे तो नींद गहरी आती है।',
       en: 'Walk for fifteen minutes, indoors or somewhere safe, at a pace at which you can still talk. Moving while you are awake deepens your sleep.',
     },
+    sleepsDuring: 'night',
+    excludedConditions: ['heartCondition', 'backInjury', 'kneeInjury'],
+    excludedLifeStages: ['postpartum'],
     timing: { beforeBedMin: 300 },
     minLevel: 2,
     isDemanding: true,
@@ -311,7 +319,7 @@ export const SLEEP_TASKS: readonly HabitTemplate[] = [
     id: 'sleepNote',
     title: { hi: 'सोचें, नींद कैसी रही', en: 'Notice how you slept' },
     instruction: {
-      hi: 'फ़ोन उठाने से पहले ख़ुद से पूछें: कितनी ताज़गी लग रही है, और सोने से पहले के घंटे में मैंने क्या किया था?',
+      hi: 'फ़ोन उठाने से पहले खुद से पूछें: कितनी ताज़गी लग रही है, और सोने से पहले के घंटे में मैंने क्या किया था?',
       en: 'Before you pick up the phone, ask yourself how rested you feel and what you did in the hour before bed.',
     },
     timing: { afterWakingMin: 15 },
@@ -337,6 +345,7 @@ export const SLEEP_TASKS: readonly HabitTemplate[] = [
       hi: 'थकान लगे तो अलार्म लगाकर बीस मिनट आराम करें। लंबी या देर की झपकी रात की नींद कम कर देती है।',
       en: 'If you feel tired, set an alarm and rest for twenty minutes. A long or late nap takes sleep away from the night.',
     },
+    excludedLifeStages: ['postpartum'],
     timing: { afterWakingMin: 450 },
     sleepsDuring: 'night',
     themes: ['strength', 'rhythm'],
@@ -362,6 +371,7 @@ export const SLEEP_TASKS: readonly HabitTemplate[] = [
       hi: 'घर में सबको बता दें कि आप कब उठेंगी, और फ़ोन साइलेंट कर दें। पंखे की आवाज़ या इयरप्लग से दिन का शोर कम लगता है।',
       en: 'Tell everyone at home when you will wake, and silence your phone. A fan or earplugs soften daytime noise.',
     },
+    excludedLifeStages: ['postpartum'],
     timing: { beforeBedMin: 30 },
     sleepsDuring: 'day',
     themes: ['rest', 'calm'],
@@ -409,7 +419,7 @@ export const SLEEP_TASKS: readonly HabitTemplate[] = [
     id: 'dryBedding',
     title: { hi: 'सूखी चादर और मच्छरदानी', en: 'Dry sheets and a net' },
     instruction: {
-      hi: 'सीली चादर या तकिये का ग़िलाफ़ बदल दें और मच्छरदानी लगा लें, ताकि नींद बीच में न टूटे।',
+      hi: 'सीली चादर या तकिये का गिलाफ़ बदल दें और मच्छरदानी लगा लें, ताकि नींद बीच में न टूटे।',
       en: 'Change a damp sheet or pillowcase and put up the mosquito net, so that nothing wakes you.',
     },
     timing: { beforeBedMin: 45 },
@@ -444,7 +454,7 @@ export const SLEEP_TASKS: readonly HabitTemplate[] = [
     id: 'sideSleep',
     title: { hi: 'करवट लेकर सोएँ', en: 'Settle on your side' },
     instruction: {
-      hi: 'पेट के नीचे तकिया लगाकर करवट से सोएँ। नींद खुलने पर ख़ुद को सीधा लेटा पाएँ तो बस फिर करवट ले लें।',
+      hi: 'पेट के नीचे तकिया लगाकर करवट से सोएँ। नींद खुलने पर खुद को सीधा लेटा पाएँ तो बस फिर करवट ले लें।',
       en: 'Go to sleep on your side, with a pillow under your belly. If you wake on your back, simply turn over again.',
     },
     timing: { beforeBedMin: 0 },
@@ -465,7 +475,10 @@ export const SLEEP_TASKS: readonly HabitTemplate[] = [
   },
   {
     id: 'bedsideWater',
-    title: { hi: 'गर्मी लगे तो तैयारी रहे', en: 'Be ready for a warm spell' },
+    title: {
+      hi: 'सिरहाने पानी और तौलिया रखें',
+      en: 'Water and a towel by the bed',
+    },
     instruction: {
       hi: 'ठंडा पानी, छोटा तौलिया और एक सूती कुर्ता सिरहाने रखें। पसीने से नींद खुले तो जल्दी दोबारा सो सकेंगी।',
       en: 'Keep cool water, a small towel and a spare cotton top by the bed. If you wake up hot, you can settle again quickly.',
@@ -474,5 +487,28 @@ export const SLEEP_TASKS: readonly HabitTemplate[] = [
     lifeStages: ['perimenopause', 'menopause'],
     themes: ['rest'],
     symptoms: ['hotFlashes', 'poorSleep'],
+  },
+  {
+    id: 'restWhenPossible',
+    title: { hi: 'मौका मिलते ही लेट जाएँ', en: 'Lie down at the first chance' },
+    instruction: {
+      hi: 'घर में शांति होते ही काम छोड़कर लेट जाएँ। बच्चे को उसकी अपनी सख्त, समतल जगह पर पीठ के बल सुलाएँ, और उसे गोद में लेकर सोफ़े या कुर्सी पर न सोएँ।',
+      en: 'When the house goes quiet, leave the chores and lie down. Put the baby on their back on a firm, flat bed of their own, and never doze with them on a sofa or chair.',
+    },
+    lifeStages: ['postpartum'],
+    themes: ['rest', 'rhythm'],
+    symptoms: ['poorSleep', 'lowEnergy'],
+  },
+  {
+    id: 'rollToRise',
+    title: { hi: 'करवट लेकर उठें', en: 'Roll to your side to get up' },
+    instruction: {
+      hi: 'बिस्तर से उठते समय पहले करवट लें, पैर नीचे लटकाएँ और हाथों के सहारे बैठें। इससे पेट और कमर पर ज़ोर नहीं पड़ता।',
+      en: 'Turn onto your side, lower your legs and push up with your arms. This spares your belly and back.',
+    },
+    timing: { afterWakingMin: 0 },
+    lifeStages: ['pregnant', 'postpartum'],
+    themes: ['rhythm', 'strength'],
+    symptoms: ['backPain'],
   },
 ];

@@ -4,7 +4,7 @@ import {
   buildStageChange,
 } from '../../../test/builders/buildCycleHistory';
 import { addDays } from '../dates';
-import { buildCycleOverview } from './cycleOverview';
+import { adjustPatternForAge, buildCycleOverview } from './cycleOverview';
 import type { CycleHistory } from './types';
 
 function getOverview(
@@ -52,6 +52,14 @@ describe('usual length', () => {
       nextPeriod: { expectedDate: '2026-08-29' },
       suspectedMissedLog: null,
     });
+  });
+
+  it('has a range of a week each way after one irregular 60-day cycle', () => {
+    const profile = { cycleLengthDays: null, isIrregular: true };
+
+    expect(
+      getOverviewAfterLengths([60], { profile }).cycle?.usualLength?.spreadDays,
+    ).toBe(7);
   });
 
   it('leaves out a cycle that spans a change of contraception', () => {
@@ -222,6 +230,7 @@ describe('pattern', () => {
     [[28, 30, 27], null],
     [[24, 41, 33], 'irregular'],
     [[58, 62, 60], 'long'],
+    [[44, 62, 75], 'long'],
     [[19, 20, 19], 'short'],
   ])('of lengths %j is %s', (lengths, expected) => {
     expect(getOverviewAfterLengths(lengths).pattern).toBe(expected);
@@ -241,3 +250,15 @@ describe('evidence', () => {
     ).toBe(expected);
   });
 });
+
+it.each([
+  ['long', 15, 'adolescent'],
+  ['irregular', 17, 'adolescent'],
+  ['short', 15, 'short'],
+  ['long', 18, 'long'],
+] as const)(
+  'presents a %s pattern at age %i as %s',
+  (pattern, ageYears, expected) => {
+    expect(adjustPatternForAge(pattern, ageYears)).toBe(expected);
+  },
+);

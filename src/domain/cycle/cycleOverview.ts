@@ -1,4 +1,5 @@
 import { addDays, countDaysBetween, type IsoDate } from '../dates';
+import { ADULT_AGE_YEARS } from '../practice/contraindications';
 import { computeMedian } from '../statistics';
 import { ABSENT_PERIOD_DAYS } from './bleedingNotices';
 import { findStageOn, hasContraceptionBetween } from './lifeStages';
@@ -109,6 +110,16 @@ export function buildCycleOverview(
   };
 }
 
+/** Long and varying cycles are usual in the first years of periods. */
+export function adjustPatternForAge(
+  pattern: CyclePattern,
+  ageYears: number,
+): CyclePattern | 'adolescent' {
+  return pattern !== 'short' && ageYears < ADULT_AGE_YEARS
+    ? 'adolescent'
+    : pattern;
+}
+
 function getEvidence(
   { lifeStageChanges }: CycleHistory,
   cycle: Cycle,
@@ -164,20 +175,18 @@ function findPattern(
   lengths: readonly number[],
 ): CyclePattern | null {
   // Contraception sets its own bleeding pattern.
-  if (usesHormonalContraception) {
+  if (usesHormonalContraception || usualLengthDays === null) {
     return null;
+  }
+  if (usualLengthDays < MIN_USUAL_CYCLE_DAYS) {
+    return 'short';
+  }
+  if (usualLengthDays > MAX_USUAL_CYCLE_DAYS) {
+    return 'long';
   }
   const isIrregular =
     lengths.length >= MIN_CYCLES_FOR_VARIATION
       ? Math.max(...lengths) - Math.min(...lengths) > MAX_USUAL_VARIATION_DAYS
       : profile.isIrregular;
-  if (isIrregular) {
-    return 'irregular';
-  }
-  if (usualLengthDays !== null && usualLengthDays < MIN_USUAL_CYCLE_DAYS) {
-    return 'short';
-  }
-  return usualLengthDays !== null && usualLengthDays > MAX_USUAL_CYCLE_DAYS
-    ? 'long'
-    : null;
+  return isIrregular ? 'irregular' : null;
 }

@@ -1,5 +1,5 @@
 import { countDaysBetween } from '../dates';
-import { clamp, computeMean, computeMedian } from '../statistics';
+import { computeMean, computeMedian } from '../statistics';
 import { isWithinOneCyclingStage } from './lifeStages';
 import type { CycleHistory, ObservedCycle, UsualLength } from './types';
 
@@ -13,6 +13,7 @@ const DOUBLE_LENGTH_TOLERANCE = 0.25;
 
 const MIN_SPREAD_DAYS = 2;
 const IRREGULAR_SPREAD_DAYS = 4;
+const IRREGULAR_SPREAD_FRACTION = 0.11;
 const MAX_SPREAD_DAYS = 7;
 const MIN_CYCLES_FOR_SPREAD = 3;
 
@@ -73,25 +74,25 @@ export function estimateUsualLength(
   { cycleLengthDays, isIrregular }: CycleHistory['profile'],
 ): UsualLength | null {
   const lengths = listCountedLengths(cycles);
+  const median = lengths.length > 0 ? computeMedian(lengths) : cycleLengthDays;
+  if (median === null) {
+    return null;
+  }
   const minSpreadDays =
     isIrregular && lengths.length < MIN_CYCLES_FOR_SPREAD
-      ? IRREGULAR_SPREAD_DAYS
+      ? Math.max(IRREGULAR_SPREAD_DAYS, median * IRREGULAR_SPREAD_FRACTION)
       : MIN_SPREAD_DAYS;
-  if (lengths.length === 0) {
-    return cycleLengthDays === null
-      ? null
-      : { days: cycleLengthDays, spreadDays: minSpreadDays, cycleCount: 0 };
-  }
-  const median = computeMedian(lengths);
-  const deviation = computeMean(
-    lengths.map(length => Math.abs(length - median)),
-  );
+  const deviation =
+    lengths.length > 0
+      ? computeMean(lengths.map(length => Math.abs(length - median)))
+      : 0;
   return {
     days: Math.round(median),
-    spreadDays: clamp(
-      Math.round(SPREAD_PER_DEVIATION * deviation),
-      minSpreadDays,
-      MAX_SPREAD_DAYS,
+    spreadDays: Math.round(
+      Math.min(
+        MAX_SPREAD_DAYS,
+        Math.max(minSpreadDays, SPREAD_PER_DEVIATION * deviation),
+      ),
     ),
     cycleCount: lengths.length,
   };

@@ -1,11 +1,13 @@
 import type { CyclePhase } from '../cycle/types';
 import type { IsoDate } from '../dates';
+import { ADULT_AGE_YEARS } from '../practice/contraindications';
 import type { PractitionerState } from '../practice/types';
 import type { Diet } from '../profile/types';
 import { getScoreLevel } from '../scores/levels';
+import { getSeason, type Season } from '../seasons';
 import { getPlanWeek, type PlanSpan } from './planCalendar';
 import type { Routine } from './routine';
-import type { GentleReason, Season, TaskLevel, WeekTheme } from './types';
+import type { GentleReason, TaskLevel, WeekTheme } from './types';
 
 /** The facts about her that decide a day's tasks. */
 export interface UserConditions {
@@ -36,30 +38,22 @@ export function getGentleReason(
     : null;
 }
 
-function getSeason(date: IsoDate): Season {
-  const month = Number(date.slice(5, 7));
-  if (month === 12 || month <= 2) {
-    return 'winter';
-  }
-  if (month <= 6) {
-    return 'summer';
-  }
-  return month <= 9 ? 'monsoon' : 'autumn';
-}
-
-/** The plan never assigns level 3 in these cases, even where it is not contraindicated. */
+/** The plan assigns less than the library allows, because she did not choose the task. */
 function getMaxLevel({
   practitioner,
   gentleReason,
 }: UserConditions): TaskLevel {
-  if (gentleReason) {
+  const { lifeStage, conditions, isMenstruating, cycleStatus, ageYears } =
+    practitioner;
+  if (gentleReason || conditions.includes('recentSurgery')) {
     return 1;
   }
-  const { lifeStage, isMenstruating, ageYears } = practitioner;
   const isLimited =
     lifeStage === 'pregnant' ||
     lifeStage === 'postpartum' ||
     isMenstruating ||
+    cycleStatus === 'late' ||
+    ageYears < ADULT_AGE_YEARS ||
     ageYears >= MIN_OLDER_AGE_YEARS;
   return isLimited ? 2 : 3;
 }

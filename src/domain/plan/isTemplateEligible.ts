@@ -62,6 +62,11 @@ export function isTemplateEligible(
     (template.minLevel ?? 1) <= day.level &&
     !(template.isDemanding && day.gentleReason) &&
     isAllowed(template.lifeStages, day.practitioner.lifeStage) &&
+    !template.excludedLifeStages?.includes(day.practitioner.lifeStage) &&
+    !template.excludedConditions?.some(condition =>
+      day.practitioner.conditions.includes(condition),
+    ) &&
+    isAllowed(template.diets, day.diet) &&
     isAllowed(template.phases, day.phase) &&
     isAllowed(template.seasons, day.season) &&
     (category !== 'nutrition' || fitsDiet(template, day)) &&

@@ -1,5 +1,7 @@
+import { LIBRARY_ITEMS } from '../../content/library';
 import { TASK_CATALOGUE } from '../../content/plan';
 import { addDays, countDaysBetween, listDates, type IsoDate } from '../dates';
+import { needsChair } from '../practice/contraindications';
 import { computeSum } from '../statistics';
 import {
   getDayConditions,
@@ -45,8 +47,9 @@ function countUnusedDays(
 }
 
 /**
- * A weighted rotation: priority is the unused days times the weight, so a
- * fitting task returns sooner, every task gets a turn and yesterday's comes last.
+ * A weighted rotation: priority is the squared unused days times the weight, so
+ * a fitting task returns sooner without crowding out the rest, and yesterday's
+ * comes last.
  */
 function selectTask(
   category: TaskCategory,
@@ -62,27 +65,31 @@ function selectTask(
       const weight =
         1 + computeSum(candidateMatches.map(match => match.weight));
       const priority =
-        (unusedDays.get(candidate.id) ?? TASK_HISTORY_DAYS) * weight;
+        (unusedDays.get(candidate.id) ?? TASK_HISTORY_DAYS) ** 2 * weight;
       return { template: candidate, matches: candidateMatches, priority };
     })
     .reduce((best, next) => (next.priority > best.priority ? next : best));
   const gentleReason = EXERCISE_CATEGORIES.includes(category)
     ? day.gentleReason
     : null;
+  const isOnChair =
+    'practiceId' in template &&
+    needsChair(LIBRARY_ITEMS[template.practiceId], day.practitioner);
   return {
     date,
     category,
     templateId: template.id,
     level: day.level,
     time: template.timing ? resolveTiming(template.timing, day.routine) : null,
-    reason: gentleReason ?? matches[0]?.reason ?? null,
+    reason: isOnChair ? 'chair' : (gentleReason ?? matches[0]?.reason ?? null),
     doneAt: null,
   };
 }
 
 /**
- * Returns one task per category. `history` is ordered by date; a task in it
- * that is done on `date` is returned unchanged.
+ * Returns one task per category, and no new exercise while she needs medical
+ * care. `history` is ordered by date; a task in it that is done on `date` is
+ * returned unchanged.
  */
 export function selectTasks(
   plan: PlanSpan,
@@ -92,11 +99,15 @@ export function selectTasks(
 ): Task[] {
   const day = getDayConditions(plan, date, user);
   const doneTasks = listDoneTasks(history).filter(task => task.date === date);
-  return TASK_CATEGORIES.map(
-    category =>
+  return TASK_CATEGORIES.flatMap(category => {
+    const isWithheld =
+      user.practitioner.needsMedicalCare &&
+      EXERCISE_CATEGORIES.includes(category);
+    return (
       doneTasks.find(task => task.category === category) ??
-      selectTask(category, date, day, history),
-  );
+      (isWithheld ? [] : selectTask(category, date, day, history))
+    );
+  });
 }
 
 /** Returns the tasks that a later `date` would have, given ordinary days until then. */

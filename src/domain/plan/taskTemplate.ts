@@ -1,8 +1,15 @@
 import type { CyclePhase } from '../cycle/types';
 import type { Localized } from '../language';
 import type { PracticeId } from '../practice/types';
-import type { Dosha, LifeStage, Symptom } from '../profile/types';
-import type { Season, TaskLevel, WeekTheme } from './types';
+import type {
+  Diet,
+  Dosha,
+  HealthCondition,
+  LifeStage,
+  Symptom,
+} from '../profile/types';
+import type { Season } from '../seasons';
+import type { TaskLevel, WeekTheme } from './types';
 
 /** What some diet excludes. `root` includes onion, garlic and ginger. */
 export type FoodTrait =
@@ -18,9 +25,12 @@ interface TemplateRules {
   minLevel?: TaskLevel;
   /** Withholds the task on a gentle day. */
   isDemanding?: boolean;
+  excludedLifeStages?: readonly LifeStage[];
+  excludedConditions?: readonly HealthCondition[];
 
   // Restrictions: when present, the task is only for these cases.
   lifeStages?: readonly LifeStage[];
+  diets?: readonly Diet[];
   phases?: readonly CyclePhase[];
   seasons?: readonly Season[];
   sleepsDuring?: 'night' | 'day';

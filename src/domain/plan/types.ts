@@ -1,6 +1,7 @@
 import type { CyclePhase } from '../cycle/types';
 import type { ClockTime, IsoDate, Timestamp } from '../dates';
 import type { Dosha, LifeStage, Symptom } from '../profile/types';
+import type { Season } from '../seasons';
 
 export const PLAN_TYPES = ['reversal42', 'enhancement21'] as const;
 export type PlanType = (typeof PLAN_TYPES)[number];
@@ -38,13 +39,18 @@ export type TaskLevel = 1 | 2 | 3;
 export type WeekTheme =
   'rhythm' | 'rest' | 'nourishment' | 'calm' | 'strength' | 'reflection';
 
-export type Season = 'winter' | 'summer' | 'monsoon' | 'autumn';
-
 export type GentleReason = 'safetyNotice' | 'lowRecovery';
 
 /** The fact about her that counted most when a task was selected. */
 export type TaskReason =
-  GentleReason | LifeStage | CyclePhase | Symptom | Season | Dosha | 'theme';
+  | GentleReason
+  | LifeStage
+  | CyclePhase
+  | Symptom
+  | Season
+  | Dosha
+  | 'theme'
+  | 'chair';
 
 export interface TaskKey {
   date: IsoDate;

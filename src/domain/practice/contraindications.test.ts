@@ -2,6 +2,7 @@ import { buildPractitionerState } from '../../../test/builders/buildPractitioner
 import { LIBRARY_ITEMS } from '../../content/library';
 import { HEALTH_CONDITIONS, LIFE_STAGES } from '../profile/types';
 import {
+  isExerciseRuledOut,
   isPracticeSafe,
   listActiveContraindications,
 } from './contraindications';
@@ -34,7 +35,8 @@ describe('isPracticeSafe', () => {
     ['an 18-year-old', { ageYears: 18 }, []],
     ['hormonal contraception', { conditions: ['hormonalContraception'] }, []],
     ['a 17-year-old', { ageYears: 17 }, ['nadiShodhana']],
-    ['a period day', { isMenstruating: true }, FORCEFUL],
+    ['a period day', { isMenstruating: true }, [...FORCEFUL, 'setuBandhasana']],
+    ['a late period', { cycleStatus: 'late' }, FORCEFUL],
     [
       'pregnancy',
       { lifeStage: 'pregnant' },
@@ -43,12 +45,12 @@ describe('isPracticeSafe', () => {
     [
       'postpartum',
       { lifeStage: 'postpartum' },
-      [...FORCEFUL, ...DEEP_BENDS, 'pavanamuktasana'],
+      [...FORCEFUL, ...DEEP_BENDS, 'pavanamuktasana', 'baddhaKonasana'],
     ],
     [
       'high blood pressure',
       { conditions: ['highBloodPressure'] },
-      [...FORCEFUL, 'nadiShodhana', 'suryaBhedana'],
+      [...FORCEFUL, 'setuBandhasana', 'nadiShodhana', 'suryaBhedana'],
     ],
     [
       'epilepsy',
@@ -63,7 +65,14 @@ describe('isPracticeSafe', () => {
     [
       'recent surgery',
       { conditions: ['recentSurgery'] },
-      [...FORCEFUL, ...LYING, ...DEEP_BENDS, 'virabhadrasana', 'nadiShodhana'],
+      [
+        ...FORCEFUL,
+        ...LYING,
+        ...DEEP_BENDS,
+        'baddhaKonasana',
+        'virabhadrasana',
+        'nadiShodhana',
+      ],
     ],
     [
       'a back injury',
@@ -92,7 +101,12 @@ describe('isPracticeSafe', () => {
     [
       'a safety notice',
       { hasSafetyNotice: true },
-      [...FORCEFUL, ...VIGOROUS_ASANAS, 'nadiShodhana'],
+      [...FORCEFUL, ...VIGOROUS_ASANAS, 'nadiShodhana', 'suryaBhedana'],
+    ],
+    [
+      'a need for medical care',
+      { needsMedicalCare: true },
+      [...ASANA_IDS, ...PRANAYAMA_IDS],
     ],
   ])(
     'excludes exactly the unsuitable practices for %s',
@@ -143,4 +157,13 @@ describe('listActiveContraindications', () => {
       listActiveContraindications(LIBRARY_ITEMS.kapalbhati, state),
     ).toEqual(['pregnant', 'epilepsy']);
   });
+});
+
+it.each([
+  ['bleedingInPregnancy', true],
+  ['bloodPressureMaternalHigh', true],
+  ['bloodPressureHigh', false],
+  ['absentPeriod', false],
+] as const)('the %s notice rules out exercise: %s', (kind, expected) => {
+  expect(isExerciseRuledOut(kind)).toBe(expected);
 });

@@ -1,11 +1,18 @@
-import type { LibraryItem, PracticeDemand, PractitionerState } from './types';
+import { isUrgentNotice, type SafetyNoticeKind } from '../safety/types';
+import {
+  isPhysicalPractice,
+  type LibraryItem,
+  type PracticeDemand,
+  type PractitionerState,
+} from './types';
 
-const ADULT_AGE_YEARS = 18;
+export const ADULT_AGE_YEARS = 18;
 
 const CONTRAINDICATIONS = [
   'pregnant',
   'postpartum',
   'menstruation',
+  'latePeriod',
   'highBloodPressure',
   'heartCondition',
   'epilepsy',
@@ -14,10 +21,11 @@ const CONTRAINDICATIONS = [
   'kneeInjury',
   'under18',
   'safetyNotice',
+  'medicalCare',
 ] as const;
 export type Contraindication = (typeof CONTRAINDICATIONS)[number];
 
-type PracticeLoad = Pick<LibraryItem, 'demands' | 'intensity'>;
+type PracticeLoad = Pick<LibraryItem, 'kind' | 'demands' | 'intensity'>;
 
 const DEMAND_CONTRAINDICATIONS: Record<
   PracticeDemand,
@@ -27,6 +35,7 @@ const DEMAND_CONTRAINDICATIONS: Record<
     'pregnant',
     'postpartum',
     'menstruation',
+    'latePeriod',
     'highBloodPressure',
     'heartCondition',
     'epilepsy',
@@ -37,6 +46,7 @@ const DEMAND_CONTRAINDICATIONS: Record<
     'highBloodPressure',
     'heartCondition',
     'epilepsy',
+    'safetyNotice',
   ],
   breathRetention: [
     'pregnant',
@@ -51,6 +61,10 @@ const DEMAND_CONTRAINDICATIONS: Record<
   backbend: ['pregnant', 'recentSurgery', 'backInjury'],
   deepBend: ['pregnant', 'postpartum', 'recentSurgery', 'backInjury'],
   abdominalPressure: ['pregnant', 'postpartum', 'recentSurgery', 'backInjury'],
+  inversion: ['menstruation', 'highBloodPressure'],
+  // A chair makes it safe with a knee injury; see `needsChair`.
+  crossLegged: [],
+  groinStretch: ['postpartum', 'recentSurgery'],
   kneeLoad: ['kneeInjury'],
 };
 
@@ -59,6 +73,23 @@ const VIGOROUS_CONTRAINDICATIONS: readonly Contraindication[] = [
   'recentSurgery',
   'safetyNotice',
 ];
+
+/** High blood pressure around a birth is not urgent below 160/110, but rules out exercise too. */
+export function isExerciseRuledOut(kind: SafetyNoticeKind): boolean {
+  return isUrgentNotice(kind) || kind === 'bloodPressureMaternalHigh';
+}
+
+/** True when a doctor should agree before she starts any physical practice. */
+export function needsDoctorApproval({
+  lifeStage,
+  conditions,
+}: PractitionerState): boolean {
+  return (
+    lifeStage === 'pregnant' ||
+    lifeStage === 'postpartum' ||
+    conditions.some(condition => condition !== 'hormonalContraception')
+  );
+}
 
 function hasContraindication(
   state: PractitionerState,
@@ -70,23 +101,28 @@ function hasContraindication(
       return state.lifeStage === contraindication;
     case 'menstruation':
       return state.isMenstruating;
+    case 'latePeriod':
+      return state.cycleStatus === 'late';
     case 'under18':
       return state.ageYears < ADULT_AGE_YEARS;
     case 'safetyNotice':
       return state.hasSafetyNotice;
+    case 'medicalCare':
+      return state.needsMedicalCare;
     default:
       return state.conditions.includes(contraindication);
   }
 }
 
 /** Returns everything that excludes `practice`, for any user. */
-export function listContraindications({
-  demands,
-  intensity,
-}: PracticeLoad): Contraindication[] {
+export function listContraindications(
+  practice: PracticeLoad,
+): Contraindication[] {
+  const { demands, intensity } = practice;
   const exclusions = [
     ...demands.flatMap(demand => DEMAND_CONTRAINDICATIONS[demand]),
     ...(intensity === 'vigorous' ? VIGOROUS_CONTRAINDICATIONS : []),
+    ...(isPhysicalPractice(practice) ? ['medicalCare'] : []),
   ];
   return CONTRAINDICATIONS.filter(contraindication =>
     exclusions.includes(contraindication),
@@ -108,4 +144,15 @@ export function isPracticeSafe(
   state: PractitionerState,
 ): boolean {
   return listActiveContraindications(practice, state).length === 0;
+}
+
+/** True when she should sit on a chair for a practice that is pictured on the floor. */
+export function needsChair(
+  { kind, demands }: PracticeLoad,
+  { conditions }: PractitionerState,
+): boolean {
+  return (
+    conditions.includes('kneeInjury') &&
+    (kind === 'pranayama' || demands.includes('crossLegged'))
+  );
 }

@@ -9,6 +9,7 @@ import { HEALTH_CONDITIONS, SYMPTOMS } from '../profile/types';
 import { isPracticeSafe } from './contraindications';
 import {
   filterBySymptoms,
+  findAlternativePractice,
   sortSafeFirst,
   suggestPractice,
 } from './recommendations';
@@ -81,7 +82,7 @@ describe('suggestPractice', () => {
             goal,
             state,
             addDays(TODAY, dayOffset),
-          );
+          )!;
 
           expect(isPracticeSafe(item, state)).toBe(true);
           expect(item.goalTags).toContain(goal);
@@ -89,6 +90,12 @@ describe('suggestPractice', () => {
         },
       ),
     );
+  });
+
+  it('returns null while she needs medical care', () => {
+    const state = buildPractitionerState({ needsMedicalCare: true });
+
+    expect(suggestPractice(ITEMS, 'rest', state, TODAY)).toBeNull();
   });
 
   it('changes from one day to the next', () => {
@@ -105,13 +112,36 @@ describe('suggestPractice', () => {
     );
   });
 
+  it('suggests no cooling breath in winter', () => {
+    const ids = listDates(TODAY, addDays(TODAY, 20)).map(
+      date =>
+        suggestPractice(ITEMS, 'cooling', buildPractitionerState(), date)?.id,
+    );
+
+    expect(ids).not.toContain('sheetali');
+  });
+
   it('prefers practices tagged with her dosha', () => {
     const state = buildPractitionerState({ dosha: 'kapha' });
 
     for (const date of listDates(TODAY, addDays(TODAY, 20))) {
-      expect(suggestPractice(ITEMS, 'calm', state, date).doshaTags).toContain(
+      expect(suggestPractice(ITEMS, 'calm', state, date)?.doshaTags).toContain(
         'kapha',
       );
     }
   });
+});
+
+describe('findAlternativePractice', () => {
+  it.each([
+    [vajrasana, 'kneeInjury', 'sukhasana'],
+    [kapalbhati, 'highBloodPressure', 'dirgha'],
+  ] as const)(
+    'replaces $id with a gentle practice of its kind',
+    (item, condition, expectedId) => {
+      const state = buildPractitionerState({ conditions: [condition] });
+
+      expect(findAlternativePractice(ITEMS, item, state)?.id).toBe(expectedId);
+    },
+  );
 });

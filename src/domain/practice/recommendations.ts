@@ -1,5 +1,6 @@
 import { DAY_MS, type IsoDate } from '../dates';
 import type { Symptom } from '../profile/types';
+import { getSeason } from '../seasons';
 import { isPracticeSafe } from './contraindications';
 import {
   isPhysicalPractice,
@@ -40,14 +41,15 @@ export function filterBySymptoms(
 
 /**
  * Returns a safe asana or pranayama for `goal`, rotating by `date`. It is never
- * vigorous, because a suggestion usually follows a score that is off.
+ * vigorous, because a suggestion usually follows a score that is off. Returns
+ * null while no exercise is safe.
  */
 export function suggestPractice(
   items: readonly LibraryItem[],
   goal: PracticeGoal,
   state: PractitionerState,
   date: IsoDate,
-): LibraryItem {
+): LibraryItem | null {
   const candidates = items.filter(
     item =>
       isPhysicalPractice(item) &&
@@ -55,14 +57,40 @@ export function suggestPractice(
       item.goalTags.includes(goal) &&
       isPracticeSafe(item, state),
   );
-  const doshaCandidates = candidates.filter(item =>
-    item.doshaTags.includes(state.dosha),
+  const season = getSeason(date);
+  const rotation = preferItems(
+    preferItems(candidates, item => item.seasons?.includes(season) ?? true),
+    item => item.doshaTags.includes(state.dosha),
   );
-  // A single match for her dosha would repeat every day.
-  const rotation = doshaCandidates.length > 1 ? doshaCandidates : candidates;
-  const suggestion = rotation[(Date.parse(date) / DAY_MS) % rotation.length];
-  if (!suggestion) {
-    throw new Error(`No safe item has goal "${goal}"`);
-  }
-  return suggestion;
+  return rotation[(Date.parse(date) / DAY_MS) % rotation.length] ?? null;
+}
+
+/** Returns `items` unfiltered when a single match would repeat every day. */
+function preferItems(
+  items: LibraryItem[],
+  isPreferred: (item: LibraryItem) => boolean,
+): LibraryItem[] {
+  const preferredItems = items.filter(isPreferred);
+  return preferredItems.length > 1 ? preferredItems : items;
+}
+
+/** Returns the safe, gentle item of the same kind that shares most goals with `excludedItem`. */
+export function findAlternativePractice(
+  items: readonly LibraryItem[],
+  excludedItem: LibraryItem,
+  state: PractitionerState,
+): LibraryItem | null {
+  const countSharedGoals = (item: LibraryItem): number =>
+    item.goalTags.filter(goal => excludedItem.goalTags.includes(goal)).length;
+  const [alternative = null] = items
+    .filter(
+      item =>
+        item.kind === excludedItem.kind &&
+        item.intensity === 'gentle' &&
+        isPracticeSafe(item, state),
+    )
+    .sort(
+      (first, second) => countSharedGoals(second) - countSharedGoals(first),
+    );
+  return alternative;
 }

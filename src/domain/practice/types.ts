@@ -1,3 +1,4 @@
+import type { CycleStatus } from '../cycle/summarizeCycle';
 import type { Localized } from '../language';
 import type {
   Dosha,
@@ -5,6 +6,7 @@ import type {
   LifeStage,
   Symptom,
 } from '../profile/types';
+import type { Season } from '../seasons';
 
 export const ASANA_IDS = [
   'sukhasana',
@@ -95,6 +97,9 @@ export type PracticeDemand =
   | 'backbend'
   | 'deepBend'
   | 'abdominalPressure'
+  | 'inversion'
+  | 'groinStretch'
+  | 'crossLegged'
   | 'kneeLoad';
 
 export type Nostril = 'left' | 'right';
@@ -134,6 +139,8 @@ export interface LibraryItem {
   doshaTags: readonly Dosha[];
   /** The main goal comes first. */
   goalTags: readonly [PracticeGoal, ...PracticeGoal[]];
+  /** When present, the app assigns or suggests it only in these seasons. */
+  seasons?: readonly Season[];
   breathPattern?: BreathPattern;
   steps: readonly PracticeStep[];
   /** The first is short enough for a list row. */
@@ -142,7 +149,9 @@ export interface LibraryItem {
 }
 
 /** False for a yama or niyama, which is a reflection. */
-export function isPhysicalPractice({ kind }: LibraryItem): boolean {
+export function isPhysicalPractice({
+  kind,
+}: Pick<LibraryItem, 'kind'>): boolean {
   return kind === 'asana' || kind === 'pranayama';
 }
 
@@ -162,5 +171,9 @@ export interface PractitionerState {
   /** From the profile and from recent cycle logs. */
   symptoms: readonly Symptom[];
   isMenstruating: boolean;
+  /** Null without a current cycle. While it is `late`, she may be pregnant. */
+  cycleStatus: CycleStatus | null;
   hasSafetyNotice: boolean;
+  /** True while a safety notice rules out all exercise. */
+  needsMedicalCare: boolean;
 }

@@ -50,7 +50,7 @@ export const cycle = {
     },
   },
   outlook: {
-    nextPeriod: 'Next period likely',
+    nextPeriod: 'Period likely to start',
     lastPeriod: 'Last period started',
     notLogged: 'No period logged for {{days}} days',
     started: 'Period began {{date}}',
@@ -97,6 +97,11 @@ export const cycle = {
       title: 'Your cycles run long',
       message:
         'The dates here follow your own length. Cycles that are often over 38 days are worth mentioning to a doctor.',
+    },
+    adolescent: {
+      title: 'Your cycle is still settling',
+      message:
+        'In the first years of periods, cycles of 21 to 45 days that keep changing are common. If yours are often longer, tell an adult you trust and see a doctor.',
     },
     short: {
       title: 'Your cycles run short',
@@ -187,8 +192,10 @@ export const cycle = {
       warningTitle: 'Get care straight away for',
       warnings: {
         first: 'Any bleeding, spotting or leaking fluid',
-        second: 'Severe headache, blurred vision or severe belly pain',
-        third: 'Fever, or the baby moving less than usual',
+        second:
+          'Severe headache or belly pain, blurred vision or sudden swelling',
+        third: 'Fever, a fit, or the baby moving less than usual',
+        fourth: 'Chest pain, breathlessness or a swollen, painful leg',
       },
       change:
         'After the birth, or if the pregnancy ends, update your life stage whenever you are ready.',
@@ -201,9 +208,10 @@ export const cycle = {
       warningTitle: 'Get care straight away for',
       warnings: {
         first: 'Soaking a pad in an hour, or large clots',
-        second:
-          'Fever, bad-smelling discharge, severe headache or breathlessness',
-        third: 'Sadness that does not lift, or thoughts of harm',
+        second: 'Fever, bad-smelling discharge or stitches that ooze',
+        third:
+          'Severe headache, chest pain, breathlessness or a swollen, painful leg',
+        fourth: 'Sadness that does not lift, or thoughts of harm',
       },
       change:
         'Have your periods returned? Update your life stage to see phases and dates again.',
@@ -218,6 +226,7 @@ export const cycle = {
         first: 'Any bleeding or spotting, even once',
         second: 'A lump or other change in a breast',
         third: 'Bloating or low belly pain that lasts for weeks',
+        fourth: 'Hot flushes, dryness or low mood that disturb your days',
       },
       change:
         'Had a period in the last 12 months? Then “Nearing menopause” may fit you better.',

@@ -43,6 +43,9 @@ export const library = {
     excludedTitle: 'Please skip this one for now',
     excludedMessage:
       'It is not advised with {{reasons}}. You can still read it. This one suits you better:',
+    chair: 'To spare your knee, sit on a chair instead of on the floor.',
+    medicalCareMessage:
+      'Follow the safety notice on Home first, and leave all exercise until a doctor agrees. You can still read this.',
     stopAdvice:
       'Stop if anything hurts or you feel dizzy. In pregnancy, after surgery or with an illness, ask your doctor first.',
   },
@@ -50,6 +53,7 @@ export const library = {
     pregnant: 'pregnancy',
     postpartum: 'recent childbirth',
     menstruation: 'a period',
+    latePeriod: 'a late period',
     highBloodPressure: 'high blood pressure',
     heartCondition: 'a heart condition',
     epilepsy: 'epilepsy',
@@ -57,7 +61,8 @@ export const library = {
     backInjury: 'a back injury',
     kneeInjury: 'a knee injury',
     under18: 'an age under 18',
-    safetyNotice: 'a health notice on your Home screen',
+    medicalCare: 'a need to see a doctor',
+    safetyNotice: 'the safety notice on Home',
   },
   player: {
     title: 'Voice guide in Hindi',

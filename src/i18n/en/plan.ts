@@ -30,11 +30,12 @@ export const plan = {
     pranayama: 'Pranayama',
     nutrition: 'Nutrition',
     breathing: 'Breathing',
-    sleep: 'Sleep',
+    sleep: 'Sleep habit',
   },
   reasons: {
     safetyNotice: 'Kept gentle',
     lowRecovery: 'Kept gentle',
+    chair: 'On a chair, for your knee',
     theme: 'This week’s focus',
     menstruating: 'For your life stage',
     pregnant: 'For pregnancy',
@@ -42,7 +43,7 @@ export const plan = {
     perimenopause: 'For midlife',
     menopause: 'For menopause',
     menstruation: 'For your period',
-    follicular: 'For after your period',
+    follicular: 'For this part of your cycle',
     ovulation: 'For mid-cycle',
     luteal: 'For before your period',
     poorSleep: 'For better sleep',
@@ -57,6 +58,7 @@ export const plan = {
     nausea: 'For nausea',
     hotFlashes: 'For hot flushes',
     winter: 'For winter',
+    spring: 'For spring',
     summer: 'For summer',
     monsoon: 'For the monsoon',
     autumn: 'For autumn',
@@ -76,11 +78,17 @@ export const plan = {
     openDetails: 'See details',
     locked: 'That day has ended, so its tasks are locked.',
   },
+  daySleeperNote:
+    'Tasks change at midnight, while you are awake. The times are only suggestions, so do and tick them whenever your shift allows.',
+  askDoctor:
+    'Ask your doctor before you start these practices, and stop if anything hurts.',
+  exercisePaused:
+    'Yoga and breathing are paused because of your safety notice. Follow that notice first; everything here can wait.',
   gentle: {
     lowRecovery:
       'Your recovery is lower than usual, so today’s tasks are gentler. Resting counts as progress too.',
     safetyNotice:
-      'Today’s tasks are gentler because of the safety notice on Home. Follow that notice first, and skip any practice if you feel unwell.',
+      'Today’s tasks are gentler because of your safety notice. Follow that notice first, and skip any practice if you feel unwell.',
   },
   allDone: {
     title: 'All done for today',
@@ -124,14 +132,16 @@ export const plan = {
       'These weeks did not leave room for the plan, and that is all right. One small task a day is enough to begin again.',
     changesTitle: 'What changed',
     changesNote:
-      'Your first 7 days with the band against the plan’s last week, allowing for your cycle. Many things besides the plan can move these.',
+      'Your first 7 days with the band against the plan’s last week. Many things besides the plan can move these.',
+    alertNote:
+      'You had an alert in the last week. Days like those can hide what the plan did for you, so do not judge it by these figures.',
     noChanges:
       'Wear a band through your next plan to also see how your sleep and resting pulse change.',
     vitals: {
       sleepMin: 'Time asleep',
       sleepEfficiency: 'Asleep while in bed',
       rhr: 'Resting pulse',
-      hrv: 'Heartbeat variation',
+      hrv: 'Heartbeat flexibility',
     },
     changes: {
       sleepMin: 'From {{before}} to {{after}}',

@@ -14,7 +14,8 @@ export const library: Translation<typeof source> = {
   showAll: 'सभी अभ्यास दिखाएँ',
   noSymptoms: {
     title: 'कोई लक्षण दर्ज नहीं है',
-    message: '“चक्र” में लिखें कि आपको कैसा लग रहा है। फिर आपके काम के अभ्यास यहाँ दिखेंगे।',
+    message:
+      '“चक्र” में दर्ज करें कि आपको कैसा लग रहा है। फिर आपके काम के अभ्यास यहाँ दिखेंगे।',
   },
   noMatches: {
     title: 'यहाँ आपके लक्षणों के लिए कुछ नहीं है',
@@ -23,8 +24,8 @@ export const library: Translation<typeof source> = {
   },
   practice: {
     steps: 'कैसे करें',
-    stepLabel: 'चरण {{number}}। {{text}}',
-    stepHint: 'इस चरण से आवाज़ सुनाता है',
+    stepLabel: 'स्टेप {{number}}। {{text}}',
+    stepHint: 'इस स्टेप से आवाज़ सुनाता है',
     benefits: 'क्यों करें',
     cautions: 'ध्यान रखें',
     tradition: 'आयुर्वेद की परंपरा में इनके लिए अच्छा',
@@ -32,13 +33,17 @@ export const library: Translation<typeof source> = {
     excludedTitle: 'यह अभ्यास अभी न करें',
     excludedMessage:
       'वजह: {{reasons}}। आप इसे पढ़ सकती हैं, पर करने के लिए यह बेहतर रहेगा:',
+    chair: 'घुटने पर ज़ोर न पड़े, इसलिए ज़मीन की जगह कुर्सी पर बैठकर करें।',
+    medicalCareMessage:
+      'पहले होम पर दिख रही सेहत की चेतावनी की बात मानें, और डॉक्टर के हाँ कहने तक कोई अभ्यास न करें। आप इसे पढ़ सकती हैं।',
     stopAdvice:
       'दर्द हो या चक्कर आए, तो रुक जाएँ। गर्भावस्था में, ऑपरेशन के बाद या कोई बीमारी हो, तो पहले डॉक्टर से पूछ लें।',
   },
   contraindications: {
     pregnant: 'गर्भावस्था',
-    postpartum: 'हाल का प्रसव',
+    postpartum: 'हाल की डिलीवरी',
     menstruation: 'पीरियड के दिन',
+    latePeriod: 'पीरियड में देरी',
     highBloodPressure: 'हाई ब्लड प्रेशर',
     heartCondition: 'दिल की बीमारी',
     epilepsy: 'मिर्गी',
@@ -46,24 +51,25 @@ export const library: Translation<typeof source> = {
     backInjury: 'कमर की चोट',
     kneeInjury: 'घुटने की चोट',
     under18: '18 से कम उम्र',
+    medicalCare: 'डॉक्टर को दिखाने की ज़रूरत',
     safetyNotice: 'होम पर दिख रही सेहत की चेतावनी',
   },
   player: {
     title: 'सुनकर करें',
     play: 'आवाज़ चलाएँ',
     pause: 'आवाज़ रोकें',
-    step: 'चरण {{number}} / {{total}}',
+    step: 'स्टेप {{number}} / {{total}}',
     finished: 'बहुत बढ़िया',
-    failed: 'आवाज़ नहीं चल पाई। लिखे हुए चरण देखकर करें, या बटन दबाकर फिर कोशिश करें।',
+    failed: 'आवाज़ नहीं चल पाई। लिखे हुए स्टेप देखकर करें, या बटन दबाकर फिर कोशिश करें।',
   },
   breathing: {
     title: 'साँस की लय',
     inhaleCount: '{{count}} तक लें',
     holdCount: '{{count}} तक रोकें',
     exhaleCount: '{{count}} तक छोड़ें',
-    roundCount_one: '{{count}} चक्र',
-    roundCount_other: '{{count}} चक्र',
-    round: 'चक्र {{number}} / {{total}}',
+    roundCount_one: '{{count}} राउंड',
+    roundCount_other: '{{count}} राउंड',
+    round: 'राउंड {{number}} / {{total}}',
     phases: { inhale: 'साँस लें', hold: 'रोकें', exhale: 'साँस छोड़ें' },
     nostrils: { left: 'बाईं नासिका से', right: 'दाईं नासिका से' },
     ready: 'आराम से बैठें',

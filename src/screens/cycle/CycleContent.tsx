@@ -3,7 +3,10 @@ import IconWaveSine from '@tabler/icons-react-native/IconWaveSine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StateCard } from '../../components/StateCard';
-import type { CycleOverview } from '../../domain/cycle/cycleOverview';
+import {
+  adjustPatternForAge,
+  type CycleOverview,
+} from '../../domain/cycle/cycleOverview';
 import type { IsoDate } from '../../domain/dates';
 import type { Profile } from '../../domain/profile/types';
 import { useToday } from '../../hooks/useToday';
@@ -31,8 +34,9 @@ export function CycleContent({
 }: CycleContentProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const { cycle, nextPeriod, delayPrompt, suspectedMissedLog, pattern } =
-    overview;
+  const { cycle, nextPeriod, delayPrompt, suspectedMissedLog } = overview;
+  const pattern =
+    overview.pattern && adjustPatternForAge(overview.pattern, profile.ageYears);
   const topic = overview.status ?? 'between';
   const isPhase = topic !== 'between' && topic !== 'late';
   return (

@@ -56,6 +56,16 @@ describe('logging', () => {
     ).toBeOnTheScreen();
   });
 
+  it('returns to the log when she closes the delete confirmation', async () => {
+    await openCycleTab('cycle-period');
+    await pressControl('Log today');
+    await pressControl('Delete this log');
+
+    await pressControl('Close');
+
+    expect(await screen.findByText('Edit this day')).toBeOnTheScreen();
+  });
+
   it('asks for a flow instead of saving an empty log', async () => {
     await openCycleTab('cycle-no-band');
 
@@ -119,7 +129,7 @@ describe('states', () => {
     expect(
       await screen.findAllByText('No period logged for 150 days'),
     ).not.toHaveLength(0);
-    expect(screen.queryByText('Next period likely')).toBeNull();
+    expect(screen.queryByText('Period likely to start')).toBeNull();
   });
 
   it('stops asking about a missed log once she answers no', async () => {

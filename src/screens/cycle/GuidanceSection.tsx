@@ -19,6 +19,7 @@ import {
 } from '../../content/cycle/guidance';
 import type { Dosha } from '../../domain/profile/types';
 import { useLanguage } from '../../hooks/useLanguage';
+import { usePractitionerStateQuery } from '../../store/slices/practiceSlice';
 import { colors, tones, type Tone } from '../../theme';
 
 interface GuidanceSectionProps {
@@ -34,6 +35,7 @@ export function GuidanceSection({
 }: GuidanceSectionProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { data: practitioner } = usePractitionerStateQuery();
   const { meaning, tradition, food, movement, rest, doshaTips, practiceGoal } =
     CYCLE_GUIDANCE[topic];
   return (
@@ -48,12 +50,14 @@ export function GuidanceSection({
           title={t('cycle.guidance.food')}
           text={food[language]}
         />
-        <Tip
-          icon={IconWalk}
-          tone={tones.primary}
-          title={t('cycle.guidance.movement')}
-          text={movement[language]}
-        />
+        {!practitioner?.needsMedicalCare && (
+          <Tip
+            icon={IconWalk}
+            tone={tones.primary}
+            title={t('cycle.guidance.movement')}
+            text={movement[language]}
+          />
+        )}
         <Tip
           icon={IconZzz}
           tone={tones.luteal}

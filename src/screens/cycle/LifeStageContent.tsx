@@ -21,7 +21,7 @@ import { GuidanceSection } from './GuidanceSection';
 import { HistorySection } from './HistorySection';
 import { STAGE_ICONS, type StageWithoutCycles } from './stagesWithoutCycles';
 
-const WARNING_KEYS = ['first', 'second', 'third'] as const;
+const WARNING_KEYS = ['first', 'second', 'third', 'fourth'] as const;
 
 interface LifeStageContentProps {
   overview: CycleOverview;

@@ -56,7 +56,7 @@ export function PhaseCard({ state }: { state: CycleState }): ReactNode {
           cycleDay={today.cycleDay}
           nextPeriod={nextPeriod}
           markerColor={tone.text}
-          size={width < 360 ? 104 : 128}
+          size={width < 390 ? 108 : 128}
         />
         <Column
           gap={6}
@@ -83,9 +83,7 @@ export function PhaseCard({ state }: { state: CycleState }): ReactNode {
                 size={16}
                 color={colors.secondary}
               />
-              <AppText variant="caption">
-                {describeBasis(cycle.startDate)}
-              </AppText>
+              <AppText variant="caption">{basis}</AppText>
             </Row>
           )}
         </Column>

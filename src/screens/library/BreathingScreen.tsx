@@ -24,11 +24,6 @@ import { formatBreathPattern } from './formatBreathPattern';
 import { useBreathSession, type BreathSession } from './useBreathSession';
 
 const BACKGROUND = [colors.primary, colors.night];
-const START_LABELS = {
-  ready: 'start',
-  paused: 'resume',
-  finished: 'restart',
-} as const;
 
 export function BreathingScreen({
   navigation,
@@ -63,7 +58,7 @@ export function BreathingScreen({
     <Screen
       gradient={BACKGROUND}
       header={header}
-      footer={<SessionControls session={session} />}
+      footer={<SessionControls session={session} onDone={navigation.goBack} />}
     >
       <LightStatusBar />
       <Column gap={16} align="center" justify="center" style={styles.stage}>
@@ -146,8 +141,26 @@ function SessionPrompt({
   );
 }
 
-function SessionControls({ session }: { session: BreathSession }): ReactNode {
+function SessionControls({
+  session,
+  onDone,
+}: {
+  session: BreathSession;
+  onDone: () => void;
+}): ReactNode {
   const { t } = useTranslation();
+  if (session.status === 'finished') {
+    return (
+      <>
+        <Button variant="gold" label={t('common.done')} onPress={onDone} />
+        <Button
+          variant="secondary"
+          label={t('library.breathing.restart')}
+          onPress={session.start}
+        />
+      </>
+    );
+  }
   return (
     <>
       <AppText variant="caption" align="center" color={colors.onGreen}>
@@ -164,7 +177,11 @@ function SessionControls({ session }: { session: BreathSession }): ReactNode {
         <Button
           variant="gold"
           icon={IconPlayerPlay}
-          label={t(`library.breathing.${START_LABELS[session.status]}`)}
+          label={t(
+            session.status === 'ready'
+              ? 'library.breathing.start'
+              : 'library.breathing.resume',
+          )}
           onPress={session.start}
         />
       )}

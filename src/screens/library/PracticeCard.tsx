@@ -38,7 +38,7 @@ export function PracticeCard({
   const defaultTag = isPhysicalPractice(item)
     ? t(`library.intensities.${item.intensity}`)
     : t(`library.kinds.${item.kind}`);
-  const tag = symptom ? t(`common.symptoms.${symptom}`) : defaultTag;
+  const tag = symptom ? t(`plan.reasons.${symptom}`) : defaultTag;
 
   return (
     <Card

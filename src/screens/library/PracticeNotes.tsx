@@ -18,8 +18,9 @@ import { DOSHAS } from '../../domain/profile/types';
 import { useLanguage } from '../../hooks/useLanguage';
 import { tones, type Tone } from '../../theme';
 
-/** Memoised, because the screen renders on every progress report of the voice guide. */
-export const PracticeNotes = memo(function PracticeNotes({
+// Both are memoised, because the screen renders on every progress report of the voice guide.
+
+export const PracticeBenefits = memo(function PracticeBenefits({
   item,
 }: {
   item: LibraryItem;
@@ -49,6 +50,18 @@ export const PracticeNotes = memo(function PracticeNotes({
           </Row>
         </Column>
       </Card>
+    </>
+  );
+});
+
+export const PracticeCautions = memo(function PracticeCautions({
+  item,
+}: {
+  item: LibraryItem;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
       <SectionHeader title={t('library.practice.cautions')} />
       <Card>
         <BulletList

@@ -17,10 +17,18 @@ import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
+import { SectionHeader } from '../../components/SectionHeader';
 import { Column, Row } from '../../components/Stack';
 import { LIBRARY_ITEMS } from '../../content/library';
-import { listActiveContraindications } from '../../domain/practice/contraindications';
-import type { BreathPattern, LibraryItem } from '../../domain/practice/types';
+import {
+  isPracticeSafe,
+  needsDoctorApproval,
+} from '../../domain/practice/contraindications';
+import {
+  isPhysicalPractice,
+  type BreathPattern,
+  type LibraryItem,
+} from '../../domain/practice/types';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
@@ -29,7 +37,7 @@ import { usePractitionerStateQuery } from '../../store/slices/practiceSlice';
 import { colors, radii, sizes } from '../../theme';
 import { formatBreathPattern } from './formatBreathPattern';
 import { PlayerBar } from './PlayerBar';
-import { PracticeNotes } from './PracticeNotes';
+import { PracticeBenefits, PracticeCautions } from './PracticeNotes';
 import { PracticeWarning } from './PracticeWarning';
 import { StepRow } from './StepRow';
 import { useCurrentStepScroll } from './useCurrentStepScroll';
@@ -54,12 +62,16 @@ function PracticeView({ item }: { item: LibraryItem }): ReactNode {
   const imageSize = Math.min(useWindowDimensions().width, MAX_IMAGE_SIZE);
   const guide = useVoiceGuide(item.id);
   const { scrollProps, contentRef, currentStepRef } = useCurrentStepScroll(
-    guide.currentStepIndex,
+    guide.status === 'playing' ? guide.currentStepIndex : null,
   );
   const { data: state } = usePractitionerStateQuery();
-  const activeContraindications = state
-    ? listActiveContraindications(item, state)
-    : [];
+  const isExcluded = state !== undefined && !isPracticeSafe(item, state);
+  // The cautions adapt the steps to pregnancy and illness, so she must read them first.
+  const areCautionsFirst =
+    state !== undefined &&
+    needsDoctorApproval(state) &&
+    isPhysicalPractice(item) &&
+    !isExcluded;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -74,12 +86,13 @@ function PracticeView({ item }: { item: LibraryItem }): ReactNode {
           />
           <Column style={[styles.sheet, { paddingHorizontal: gutter }]}>
             <PracticeTitle item={item} />
-            <PracticeWarning
-              item={item}
-              activeContraindications={activeContraindications}
-            />
-            {item.breathPattern && activeContraindications.length === 0 && (
+            <PracticeWarning item={item} state={state} />
+            {areCautionsFirst && <PracticeCautions item={item} />}
+            {item.breathPattern && !isExcluded && (
               <BreathGuideLink item={item} pattern={item.breathPattern} />
+            )}
+            {areCautionsFirst && (
+              <SectionHeader title={t('library.practice.steps')} />
             )}
             <Column
               role="radiogroup"
@@ -105,7 +118,8 @@ function PracticeView({ item }: { item: LibraryItem }): ReactNode {
                 </View>
               ))}
             </Column>
-            <PracticeNotes item={item} />
+            <PracticeBenefits item={item} />
+            {!areCautionsFirst && <PracticeCautions item={item} />}
           </Column>
         </View>
       </ScrollView>

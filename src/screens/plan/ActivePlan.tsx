@@ -1,3 +1,5 @@
+import IconMoonStars from '@tabler/icons-react-native/IconMoonStars';
+import IconStethoscope from '@tabler/icons-react-native/IconStethoscope';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
@@ -6,7 +8,9 @@ import { PracticeRow } from '../../components/PracticeRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { listDayProgress } from '../../domain/plan/dayProgress';
 import { getDayNumber, getPlanWeek } from '../../domain/plan/planCalendar';
+import { isDaySleeper } from '../../domain/plan/routine';
 import { PLAN_LENGTH_DAYS } from '../../domain/plan/types';
+import { needsDoctorApproval } from '../../domain/practice/contraindications';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { PlanDay } from '../../services/plan/openPlanDay';
 import { DayStrip } from './DayStrip';
@@ -47,6 +51,12 @@ export function ActivePlan({ planDay }: { planDay: PlanDay }): ReactNode {
         date={selectedDate}
         onShowToday={() => setSelectedDate(plan.currentDate)}
       />
+      {isDaySleeper(planDay.user.routine) && (
+        <InfoNote icon={IconMoonStars} text={t('plan.daySleeperNote')} />
+      )}
+      {needsDoctorApproval(planDay.user.practitioner) && (
+        <InfoNote icon={IconStethoscope} text={t('plan.askDoctor')} />
+      )}
       <SectionHeader
         title={t('plan.aboutWeek', { week: selectedWeek.weekNumber })}
       />

@@ -12,7 +12,7 @@ import { PLAN_LENGTH_DAYS } from '../../domain/plan/types';
 import { useFormats } from '../../hooks/useFormats';
 import type { PlanDay } from '../../services/plan/openPlanDay';
 import { usePlanSummaryQuery } from '../../store/slices/planSlice';
-import { colors, radii } from '../../theme';
+import { colors, radii, tones } from '../../theme';
 import { HabitsCard } from './HabitsCard';
 import { NextPlanOffer } from './NextPlanOffer';
 import { PlanHero } from './PlanHero';
@@ -77,6 +77,9 @@ export function CompletedPlan({
       {hasVitalChanges && (
         <>
           <SectionHeader title={t('plan.summary.changesTitle')} />
+          {summary.hasRecentAlert && (
+            <InfoNote tone={tones.warning} text={t('plan.summary.alertNote')} />
+          )}
           <VitalChangesCard changes={summary.vitalChanges} />
         </>
       )}

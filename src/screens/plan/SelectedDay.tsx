@@ -8,7 +8,6 @@ import { InfoNote } from '../../components/InfoNote';
 import { SectionHeader } from '../../components/SectionHeader';
 import { StateCard } from '../../components/StateCard';
 import type { IsoDate } from '../../domain/dates';
-import { listTasksOfDate } from '../../domain/plan/dayProgress';
 import { previewTasks } from '../../domain/plan/selectTasks';
 import { listDoneTasks } from '../../domain/plan/summarizeTasks';
 import type { Task } from '../../domain/plan/types';
@@ -51,7 +50,7 @@ function DayHeader({
 function PastDay({ planDay, date, onShowToday }: SelectedDayProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormats();
-  const tasks = listTasksOfDate(planDay.earlierTasks, date);
+  const tasks = planDay.earlierTasks.filter(task => task.date === date);
   return (
     <>
       <DayHeader title={formatDate(date, 'weekdayDayMonth')} tasks={tasks} />
@@ -65,7 +64,7 @@ function PastDay({ planDay, date, onShowToday }: SelectedDayProps): ReactNode {
           action={{ label: t('plan.missed.action'), onPress: onShowToday }}
         />
       )}
-      <TaskList tasks={tasks} isLocked />
+      <TaskList tasks={tasks} routine={planDay.user.routine} isLocked />
     </>
   );
 }
@@ -87,7 +86,7 @@ function FutureDay({
         icon={IconEye}
         text={t('plan.futureNote', { date: formatDate(date) })}
       />
-      <TaskList tasks={preview} isLocked />
+      <TaskList tasks={preview} routine={user.routine} isLocked />
     </>
   );
 }

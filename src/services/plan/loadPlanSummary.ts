@@ -1,3 +1,4 @@
+import { listAlertsActiveSince } from '../../database/alertRepository';
 import { listBandChangeDates } from '../../database/bandRepository';
 import { listDailyVitals } from '../../database/dailyVitalsRepository';
 import { findFirstBaselineSpan } from '../../database/firstBaselineRepository';
@@ -8,7 +9,7 @@ import {
   REQUIRED_BASELINE_DAYS,
 } from '../../domain/baseline/baselineWindow';
 import type { ObservedDay } from '../../domain/baseline/types';
-import { addDays, type IsoDate } from '../../domain/dates';
+import { addDays, toIsoDate, type IsoDate } from '../../domain/dates';
 import { getLastPlanDate, type PlanSpan } from '../../domain/plan/planCalendar';
 import {
   summarizeTasks,
@@ -24,6 +25,8 @@ import { loadObservedDays } from '../insights/loadObservedDays';
 export interface PlanSummary extends TaskSummary {
   /** Empty without enough band data. */
   vitalChanges: VitalChange[];
+  /** True when an alert overlaps the last week, which then is not a usual one. */
+  hasRecentAlert: boolean;
 }
 
 async function loadQualifyingDays(
@@ -69,6 +72,17 @@ async function loadVitalChanges(
   );
 }
 
+async function hasAlertInLastWeek(
+  sql: SqlExecutor,
+  lastDate: IsoDate,
+): Promise<boolean> {
+  const alerts = await listAlertsActiveSince(
+    sql,
+    addDays(lastDate, 1 - REQUIRED_BASELINE_DAYS),
+  );
+  return alerts.some(alert => toIsoDate(alert.raisedAt) <= lastDate);
+}
+
 export function loadPlanSummary(
   { database }: ServiceContext,
   plan: PlanSpan,
@@ -77,5 +91,6 @@ export function loadPlanSummary(
   return database.read(async sql => ({
     ...summarizeTasks(await listTasks(sql, plan.startDate, lastDate)),
     vitalChanges: await loadVitalChanges(sql, lastDate),
+    hasRecentAlert: await hasAlertInLastWeek(sql, lastDate),
   }));
 }

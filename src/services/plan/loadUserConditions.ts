@@ -1,5 +1,6 @@
 import { listDailyVitals } from '../../database/dailyVitalsRepository';
 import type { SqlExecutor } from '../../database/types';
+import { CYCLE_PHASES } from '../../domain/cycle/types';
 import { addDays } from '../../domain/dates';
 import {
   getGentleReason,
@@ -11,7 +12,6 @@ import {
 } from '../../domain/plan/planSuggestion';
 import type { Profile } from '../../domain/profile/types';
 import type { DailySnapshot } from '../../domain/scores/types';
-import { loadPhaseDays } from '../cycle/loadPhaseDays';
 import { loadPractitionerState } from '../practice/loadPractitionerState';
 
 export async function loadUserConditions(
@@ -20,12 +20,12 @@ export async function loadUserConditions(
   { date, scores }: DailySnapshot,
 ): Promise<UserConditions> {
   const practitioner = await loadPractitionerState(sql, date);
-  const [phaseDay] = await loadPhaseDays(sql, date, date);
   return {
     practitioner,
     routine: { wakeTime, sleepTime },
     diet,
-    phase: phaseDay?.phase ?? null,
+    phase:
+      CYCLE_PHASES.find(phase => phase === practitioner.cycleStatus) ?? null,
     gentleReason: getGentleReason(practitioner, scores.recovery.score),
   };
 }

@@ -1,6 +1,7 @@
 import { getProfile } from '../../database/profileRepository';
 import type { SqlExecutor } from '../../database/types';
 import type { IsoDate } from '../../domain/dates';
+import { isExerciseRuledOut } from '../../domain/practice/contraindications';
 import type { PractitionerState } from '../../domain/practice/types';
 import { loadCycleSummary } from '../cycle/loadCycleSummary';
 import { loadSafetyNotices } from '../safety/loadSafetyNotices';
@@ -21,6 +22,10 @@ export async function loadPractitionerState(
       ...new Set([...cycleSummary.recentSymptoms, ...profile.symptoms]),
     ],
     isMenstruating: cycleSummary.isMenstruating,
+    cycleStatus: cycleSummary.status,
     hasSafetyNotice: safetyNotices.length > 0,
+    needsMedicalCare: safetyNotices.some(({ kind }) =>
+      isExerciseRuledOut(kind),
+    ),
   };
 }

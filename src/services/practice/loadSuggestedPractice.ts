@@ -9,7 +9,10 @@ export async function loadSuggestedPractice(
   sql: SqlExecutor,
   goal: PracticeGoal,
   today: IsoDate,
-): Promise<PracticeId> {
+): Promise<PracticeId | null> {
   const state = await loadPractitionerState(sql, today);
-  return suggestPractice(Object.values(LIBRARY_ITEMS), goal, state, today).id;
+  return (
+    suggestPractice(Object.values(LIBRARY_ITEMS), goal, state, today)?.id ??
+    null
+  );
 }

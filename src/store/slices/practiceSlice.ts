@@ -21,7 +21,7 @@ export const { usePractitionerStateQuery, useSuggestedPracticeQuery } =
         ),
         providesTags: PRACTITIONER_TOPICS,
       }),
-      suggestedPractice: build.query<PracticeId, PracticeGoal>({
+      suggestedPractice: build.query<PracticeId | null, PracticeGoal>({
         queryFn: callService((context, goal) =>
           context.database.read(sql =>
             loadSuggestedPractice(sql, goal, getToday(context)),

@@ -95,7 +95,7 @@ export function LogSheet({ request, onClose }: LogSheetProps): ReactNode {
     return (
       <Sheet
         title={t('cycle.log.deleteTitle')}
-        onClose={onClose}
+        onClose={() => setIsConfirmingDelete(false)}
         footer={
           <>
             <SaveError error={removal.error} />
