@@ -106,6 +106,7 @@ function createPairedBand(
       lastMisdatedAt: null,
     },
     info,
+    readAt,
   );
 }
 

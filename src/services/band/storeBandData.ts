@@ -62,12 +62,17 @@ export async function storeHistory(
   { readAt, now }: { readAt: Timestamp; now: Timestamp },
 ): Promise<void> {
   const imported = await importBatch(sql, band, batch, now);
+  // A phone clock that is ahead would skip what the band records until then.
+  const position = Math.min(
+    readAt,
+    imported.band.lastReadingAt ?? band.pairedAt,
+  );
   await savePairedBand(sql, {
     ...imported.band,
     battery: battery ?? band.battery,
     lastSyncAt: now,
     syncPositions: imported.hasMisdatedRows
       ? band.syncPositions
-      : advanceSyncPositions(band, incompleteSeries, readAt),
+      : advanceSyncPositions(band, incompleteSeries, position),
   });
 }

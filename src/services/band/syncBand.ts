@@ -21,7 +21,7 @@ async function transferHistory(
     getBandRuntime(context).connection ??
     (await connectWithRetries(context, pairedBand.id, signal));
   updateBandState(context, { connection });
-  const band = applyBandInfo(pairedBand, connection);
+  const band = applyBandInfo(pairedBand, connection, clock.getTime());
   if (band.importFrom !== pairedBand.importFrom) {
     // The band's clock is right from now on, so only this row remembers the fault.
     await database.write(sql => savePairedBand(sql, band));
