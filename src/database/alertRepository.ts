@@ -65,12 +65,12 @@ export async function findAlert(
 }
 
 /** Counts at most `limit` alerts, so the cost does not grow with history. */
-export async function countUndismissedAlerts(
+export async function countUnseenAlerts(
   sql: SqlExecutor,
   limit: number,
 ): Promise<number> {
   const [row] = await sql.execute<{ count: number }>(
-    'SELECT count(*) AS count FROM (SELECT 1 FROM alerts WHERE is_dismissed = 0 LIMIT ?)',
+    'SELECT count(*) AS count FROM (SELECT 1 FROM alerts WHERE is_seen = 0 LIMIT ?)',
     [limit],
   );
   return row?.count ?? 0;
@@ -109,9 +109,17 @@ export async function markAlertDismissed(
   id: number,
 ): Promise<void> {
   await sql.execute(
-    'UPDATE alerts SET is_dismissed = 1, is_notification_pending = 0 WHERE id = ?',
+    'UPDATE alerts SET is_seen = 1, is_dismissed = 1, is_notification_pending = 0 WHERE id = ?',
     [id],
   );
+}
+
+/** Returns false when every alert was seen already. */
+export async function markAllAlertsSeen(sql: SqlExecutor): Promise<boolean> {
+  const rows = await sql.execute(
+    'UPDATE alerts SET is_seen = 1 WHERE is_seen = 0 RETURNING id',
+  );
+  return rows.length > 0;
 }
 
 /** Returns the alerts that await a notification, and clears that flag on them. */

@@ -48,10 +48,12 @@ export const insightsMigration: Migration = [
     last_date TEXT NOT NULL,
     finding TEXT NOT NULL,
     is_follow_up INTEGER NOT NULL,
+    is_seen INTEGER NOT NULL DEFAULT 0,
     is_dismissed INTEGER NOT NULL DEFAULT 0,
     is_notification_pending INTEGER NOT NULL DEFAULT 1
   )`,
   'CREATE INDEX alerts_by_status ON alerts (is_dismissed, raised_at DESC, id DESC)',
   'CREATE INDEX alerts_by_last_date ON alerts (last_date)',
+  'CREATE INDEX alerts_unseen ON alerts (id) WHERE is_seen = 0',
   'CREATE INDEX alerts_to_notify ON alerts (id) WHERE is_notification_pending = 1',
 ];

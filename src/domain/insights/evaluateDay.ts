@@ -29,11 +29,18 @@ export function evaluateDay(
 ): DayResult {
   const history = selectHistory(days, day);
   const openEpisodes = expireEpisodes(previousEpisodes, day.date);
+  const { episodes, alerts } = detectDailyAlerts(day, history, openEpisodes);
+  // On the day of an alert, the scores leave out the same days as the alert does.
+  const excludedEpisodes = {
+    vitals: openEpisodes.vitals ?? episodes.vitals,
+    sleep: openEpisodes.sleep ?? episodes.sleep,
+  };
   return {
     date: day.date,
-    ...detectDailyAlerts(day, history, openEpisodes),
+    episodes,
+    alerts,
     computeScores: manualReadings =>
-      scoreDay(day, history, openEpisodes, manualReadings),
+      scoreDay(day, history, excludedEpisodes, manualReadings),
   };
 }
 

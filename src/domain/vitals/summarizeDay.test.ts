@@ -103,6 +103,17 @@ describe('summarizeDay', () => {
     },
   );
 
+  it('gives no night values to a band that came off before she slept', () => {
+    const readings = [
+      ...buildReadings('hr', '03-14 23:00', Array(18).fill(75)),
+      ...buildReadings('skinTemp', '03-14 23:00', [32.8, 32.9], 30),
+    ];
+
+    const day = summarizeBatch({ readings });
+
+    expect([day?.skinTemp, day?.rhr]).toEqual([undefined, undefined]);
+  });
+
   it('derives resting heart rate as the lowest 30-minute mean', () => {
     const values = [70, 70, 56, 58, 60, 62, 58, 54, 70, 70];
     const readings = buildReadings('hr', '03-15 02:00', values);

@@ -25,6 +25,9 @@ const RESTING_WINDOW_MS = 30 * MINUTE_MS;
 /** A window with less data than this could be one stray reading. */
 const MIN_RESTING_COVERAGE_MIN = 15;
 
+/** Without a session, less wear than this may all be from before she fell asleep. */
+const MIN_NIGHT_WEAR_MIN = 3 * 60;
+
 type SleepSchedule = Pick<Profile, 'sleepTime' | 'wakeTime'>;
 
 export function computeSleepEfficiency(
@@ -48,11 +51,12 @@ function computeWearMinutes(
   heartRates: readonly StoredReading[],
   dayEnd: Timestamp,
 ): number {
-  const wearMs = heartRates.reduce((sum, reading, index) => {
-    const nextTime = heartRates[index + 1]?.measuredAt ?? dayEnd;
-    const gapMs = nextTime - reading.measuredAt;
-    return sum + Math.min(gapMs, reading.coverageMin * MINUTE_MS);
-  }, 0);
+  let wearMs = 0;
+  let nextIndex = 0;
+  for (const { measuredAt, coverageMin } of heartRates) {
+    const nextTime = heartRates[++nextIndex]?.measuredAt ?? dayEnd;
+    wearMs += Math.min(nextTime - measuredAt, coverageMin * MINUTE_MS);
+  }
   return Math.round(wearMs / MINUTE_MS);
 }
 
@@ -141,10 +145,16 @@ export function summarizeDay(
   const daySessions = listDaySessions(date, sessions);
   const night = getNight(date, sessions, schedule);
 
+  const nightHeartRates = sliceReadings(series.hr, night);
+  const isBrieflyWorn =
+    daySessions.length === 0 &&
+    nightHeartRates.length > 0 &&
+    computeWearMinutes(nightHeartRates, night.end) < MIN_NIGHT_WEAR_MIN;
+  const listNightReadings = (metric: BandMetric): StoredReading[] =>
+    isBrieflyWorn ? [] : sliceReadings(series[metric], night);
+
   function computeNightMedian(metric: BandMetric): number | undefined {
-    const values = sliceReadings(series[metric], night).map(
-      reading => reading.value,
-    );
+    const values = listNightReadings(metric).map(reading => reading.value);
     return values.length > 0 ? computeMedian(values) : undefined;
   }
 
@@ -155,7 +165,7 @@ export function summarizeDay(
     steps: steps.length > 0 ? computeSum(steps) : undefined,
     rhr:
       sliceReadings(series.rhr, day).at(-1)?.value ??
-      findLowestWindowMean(sliceReadings(series.hr, night), night.end),
+      findLowestWindowMean(listNightReadings('hr'), night.end),
     sleepingHr: computeNightMedian('hr'),
     hrv: computeNightMedian('hrv'),
     spo2: computeNightMedian('spo2'),

@@ -1,8 +1,9 @@
 import {
-  countUndismissedAlerts,
+  countUnseenAlerts,
   findAlert,
   listAlerts,
   markAlertDismissed,
+  markAllAlertsSeen,
 } from '../../database/alertRepository';
 import type { AlertRecord } from '../../domain/alerts/types';
 import type { ServiceContext } from '../context';
@@ -29,7 +30,17 @@ export function loadAlert(
 export function countUnreadAlerts({
   database,
 }: ServiceContext): Promise<number> {
-  return database.read(sql => countUndismissedAlerts(sql, MAX_UNREAD_COUNT));
+  return database.read(sql => countUnseenAlerts(sql, MAX_UNREAD_COUNT));
+}
+
+/** Clears the unread count, so that the next alert stands out. */
+export async function markAlertsSeen({
+  database,
+  events,
+}: ServiceContext): Promise<void> {
+  if (await database.write(markAllAlertsSeen)) {
+    events.emit('change', ['alerts']);
+  }
 }
 
 /** Moves the alert to Earlier and takes its notification out of the tray. */

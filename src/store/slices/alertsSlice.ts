@@ -5,6 +5,7 @@ import {
   dismissAlert,
   loadAlert,
   loadAlertPage,
+  markAlertsSeen,
 } from '../../services/alerts/alertList';
 import {
   answerNotificationPrompt,
@@ -16,6 +17,7 @@ export const {
   useAlertPagesInfiniteQuery,
   useAlertQuery,
   useUnreadAlertCountQuery,
+  useMarkAlertsSeenMutation,
   useDismissAlertMutation,
   useIsNotificationPromptDueQuery,
   useAnswerNotificationPromptMutation,
@@ -39,6 +41,9 @@ export const {
     unreadAlertCount: build.query<number, void>({
       queryFn: callService(countUnreadAlerts),
       providesTags: ['alerts'],
+    }),
+    markAlertsSeen: build.mutation<void, void>({
+      queryFn: callService(markAlertsSeen),
     }),
     dismissAlert: build.mutation<void, number>({
       queryFn: callService(dismissAlert),
