@@ -13,7 +13,8 @@ interface FaultCase {
 
 /**
  * Runs `operate` once per SQL statement that it issues, failing that statement
- * and then retrying. Returns the state after each retry and after a clean run.
+ * and then retrying. Returns the state after each retry and after a clean run,
+ * and for each failure the tables before it, after it and after its retry.
  */
 export async function runWithEachFailure({
   prepare,
@@ -21,10 +22,12 @@ export async function runWithEachFailure({
   readState = context => dumpDatabase(context.database),
 }: FaultCase) {
   const retriedStates = [];
+  const failures = [];
   for (let statementIndex = 0; ; statementIndex += 1) {
     const databaseFile = createFaultyFile(await createTestDatabaseFile());
     const context = await createTestContext({ databaseFile });
     await prepare(context);
+    const initialTables = await dumpDatabase(context.database);
 
     databaseFile.failAfter(statementIndex);
     await operate(context).catch(error => {
@@ -34,9 +37,12 @@ export async function runWithEachFailure({
     });
     databaseFile.failAfter(Infinity);
     if (!databaseFile.hasFailed) {
-      return { retriedStates, cleanState: await readState(context) };
+      return { failures, retriedStates, cleanState: await readState(context) };
     }
+    const failedTables = await dumpDatabase(context.database);
     await operate(context);
+    const retriedTables = await dumpDatabase(context.database);
+    failures.push({ initialTables, failedTables, retriedTables });
     retriedStates.push(await readState(context));
   }
 }
