@@ -5,7 +5,7 @@ import type {
   StoredReading,
 } from '../domain/readings/types';
 import { VALUE_SCALE } from '../domain/readings/validateBatch';
-import { insertRows } from './insertRows';
+import { insertFlatRows, insertRows } from './insertRows';
 import type { SqlExecutor } from './types';
 
 /** A reading's id is `measuredAt * IDS_PER_INSTANT` plus its metric's code. */
@@ -49,14 +49,19 @@ export function upsertReadings(
   sql: SqlExecutor,
   readings: readonly StoredReading[],
 ): Promise<void> {
-  return insertRows(
-    sql,
-    'INSERT OR REPLACE INTO readings (id, scaled_value, coverage_min)',
-    readings.map(({ metric, measuredAt, value, coverageMin }): ReadingRow => [
+  // One flat list spares a back-fill an array for each of its readings.
+  const values: number[] = [];
+  for (const { metric, measuredAt, value, coverageMin } of readings) {
+    values.push(
       measuredAt * IDS_PER_INSTANT + METRICS_BY_CODE.indexOf(metric),
       Math.round(value * VALUE_SCALE),
       coverageMin,
-    ]),
+    );
+  }
+  return insertFlatRows(
+    sql,
+    'INSERT OR REPLACE INTO readings (id, scaled_value, coverage_min)',
+    { values, columnCount: 3 },
   );
 }
 

@@ -1,5 +1,9 @@
 export function computeSum(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
+  let sum = 0;
+  for (const value of values) {
+    sum += value;
+  }
+  return sum;
 }
 
 /** `values` must not be empty. */
@@ -28,8 +32,11 @@ export function computeSampleSd(values: readonly number[]): number {
     return 0;
   }
   const mean = computeMean(values);
-  const squares = values.map(value => (value - mean) ** 2);
-  return Math.sqrt(computeSum(squares) / (values.length - 1));
+  let squareSum = 0;
+  for (const value of values) {
+    squareSum += (value - mean) ** 2;
+  }
+  return Math.sqrt(squareSum / (values.length - 1));
 }
 
 export function clamp(value: number, minimum: number, maximum: number): number {

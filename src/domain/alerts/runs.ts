@@ -62,13 +62,15 @@ export function listMeasurements(
   key: VitalKey,
   getBaseline: BaselineSelector = computeBaseline,
 ): Measurement[] {
-  return run.days.flatMap(day => {
+  const measurements: Measurement[] = [];
+  for (const day of run.days) {
     const value = day[key];
     const baseline = getBaseline(key, day, run.baselineDays);
-    return value !== undefined && baseline
-      ? { date: day.date, value, baseline }
-      : [];
-  });
+    if (value !== undefined && baseline) {
+      measurements.push({ date: day.date, value, baseline });
+    }
+  }
+  return measurements;
 }
 
 /** `measurements` must not be empty. */

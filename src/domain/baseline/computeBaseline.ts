@@ -76,7 +76,14 @@ export function listValues(
   days: readonly DailyVitals[],
   key: VitalKey | 'steps',
 ): number[] {
-  return days.map(day => day[key]).filter(value => value !== undefined);
+  const values: number[] = [];
+  for (const day of days) {
+    const value = day[key];
+    if (value !== undefined) {
+      values.push(value);
+    }
+  }
+  return values;
 }
 
 function isLutealDay(day: ObservedDay): boolean {

@@ -23,6 +23,18 @@ function groupByMetric(readings: readonly StoredReading[]): ReadingSeries {
   return series;
 }
 
+/** Bands send most series in order, which a scan confirms faster than a sort. */
+function sortByTime(readings: StoredReading[]): StoredReading[] {
+  let previousTime = -Infinity;
+  for (const { measuredAt } of readings) {
+    if (measuredAt < previousTime) {
+      return readings.sort((left, right) => left.measuredAt - right.measuredAt);
+    }
+    previousTime = measuredAt;
+  }
+  return readings;
+}
+
 /** A step count only grows, so a lower one is an outdated copy. */
 function supersedes(reading: StoredReading, stored: StoredReading): boolean {
   return reading.metric === 'steps'
@@ -31,13 +43,16 @@ function supersedes(reading: StoredReading, stored: StoredReading): boolean {
         reading.coverageMin !== stored.coverageMin;
 }
 
-/** Merges one metric's readings in a single pass. Both lists are oldest first. */
+/**
+ * Merges one metric's readings in a single pass, and appends those that are new
+ * or changed to `changed`. `stored` and `incoming` are oldest first.
+ */
 function mergeSorted(
   stored: readonly StoredReading[],
   incoming: readonly StoredReading[],
-): { merged: StoredReading[]; changed: StoredReading[] } {
+  changed: StoredReading[],
+): StoredReading[] {
   const merged: StoredReading[] = [];
-  const changed: StoredReading[] = [];
   let storedIndex = 0;
   for (const reading of incoming) {
     let next = stored[storedIndex];
@@ -45,7 +60,7 @@ function mergeSorted(
       merged.push(next);
       next = stored[++storedIndex];
     }
-    const last = merged.at(-1);
+    const last = merged[merged.length - 1];
     if (last?.measuredAt !== reading.measuredAt) {
       merged.push(reading);
       changed.push(reading);
@@ -54,7 +69,7 @@ function mergeSorted(
       changed.push(reading);
     }
   }
-  return { merged: merged.concat(stored.slice(storedIndex)), changed };
+  return merged.concat(stored.slice(storedIndex));
 }
 
 /**
@@ -67,16 +82,13 @@ export function mergeReadings(
 ): { series: ReadingSeries; changedReadings: StoredReading[] } {
   const series = groupByMetric(stored);
   const incomingSeries = groupByMetric(incoming);
-  let changedReadings: StoredReading[] = [];
+  const changedReadings: StoredReading[] = [];
   for (const metric of BAND_METRICS) {
-    const { merged, changed } = mergeSorted(
+    series[metric] = mergeSorted(
       series[metric],
-      incomingSeries[metric].sort(
-        (left, right) => left.measuredAt - right.measuredAt,
-      ),
+      sortByTime(incomingSeries[metric]),
+      changedReadings,
     );
-    series[metric] = merged;
-    changedReadings = changedReadings.concat(changed);
   }
   return { series, changedReadings };
 }

@@ -32,6 +32,8 @@ interface ValidatedBatch {
   sleepSessions: SleepSession[];
   /** The rows that were dropped because they are dated in the future or too long ago. */
   misdatedCount: number;
+  /** The time of the latest of `readings`. */
+  lastReadingAt: Timestamp | null;
 }
 
 /** Returns false for NaN and infinite values too. */
@@ -69,12 +71,14 @@ export function validateBatch(
   const readings: StoredReading[] = [];
   const sleepSessions: SleepSession[] = [];
   let misdatedCount = 0;
+  let latestTime = 0;
 
   for (const { metric, measuredAt, value, isWorn } of batch.readings) {
     if (isWorn === false || !isInPhysicalRange(metric, value)) {
       continue;
     }
     if (!isMisdated(measuredAt, now)) {
+      latestTime = Math.max(latestTime, measuredAt);
       readings.push({
         metric,
         measuredAt: Math.round(measuredAt),
@@ -100,5 +104,6 @@ export function validateBatch(
       misdatedCount++;
     }
   }
-  return { readings, sleepSessions, misdatedCount };
+  const lastReadingAt = readings.length > 0 ? Math.round(latestTime) : null;
+  return { readings, sleepSessions, misdatedCount, lastReadingAt };
 }

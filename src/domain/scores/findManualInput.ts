@@ -1,5 +1,11 @@
 import { describeValues } from '../baseline/computeBaseline';
-import { DAY_MS, getDayStart, toIsoDate, type IsoDate } from '../dates';
+import {
+  DAY_MS,
+  getDayStart,
+  toIsoDate,
+  type IsoDate,
+  type Timestamp,
+} from '../dates';
 import type { ManualReading } from '../manual/types';
 import { compareInput } from './compareInput';
 import type { InputKey, ScoreInput } from './types';
@@ -29,12 +35,14 @@ export function findManualInput(
 ): ScoreInput | null {
   const dayEnd = getDayStart(date) + DAY_MS;
   const windowStart = dayEnd - MANUAL_WINDOW_DAYS * DAY_MS;
-  const entries = readings.flatMap(reading => {
+  const entries: { measuredAt: Timestamp; value: number }[] = [];
+  for (const reading of readings) {
     const { measuredAt } = reading;
     const value = getManualValue(reading, key);
-    const isInWindow = measuredAt >= windowStart && measuredAt < dayEnd;
-    return value !== null && isInWindow ? [{ measuredAt, value }] : [];
-  });
+    if (value !== null && measuredAt >= windowStart && measuredAt < dayEnd) {
+      entries.push({ measuredAt, value });
+    }
+  }
   const latest = entries.pop();
   if (!latest || latest.measuredAt < dayEnd - MANUAL_VALIDITY_DAYS * DAY_MS) {
     return null;

@@ -3,7 +3,7 @@ import type { SqlExecutor } from '../../database/types';
 import { analyzeCycles } from '../../domain/cycle/analyzeCycles';
 import { MAX_ANALYZED_DAYS } from '../../domain/cycle/ovulation/selectNights';
 import { listPhaseDays } from '../../domain/cycle/phases';
-import type { PhaseDay } from '../../domain/cycle/types';
+import type { CycleHistory, PhaseDay } from '../../domain/cycle/types';
 import { addDays, countDaysBetween, type IsoDate } from '../../domain/dates';
 import { loadCycleHistory } from './loadCycleHistory';
 
@@ -13,13 +13,21 @@ export async function loadPhaseDays(
   firstDate: IsoDate,
   today: IsoDate,
 ): Promise<PhaseDay[]> {
-  const history = await loadCycleHistory(sql, firstDate, today);
-  return listPhaseDays(
-    history,
-    analyzeCycles(history, firstDate, today),
+  return derivePhaseDays(
+    await loadCycleHistory(sql, firstDate, today),
     firstDate,
     today,
   );
+}
+
+/** `history` comes from `loadCycleHistory` for the same dates. */
+export function derivePhaseDays(
+  history: CycleHistory,
+  firstDate: IsoDate,
+  today: IsoDate,
+): PhaseDay[] {
+  const cycles = analyzeCycles(history, firstDate, today);
+  return listPhaseDays(history, cycles, firstDate, today);
 }
 
 /**

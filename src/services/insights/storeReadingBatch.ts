@@ -94,13 +94,8 @@ export async function storeReadingBatch(
   batch: ReadingBatch,
   now: Timestamp,
 ): Promise<StoredBatch> {
-  const { readings, sleepSessions, misdatedCount } = validateBatch(batch, now);
-  return {
-    storedCount: await storeChanges(sql, readings, sleepSessions),
-    misdatedCount,
-    lastReadingAt: readings.reduce<Timestamp | null>(
-      (latest, { measuredAt }) => Math.max(latest ?? 0, measuredAt),
-      null,
-    ),
-  };
+  const { readings, sleepSessions, misdatedCount, lastReadingAt } =
+    validateBatch(batch, now);
+  const storedCount = await storeChanges(sql, readings, sleepSessions);
+  return { storedCount, misdatedCount, lastReadingAt };
 }
