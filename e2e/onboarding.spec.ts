@@ -32,6 +32,15 @@ for (const language of LANGUAGES) {
   });
 }
 
+test('answers one question on a double tap', async ({ app }) => {
+  await app.loadScenario('new-user');
+  await answerAssessment(app, 'quiz');
+
+  await app.getControl('', 'radio').last().dblclick({ delay: 40 });
+
+  await expect(app.getText('Question 5 of 22')).toBeVisible();
+});
+
 test('resumes the assessment after a reload', async ({ app, page }) => {
   await app.loadScenario('new-user');
   await answerAssessment(app, 'dosha');

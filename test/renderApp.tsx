@@ -1,4 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { useEffect } from 'react';
 import type { FakeContext } from '../dev/fakes/createFakeContext';
 import { App } from '../src/App';
@@ -23,7 +29,15 @@ export function renderApp(context: FakeContext) {
 
 /** Waits for an enabled control, then presses it. */
 export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const control = await waitFor(() => {
+    const match = screen.getByRole(role, { name, disabled: false });
+    // Unlike the query, the matcher also checks the ancestors.
+    expect(match).toBeEnabled();
+    return match;
+  });
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 export async function typeInto(label: string | RegExp, text: string) {

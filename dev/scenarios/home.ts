@@ -91,6 +91,21 @@ export const homeScenarios: Scenarios = {
     await pairFakeBand(context, context.bandLink);
     await seedManualReadings(context, [buildPressure(164, 104)]);
   },
+  async 'after-midnight'(context) {
+    await seedProfile(context, PROFILE);
+    await pairFakeBand(context, context.bandLink);
+    context.clock.setTime(Date.parse('2027-01-12T00:30+05:30'));
+  },
+  async 'lasting-notice'(context) {
+    await seedProfile(context, {
+      lifeStage: 'menopause',
+      ageYears: 55,
+      conditions: ['highBloodPressure', 'kneeInjury'],
+    });
+    await seedManualReadings(context, [buildPressure(148, 92)]);
+  },
+  'period-day': context =>
+    seedProfile(context, { lastPeriodStart: '2027-01-10' }),
   async 'newer-database'({ database }) {
     await database.read(sql => sql.execute('PRAGMA user_version = 999'));
     await database.close();

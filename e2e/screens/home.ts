@@ -13,6 +13,11 @@ const HOME_SCENARIOS = [
   'no-band',
   'manual-readings',
   'safety-notice',
+  'lasting-notice',
+  'period-day',
+  'after-midnight',
+  'alerts-follow-up',
+  'alerts-oxygen',
 ];
 
 const DETAIL_STATES: [ScoreProfile, string][] = [

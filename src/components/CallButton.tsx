@@ -3,9 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { HELPLINE_NUMBERS, type Helpline } from '../domain/safety/helplines';
-import { colors } from '../theme';
-import { AppText } from './AppText';
 import { Button } from './Button';
+import { FieldError } from './FieldError';
 
 interface CallButtonProps {
   helpline: Helpline;
@@ -31,11 +30,7 @@ export function CallButton({
           Linking.openURL(`tel:${number}`).catch(() => setHasFailed(true))
         }
       />
-      {hasFailed && (
-        <AppText role="alert" variant="small" color={colors.danger}>
-          {t('common.dialFailed', { number })}
-        </AppText>
-      )}
+      {hasFailed && <FieldError message={t('common.dialFailed', { number })} />}
     </>
   );
 }

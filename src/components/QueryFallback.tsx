@@ -6,7 +6,7 @@ import { colors } from '../theme';
 import { StateCard } from './StateCard';
 
 interface QueryFallbackProps {
-  query: { isError: boolean; refetch: () => unknown };
+  query: { isError: boolean; error?: unknown; refetch: () => unknown };
 }
 
 /** The loading or error state of a query that has no data yet. */
@@ -16,7 +16,11 @@ export function QueryFallback({ query }: QueryFallbackProps): ReactNode {
     <StateCard
       icon={IconAlertTriangle}
       title={t('common.loadFailed.title')}
-      message={t('common.loadFailed.message')}
+      message={t(
+        query.error === 'diskFull'
+          ? 'common.diskFull'
+          : 'common.loadFailed.message',
+      )}
       action={{ label: t('common.retry'), onPress: query.refetch }}
     />
   ) : (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -19,6 +19,8 @@ interface ScreenProps {
   gradient?: readonly string[];
   /** False when `children` is a list that scrolls and pads itself. */
   isScrollable?: boolean;
+  /** A change returns the content to its top. */
+  scrollResetKey?: string;
   refreshControl?: ScrollViewProps['refreshControl'];
 }
 
@@ -28,9 +30,15 @@ export function Screen({
   footer,
   gradient,
   isScrollable = true,
+  scrollResetKey,
   refreshControl,
 }: ScreenProps): ReactNode {
   const { gutter, top, bottom } = useScreenPadding();
+  const scrollView = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {gradient && <Gradient stops={gradient} direction="vertical" />}
@@ -41,6 +49,7 @@ export function Screen({
       </View>
       {isScrollable ? (
         <ScrollView
+          ref={scrollView}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors, fonts, radii, sizes } from '../theme';
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 import { Column, Row } from './Stack';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -40,16 +41,7 @@ export function TextField({
         />
         {unit !== undefined && <AppText variant="small">{unit}</AppText>}
       </Row>
-      {error !== undefined && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="small"
-          color={colors.danger}
-        >
-          {error}
-        </AppText>
-      )}
+      {error !== undefined && <FieldError message={error} />}
     </Column>
   );
 }
@@ -58,7 +50,7 @@ const styles = StyleSheet.create({
   field: {
     paddingHorizontal: 14,
     borderWidth: 1.5,
-    borderColor: colors.controlBorder,
+    borderColor: colors.controlOutline,
     borderRadius: radii.button,
     backgroundColor: colors.card,
   },

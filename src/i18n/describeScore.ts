@@ -20,7 +20,7 @@ export interface ScoreText extends FindingText {
 
 export function describeFinding(
   language: Language,
-  { input, comparison }: Finding,
+  { topic, input, comparison }: Finding,
 ): FindingText {
   const t = i18n.getFixedT(language);
   const formats = createFormats(language);
@@ -38,7 +38,10 @@ export function describeFinding(
     ),
   };
   return {
-    summary: t(`advice.findings.${textKey}.short`, figures),
+    summary:
+      topic === 'easedReading'
+        ? t('advice.easedReading')
+        : t(`advice.findings.${textKey}.short`, figures),
     explanation: t(`advice.findings.${textKey}.full`, figures),
   };
 }
@@ -69,15 +72,18 @@ export function describeScore(
     );
   }
   if (state.finding) {
-    const status =
-      state.level === 'usual'
-        ? t('advice.mostlyUsual')
-        : t(`common.scoreLevels.${state.level}`);
+    const isMostlyUsual = state.level === 'usual';
+    const status = isMostlyUsual
+      ? t('advice.mostlyUsual')
+      : t(`common.scoreLevels.${state.level}`);
     const { summary, explanation } = describeFinding(language, state.finding);
     // Recovery shares its inputs with two other cards, and would repeat their sentence.
     return {
       status,
-      summary: profile === 'recovery' ? t('advice.lowRecovery') : summary,
+      summary:
+        profile === 'recovery'
+          ? t(isMostlyUsual ? 'advice.mostlyRecovered' : 'advice.lowRecovery')
+          : summary,
       explanation,
     };
   }

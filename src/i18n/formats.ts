@@ -23,9 +23,13 @@ const DATE_PATTERNS = {
   weekdayShort: 'EEE',
 } as const;
 
-const LOCALES = {
-  en: enIN,
-  hi,
+const DATE_FORMATS = {
+  en: { locale: enIN, patterns: DATE_PATTERNS },
+  // Hindi month names have no short forms in everyday use.
+  hi: {
+    locale: hi,
+    patterns: { ...DATE_PATTERNS, dayMonthShort: DATE_PATTERNS.dayMonth },
+  },
 };
 
 const numberFormats = new Map<number, Intl.NumberFormat>();
@@ -64,10 +68,11 @@ export function getDayPeriod(
 
 export function createFormats(language: Language): Formats {
   const t = i18n.getFixedT(language);
+  const { locale, patterns } = DATE_FORMATS[language];
 
   const formatDate: Formats['formatDate'] = (date, pattern = 'dayMonth') =>
-    format(parseISO(date), DATE_PATTERNS[pattern], {
-      locale: LOCALES[language],
+    format(parseISO(date), patterns[pattern], {
+      locale,
     });
 
   const formatRelativeDate: Formats['formatRelativeDate'] = (date, today) => {

@@ -47,6 +47,12 @@ it.each([
   ).toBe(expected);
 });
 
+it('writes a Hindi month in full in a short date', () => {
+  expect(createFormats('hi').formatDate('2027-02-01', 'dayMonthShort')).toBe(
+    '1 फ़रवरी',
+  );
+});
+
 it.each([
   ['en', '00:05', '12:05 am'],
   ['en', '21:30', '9:30 pm'],

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { pairFakeBand } from '../../dev/fakes/pairFakeBand';
+import { SCENARIOS } from '../../dev/scenarios';
 import { seedProfile } from '../../dev/scenarios/seedProfile';
 import { loadManualReadings } from '../../src/services/manual/manualReadings';
 import { createTestContext } from '../createTestContext';
@@ -75,6 +76,58 @@ describe('Home', () => {
     expect(await screen.findByText('Your usual: 58 to 62')).toBeOnTheScreen();
   });
 
+  it('gives advice for the day without a band', async () => {
+    await renderHome();
+
+    expect(await screen.findByText('One thing for today')).toBeOnTheScreen();
+  });
+
+  it('keeps the advice beside a notice that can last for months', async () => {
+    const context = await createTestContext();
+    await seedProfile(context, { lastPeriodStart: '2026-09-01' });
+    renderApp(context);
+
+    await screen.findByText('No period logged for 90 days or more');
+
+    expect(screen.getByText('One thing for today')).toBeOnTheScreen();
+  });
+
+  it('shows a low-oxygen alert until she dismisses it', async () => {
+    const context = await createTestContext();
+    await SCENARIOS['alerts-oxygen']!(context);
+    renderApp(context);
+    await screen.findByText('Oxygen reading was low');
+
+    await pressControl('Dismiss');
+
+    expect(
+      await screen.findByText(/read low oxygen recently/),
+    ).toBeOnTheScreen();
+  });
+
+  it('clears the bell once she has opened Alerts', async () => {
+    const context = await createTestContext();
+    await SCENARIOS['alerts-sleep']!(context);
+    renderApp(context);
+    await pressControl('Alerts, 1 new');
+    await screen.findByText('Shorter sleep than usual');
+
+    await pressControl('Back');
+
+    expect(
+      await screen.findByRole('button', { name: 'Alerts' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('says Namaste in the morning to a user who sleeps by day', async () => {
+    const context = await createTestContext();
+    await seedProfile(context, { sleepTime: '08:30', wakeTime: '15:30' });
+
+    renderApp(context);
+
+    expect(await screen.findByText('Namaste')).toBeOnTheScreen();
+  });
+
   it('rolls over to the new day on resume', async () => {
     const { context } = await renderHome({ historyDays: 1 });
     await screen.findByText('Day 2 of 7');
@@ -128,6 +181,17 @@ describe('manual readings', () => {
 
     expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Reading')).toHaveDisplayValue('72');
+  });
+
+  it('shows the notice for a dangerous value that could not be saved', async () => {
+    const { databaseFile } = await renderHome();
+    await typeReading('Sugar, fasting', { Reading: '50' });
+    databaseFile.failAfter(1);
+
+    await pressControl('Save');
+
+    await screen.findByText(/storage is full/);
+    expect(screen.getByText('Your sugar is very low')).toBeOnTheScreen();
   });
 
   it('deletes a reading after confirmation', async () => {

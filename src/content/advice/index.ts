@@ -1,18 +1,22 @@
-import type { Finding } from '../../domain/advice/findings';
+import type { AdviceTopic } from '../../domain/advice/findings';
 import type { DailyReport } from '../../domain/advice/scoreState';
 import {
   selectSteadyAdvice,
+  selectSymptomAdvice,
   selectTopicAdvice,
   type Advice,
 } from '../../domain/advice/selectAdvice';
 import { STEADY_ADVICE } from './steadyAdvice';
+import { SYMPTOM_ADVICE } from './symptomAdvice';
 import { TOPIC_ADVICE } from './topicAdvice';
 
+/** `subject` is a finding or the day's focus; null when nothing stands out. */
 export function getAdvice(
-  { user, snapshot }: DailyReport,
-  finding: Finding | null,
+  report: DailyReport,
+  subject: { topic: AdviceTopic } | null,
 ): Advice {
-  return finding
-    ? selectTopicAdvice(TOPIC_ADVICE[finding.topic], user)
-    : selectSteadyAdvice(STEADY_ADVICE, user, snapshot.date);
+  return subject
+    ? selectTopicAdvice(TOPIC_ADVICE, subject.topic, report)
+    : (selectSymptomAdvice(SYMPTOM_ADVICE, report) ??
+        selectSteadyAdvice(STEADY_ADVICE, report));
 }

@@ -19,8 +19,9 @@ export const TOPIC_ADVICE: Record<AdviceTopic, TopicAdvice> = {
         hi: 'आज भारी कसरत न करें, और दूसरी चाय की जगह सौंफ का पानी पिएँ।',
       },
       kapha: {
-        en: 'Swap your workout for an easy 15-minute walk, and keep dinner light.',
-        hi: 'आज कसरत की जगह 15 मिनट आराम से टहलें और रात का खाना हल्का रखें।',
+        en: 'Swap your workout for an easy 15-minute walk, and keep your last meal light.',
+        hi: 'आज कसरत की जगह 15 मिनट आराम से टहलें और सोने से पहले का खाना हल्का रखें।',
+        exertion: 'easyWalk',
       },
       pregnant: {
         en: 'Rest on your side for 20 minutes and drink some water. If your heart races at rest, call your doctor today.',
@@ -31,15 +32,29 @@ export const TOPIC_ADVICE: Record<AdviceTopic, TopicAdvice> = {
         hi: 'बच्चे को किसी को सौंपकर 20 मिनट लेट लें। बुखार हो या धड़कन तेज़ लगे तो आज ही डॉक्टर से बात करें।',
       },
       menopause: {
-        en: 'Keep today unhurried, and skip evening tea, which can add to night-time flushes.',
-        hi: 'आज भागदौड़ कम रखें और शाम की चाय छोड़ दें, उससे रात में गर्मी ज़्यादा लग सकती है।',
+        en: 'Keep today unhurried, and skip tea near bedtime, which can add to flushes as you sleep.',
+        hi: 'आज भागदौड़ कम रखें और सोने के आसपास चाय न लें, उससे नींद में गर्मी ज़्यादा लग सकती है।',
       },
     },
+    sharedActions: [
+      {
+        en: 'Put off one tiring job, and sit quietly for ten minutes instead.',
+        hi: 'थकाने वाला कोई एक काम टाल दें और उसकी जगह दस मिनट शांत बैठें।',
+      },
+      {
+        en: 'Drink an extra two glasses of water, and go to bed on time.',
+        hi: 'आज दो गिलास पानी ज़्यादा पिएँ और समय पर सो जाएँ।',
+      },
+      {
+        en: 'Take a five-minute pause between jobs, and make each breath out a long one.',
+        hi: 'कामों के बीच पाँच मिनट रुकें और हर साँस धीरे-धीरे, लंबी छोड़ें।',
+      },
+    ],
   },
   slowPulse: {
     title: {
-      en: 'Your heart rested deeply',
-      hi: 'दिल ने गहरा आराम किया',
+      en: 'Ease into your day',
+      hi: 'दिन की शुरुआत आराम से करें',
     },
     goal: 'energy',
     actions: {
@@ -54,6 +69,7 @@ export const TOPIC_ADVICE: Record<AdviceTopic, TopicAdvice> = {
       kapha: {
         en: 'This often follows good rest. A brisk walk will get you going. If you feel dizzy or faint, see a doctor.',
         hi: 'अच्छे आराम के बाद ऐसा अक्सर होता है। तेज़ चाल से टहलने पर चुस्ती आएगी। चक्कर या कमज़ोरी लगे तो डॉक्टर को दिखाएँ।',
+        exertion: 'brisk',
       },
       pregnant: {
         en: 'Get up slowly, and eat something soon after waking. If you feel dizzy or faint, see a doctor.',
@@ -64,6 +80,12 @@ export const TOPIC_ADVICE: Record<AdviceTopic, TopicAdvice> = {
         hi: 'डिलीवरी के बाद के हफ़्तों में धड़कन अक्सर धीमी हो जाती है। धीरे-धीरे उठें। चक्कर या कमज़ोरी लगे तो डॉक्टर को दिखाएँ।',
       },
     },
+    sharedActions: [
+      {
+        en: 'This often follows good rest. Get up slowly and drink some water. If you feel dizzy or faint, see a doctor.',
+        hi: 'अच्छे आराम के बाद ऐसा अक्सर होता है। धीरे उठें और पानी पिएँ। चक्कर या कमज़ोरी लगे तो डॉक्टर को दिखाएँ।',
+      },
+    ],
   },
   lowOxygen: {
     title: {
@@ -89,8 +111,8 @@ export const TOPIC_ADVICE: Record<AdviceTopic, TopicAdvice> = {
         hi: 'करवट लेकर सोएँ और सिर थोड़ा ऊँचा रखें। साँस फूले तो आज ही डॉक्टर को दिखाएँ।',
       },
       menopause: {
-        en: 'Sleep on your side. If you snore loudly or wake up gasping, tell a doctor.',
-        hi: 'करवट लेकर सोएँ। तेज़ खर्राटे आते हों या साँस अटकने से नींद खुलती हो तो डॉक्टर को बताएँ।',
+        en: 'Sleep on your side. If you snore loudly or wake up gasping, tell a doctor. If you feel breathless, see one today.',
+        hi: 'करवट लेकर सोएँ। तेज़ खर्राटे आते हों या साँस अटकने से नींद खुलती हो तो डॉक्टर को बताएँ। साँस फूले तो आज ही दिखाएँ।',
       },
     },
   },
@@ -106,12 +128,12 @@ export const TOPIC_ADVICE: Record<AdviceTopic, TopicAdvice> = {
         hi: 'पेट पर हाथ रखकर बैठें और दस धीमी साँसें लें। साँस फूले तो आज ही डॉक्टर को दिखाएँ।',
       },
       pitta: {
-        en: 'Keep the bedroom cool and finish dinner early. If you feel breathless, see a doctor today.',
-        hi: 'सोने का कमरा ठंडा रखें और रात का खाना जल्दी खा लें। साँस फूले तो आज ही डॉक्टर को दिखाएँ।',
+        en: 'Keep the bedroom cool and eat well before bed. If you feel breathless, see a doctor today.',
+        hi: 'सोने का कमरा ठंडा रखें और खाना सोने से काफ़ी पहले खा लें। साँस फूले तो आज ही डॉक्टर को दिखाएँ।',
       },
       kapha: {
-        en: 'Keep dinner light and your drinks warm. If you feel breathless, see a doctor today.',
-        hi: 'रात का खाना हल्का रखें और गुनगुना पानी पिएँ। साँस फूले तो आज ही डॉक्टर को दिखाएँ।',
+        en: 'Keep your last meal light and your drinks warm. If you feel breathless, see a doctor today.',
+        hi: 'सोने से पहले का खाना हल्का रखें और गुनगुना पानी पिएँ। साँस फूले तो आज ही डॉक्टर को दिखाएँ।',
       },
       pregnant: {
         en: 'Prop yourself up with pillows, and take the stairs slowly. If you feel breathless, see a doctor today.',
@@ -135,8 +157,8 @@ export const TOPIC_ADVICE: Record<AdviceTopic, TopicAdvice> = {
         hi: 'गहरे आराम में ऐसा अक्सर होता है। सोने का समय यही बनाए रखें। बहुत ज़्यादा सुस्ती लगे तो डॉक्टर को बताएँ।',
       },
       pitta: {
-        en: 'This often comes with deep rest. Keep your evening just as calm. If you are unusually drowsy, tell a doctor.',
-        hi: 'गहरे आराम में ऐसा अक्सर होता है। आज की शाम भी ऐसी ही शांत रखें। बहुत ज़्यादा सुस्ती लगे तो डॉक्टर को बताएँ।',
+        en: 'This often comes with deep rest. Keep the hour before bed just as calm. If you are unusually drowsy, tell a doctor.',
+        hi: 'गहरे आराम में ऐसा अक्सर होता है। आज भी सोने से पहले का समय शांत रखें। बहुत ज़्यादा सुस्ती लगे तो डॉक्टर को बताएँ।',
       },
       kapha: {
         en: 'This often comes with deep rest. Step into daylight and stretch. If you are unusually drowsy, tell a doctor.',
@@ -160,8 +182,8 @@ export const TOPIC_ADVICE: Record<AdviceTopic, TopicAdvice> = {
         hi: 'मिर्च और तला हुआ कम खाएँ, खीरा या नारियल पानी लें। बुखार जैसा लगे तो थर्मामीटर से नाप लें।',
       },
       kapha: {
-        en: 'Wear loose cotton and keep dinner light. If you feel feverish, check with a thermometer.',
-        hi: 'ढीले सूती कपड़े पहनें और रात का खाना हल्का रखें। बुखार जैसा लगे तो थर्मामीटर से नाप लें।',
+        en: 'Wear loose cotton and keep your last meal light. If you feel feverish, check with a thermometer.',
+        hi: 'ढीले सूती कपड़े पहनें और सोने से पहले का खाना हल्का रखें। बुखार जैसा लगे तो थर्मामीटर से नाप लें।',
       },
       pregnant: {
         en: 'Drink extra water and check with a thermometer. At 38 °C (100.4 °F) or more, call your doctor today.',
@@ -195,8 +217,29 @@ export const TOPIC_ADVICE: Record<AdviceTopic, TopicAdvice> = {
       kapha: {
         en: 'A cool room or a loose band can do this. Warm up with a walk and a hot breakfast.',
         hi: 'ठंडे कमरे या ढीले बैंड से ऐसा हो सकता है। टहलकर और गरम नाश्ते से शरीर गरमाएँ।',
+        exertion: 'easyWalk',
       },
     },
+    sharedActions: [
+      {
+        en: 'A cool room or a loose band can do this. Keep an extra cover by the bed.',
+        hi: 'ठंडे कमरे या ढीले बैंड से ऐसा हो सकता है। सोते समय एक चादर और पास रखें।',
+      },
+    ],
+  },
+  coolBeforePeriod: {
+    title: {
+      en: 'Your period may be near',
+      hi: 'पीरियड आने वाला हो सकता है',
+    },
+    goal: 'periodComfort',
+    actions: {},
+    sharedActions: [
+      {
+        en: 'Skin often cools as a period starts. Keep a pad at hand, and log the first day when it comes.',
+        hi: 'पीरियड शुरू होते समय त्वचा अक्सर थोड़ी ठंडी हो जाती है। पैड पास रखें, और पीरियड आए तो पहला दिन दर्ज करें।',
+      },
+    ],
   },
   shortSleep: {
     title: {
@@ -222,7 +265,7 @@ export const TOPIC_ADVICE: Record<AdviceTopic, TopicAdvice> = {
         hi: 'आज घुटनों के बीच तकिया रखकर आधा घंटा करवट से लेट लें।',
       },
       postpartum: {
-        en: 'Short sleep is expected with a baby. Lie down during one of the baby’s naps, and let the chores wait.',
+        en: 'Short sleep is common with a baby. Lie down during one of the baby’s naps, and let the chores wait.',
         hi: 'छोटे बच्चे के साथ नींद कम होना स्वाभाविक है। बच्चा सोए तो आप भी लेट जाएँ, घर का काम रुक सकता है।',
       },
       menopause: {
@@ -230,6 +273,20 @@ export const TOPIC_ADVICE: Record<AdviceTopic, TopicAdvice> = {
         hi: 'सोने से पहले कमरा ठंडा कर लें और आधा घंटा पहले लेट जाएँ।',
       },
     },
+    sharedActions: [
+      {
+        en: 'Get the hardest job done early, and start winding down an hour before bed.',
+        hi: 'सबसे भारी काम पहले निपटा लें और सोने से एक घंटा पहले काम समेटना शुरू करें।',
+      },
+      {
+        en: 'If you can, lie down for 20 minutes today instead of having another tea.',
+        hi: 'हो सके तो आज एक और चाय की जगह 20 मिनट लेट लें।',
+      },
+      {
+        en: 'Set an alarm for going to bed, half an hour before your usual time.',
+        hi: 'आज सोने जाने का अलार्म लगाएँ, रोज़ से आधा घंटा पहले का।',
+      },
+    ],
   },
   brokenSleep: {
     title: {
@@ -247,8 +304,9 @@ export const TOPIC_ADVICE: Record<AdviceTopic, TopicAdvice> = {
         hi: 'सोने से कम से कम दो घंटे पहले, कम मसाले का खाना खा लें।',
       },
       kapha: {
-        en: 'Skip naps today, and walk for ten minutes after dinner.',
+        en: 'Skip naps today, and walk for ten minutes after your last meal.',
         hi: 'आज झपकी न लें और खाने के बाद दस मिनट टहलें।',
+        exertion: 'easyWalk',
       },
       pregnant: {
         en: 'Drink most of your water earlier in the day, and support your belly with a pillow.',
@@ -263,10 +321,24 @@ export const TOPIC_ADVICE: Record<AdviceTopic, TopicAdvice> = {
         hi: 'दो पतली चादरें ओढ़ें, ताकि गर्मी लगे तो एक हटा सकें।',
       },
     },
+    sharedActions: [
+      {
+        en: 'Make the room as dark and quiet as you can, and silence the phone.',
+        hi: 'कमरा जितना हो सके अँधेरा और शांत रखें, और फ़ोन साइलेंट कर दें।',
+      },
+      {
+        en: 'If you wake, leave the clock and the phone alone, and count slow breaths.',
+        hi: 'नींद खुले तो घड़ी या फ़ोन न देखें, धीमी साँसें गिनें।',
+      },
+      {
+        en: 'Have your last tea or coffee at least six hours before bed.',
+        hi: 'आख़िरी चाय या कॉफ़ी सोने से कम से कम छह घंटे पहले लें।',
+      },
+    ],
   },
   lightSleep: {
     title: {
-      en: 'Help yourself to deeper rest',
+      en: 'Prepare for deeper rest',
       hi: 'गहरी नींद की तैयारी करें',
     },
     goal: 'sleep',
@@ -282,16 +354,31 @@ export const TOPIC_ADVICE: Record<AdviceTopic, TopicAdvice> = {
       kapha: {
         en: 'Get 20 minutes of brisk walking in daylight.',
         hi: 'दिन की रोशनी में 20 मिनट तेज़ चाल से टहलें।',
+        exertion: 'brisk',
       },
       pregnant: {
-        en: 'Take a short, easy walk today, and a lukewarm bath before bed.',
-        hi: 'आज थोड़ी देर आराम से टहलें और सोने से पहले गुनगुने पानी से नहाएँ।',
+        en: 'Have a lukewarm bath before bed, and settle on your side with a pillow for support.',
+        hi: 'सोने से पहले गुनगुने पानी से नहाएँ और तकिये का सहारा लेकर करवट से लेटें।',
       },
       postpartum: {
         en: 'Ask family to cover one stretch, so you get three unbroken hours.',
         hi: 'घरवालों से कहें कि कुछ देर बच्चे को सँभाल लें, ताकि आप तीन घंटे लगातार सो सकें।',
       },
     },
+    sharedActions: [
+      {
+        en: 'Finish your last meal two hours before bed, and keep it simple.',
+        hi: 'सोने से दो घंटे पहले खाना खा लें, और उसे सादा रखें।',
+      },
+      {
+        en: 'Wash your feet in warm water before bed, and leave the phone out of reach.',
+        hi: 'सोने से पहले गुनगुने पानी से पैर धोएँ और फ़ोन पहुँच से दूर रखें।',
+      },
+      {
+        en: 'Spend a few minutes in daylight after you wake, and keep the bedroom dark.',
+        hi: 'उठने के बाद कुछ मिनट खुली रोशनी में रहें, और सोते समय कमरा अँधेरा रखें।',
+      },
+    ],
   },
   highPressure: {
     title: {
@@ -305,12 +392,13 @@ export const TOPIC_ADVICE: Record<AdviceTopic, TopicAdvice> = {
         hi: 'पाँच मिनट धीमी साँस लें और कल इसी समय दोबारा नापें।',
       },
       pitta: {
-        en: 'Take a real break before lunch, skip the pickle, and measure again tomorrow.',
-        hi: 'दोपहर के खाने से पहले थोड़ा सुस्ता लें, अचार न लें और कल दोबारा नापें।',
+        en: 'Take a real break before your main meal, skip the pickle, and measure again tomorrow.',
+        hi: 'खाने से पहले थोड़ा सुस्ता लें, अचार न लें और कल दोबारा नापें।',
       },
       kapha: {
         en: 'Leave out papad and namkeen, walk for 20 minutes, and measure again tomorrow.',
         hi: 'पापड़ और नमकीन छोड़ें, 20 मिनट टहलें और कल दोबारा नापें।',
+        exertion: 'easyWalk',
       },
       pregnant: {
         en: 'Rest and measure again today. With a headache, blurred sight or swelling, call your doctor now.',
@@ -321,10 +409,16 @@ export const TOPIC_ADVICE: Record<AdviceTopic, TopicAdvice> = {
         hi: 'आराम करके आज दोबारा नापें। तेज़ सिरदर्द हो या धुंधला दिखे तो अभी डॉक्टर से बात करें।',
       },
     },
+    sharedActions: [
+      {
+        en: 'Add no salt at the table, and measure again tomorrow after five quiet minutes.',
+        hi: 'खाने में ऊपर से नमक न डालें, और कल पाँच मिनट शांत बैठकर दोबारा नापें।',
+      },
+    ],
   },
   lowPressure: {
     title: {
-      en: 'Drink up and rise slowly',
+      en: 'Drink water and rise slowly',
       hi: 'पानी पिएँ और धीरे उठें',
     },
     goal: 'rest',
@@ -349,14 +443,15 @@ export const TOPIC_ADVICE: Record<AdviceTopic, TopicAdvice> = {
   },
   highSugar: {
     title: {
-      en: 'Walk after your meals',
-      hi: 'खाने के बाद टहलें',
+      en: 'Keep meals simple and regular',
+      hi: 'खाना सादा और समय पर रखें',
     },
     goal: 'circulation',
     actions: {
       vata: {
         en: 'Keep meals regular, add dal to each, and stroll for ten minutes afterwards.',
         hi: 'समय पर खाएँ, हर खाने में दाल रखें और बाद में दस मिनट टहलें।',
+        exertion: 'easyWalk',
       },
       pitta: {
         en: 'Start meals with salad, and choose whole fruit over sweet drinks.',
@@ -365,12 +460,19 @@ export const TOPIC_ADVICE: Record<AdviceTopic, TopicAdvice> = {
       kapha: {
         en: 'Take more sabzi than rice, and walk for 15 minutes after eating.',
         hi: 'चावल से ज़्यादा सब्ज़ी लें और खाने के बाद 15 मिनट टहलें।',
+        exertion: 'easyWalk',
       },
       pregnant: {
         en: 'Have smaller meals more often, and show this reading at your next check-up.',
         hi: 'थोड़ा-थोड़ा कई बार खाएँ और अगली जाँच में यह रीडिंग डॉक्टर को दिखाएँ।',
       },
     },
+    sharedActions: [
+      {
+        en: 'Eat your sabzi and dal before the rice or roti, and skip the sugar in your tea.',
+        hi: 'चावल या रोटी से पहले सब्ज़ी और दाल खाएँ, और चाय बिना चीनी की लें।',
+      },
+    ],
   },
   lowSugar: {
     title: {
@@ -380,8 +482,8 @@ export const TOPIC_ADVICE: Record<AdviceTopic, TopicAdvice> = {
     goal: 'rest',
     actions: {
       vata: {
-        en: 'Set a reminder for lunch. If you feel shaky, eat something and measure again.',
-        hi: 'दोपहर के खाने का अलार्म लगा लें। कँपकँपी या घबराहट हो तो कुछ खाकर दोबारा नापें।',
+        en: 'Set a reminder for your next meal. If you feel shaky, eat something and measure again.',
+        hi: 'अगले खाने का अलार्म लगा लें। कँपकँपी या घबराहट हो तो कुछ खाकर दोबारा नापें।',
       },
       pitta: {
         en: 'Carry a fruit for the gap between meals. If you feel shaky, eat something and measure again.',
@@ -401,6 +503,20 @@ export const TOPIC_ADVICE: Record<AdviceTopic, TopicAdvice> = {
       },
     },
   },
+  easedReading: {
+    title: {
+      en: 'Keep up your routine',
+      hi: 'अपनी दिनचर्या बनाए रखें',
+    },
+    goal: 'calm',
+    actions: {},
+    sharedActions: [
+      {
+        en: 'Your earlier readings ran high, so a lower one like this is usually welcome. Keep taking any medicine as your doctor advised. If you feel dizzy or shaky, see a doctor.',
+        hi: 'आपकी पिछली रीडिंग ऊँची रही हैं, इसलिए इतना घटना आम तौर पर अच्छी बात है। कोई दवा चल रही हो तो डॉक्टर के बताए अनुसार लेती रहें। चक्कर या कँपकँपी लगे तो डॉक्टर को दिखाएँ।',
+      },
+    ],
+  },
   lowFitness: {
     title: {
       en: 'Build back your stamina',
@@ -411,23 +527,34 @@ export const TOPIC_ADVICE: Record<AdviceTopic, TopicAdvice> = {
       vata: {
         en: 'Walk for 20 minutes at a steady pace, at the same hour each day.',
         hi: 'रोज़ एक ही समय पर 20 मिनट एक-सी चाल से टहलें।',
+        exertion: 'easyWalk',
       },
       pitta: {
         en: 'Walk briskly for 25 minutes in the cool part of the day.',
         hi: 'दिन के ठंडे पहर में 25 मिनट तेज़ टहलें।',
+        exertion: 'brisk',
       },
       kapha: {
         en: 'Walk briskly for 30 minutes, and take the stairs once.',
         hi: '30 मिनट तेज़ टहलें और एक बार सीढ़ियाँ चढ़ें।',
+        exertion: 'brisk',
       },
       pregnant: {
         en: 'A dip is common in pregnancy. Walk at a pace at which you can still talk.',
         hi: 'गर्भावस्था में यह कमी आम है। उतनी ही चाल से टहलें जिसमें बात कर सकें।',
+        exertion: 'easyWalk',
       },
       postpartum: {
         en: 'Stamina returns slowly after birth. Start with ten easy minutes of walking.',
         hi: 'डिलीवरी के बाद दमखम धीरे-धीरे लौटता है। दस मिनट आराम से टहलने से शुरू करें।',
+        exertion: 'easyWalk',
       },
     },
+    sharedActions: [
+      {
+        en: 'Stamina comes back in small steps. Sit less today, and move only as much as feels comfortable.',
+        hi: 'दमखम थोड़ा-थोड़ा करके लौटता है। आज देर तक न बैठें, और उतना ही हिलें-डुलें जितना आराम से हो सके।',
+      },
+    ],
   },
 };

@@ -8,6 +8,7 @@ export type AdviceTopic =
   | 'slowBreathing'
   | 'warmSkin'
   | 'coolSkin'
+  | 'coolBeforePeriod'
   | 'shortSleep'
   | 'brokenSleep'
   | 'lightSleep'
@@ -15,6 +16,7 @@ export type AdviceTopic =
   | 'lowPressure'
   | 'highSugar'
   | 'lowSugar'
+  | 'easedReading'
   | 'lowFitness';
 
 /** An input that lies outside her usual range in the direction that lowers its score. */
@@ -43,6 +45,28 @@ const TOPICS: Record<InputKey, { high?: AdviceTopic; low?: AdviceTopic }> = {
   vo2max: { low: 'lowFitness' },
 };
 
+/** The middle of the population's range, clear of the safety thresholds on both sides. */
+const ORDINARY_RANGES: Partial<Record<InputKey, [min: number, max: number]>> = {
+  systolic: [100, 130],
+  diastolic: [60, 85],
+  glucoseFasting: [80, 110],
+  glucoseAfterMeal: [90, 140],
+};
+
+/** True for a fall from a high usual value, which must not read as a worry. */
+function isEasedReading(
+  { key, value }: ScoreInput,
+  { usualValue }: InputComparison,
+): boolean {
+  const range = ORDINARY_RANGES[key];
+  return (
+    range !== undefined &&
+    usualValue > range[1] &&
+    value < usualValue &&
+    value >= range[0]
+  );
+}
+
 export function getDirection(
   value: number,
   { usualValue }: InputComparison,
@@ -60,7 +84,9 @@ export function findLeadingFinding(
     if (!comparison || comparison.level === 'usual') {
       continue;
     }
-    const topic = TOPICS[key][getDirection(value, comparison)];
+    const topic = isEasedReading(input, comparison)
+      ? 'easedReading'
+      : TOPICS[key][getDirection(value, comparison)];
     if (
       topic &&
       comparison.subScore < (leading?.comparison.subScore ?? Infinity)

@@ -1,10 +1,10 @@
+import type { AlertRecord } from '../alerts/types';
 import type { BandSeries } from '../band/types';
-import type { Profile } from '../profile/types';
-import type { SafetyNotice, SafetyNoticeKind } from '../safety/types';
+import type { Profile, Symptom } from '../profile/types';
+import type { SafetyNotice } from '../safety/types';
 import { getScoreLevel } from '../scores/levels';
 import { PROFILE_INPUTS } from '../scores/scoreDay';
 import {
-  SCORE_PROFILES,
   type DailySnapshot,
   type InputKey,
   type ScoreLevel,
@@ -16,7 +16,16 @@ import { findLeadingFinding, type Finding } from './findings';
 export interface DailyReport {
   snapshot: DailySnapshot;
   notices: SafetyNotice[];
-  user: Pick<Profile, 'dosha' | 'lifeStage'>;
+  /** The alerts whose condition held today or yesterday. */
+  openAlerts: AlertRecord[];
+  user: Profile;
+  cycle: {
+    isMenstruating: boolean;
+    /** True within the predicted range of her next period. */
+    isPeriodDue: boolean;
+    /** Those that she logged for today. */
+    symptoms: Symptom[];
+  };
   /** What her band records; null without a paired band. */
   bandMetrics: BandSeries[] | null;
 }
@@ -53,19 +62,13 @@ const SERIES_BY_INPUT: Partial<Record<InputKey, BandSeries>> = {
   remMin: 'sleep',
 };
 
+/** The notice kinds that replace each card; a bleeding notice replaces none. */
 const NOTICE_PREFIXES: Partial<Record<ScoreProfile, readonly string[]>> = {
   circulatory: ['bloodPressure', 'glucose'],
   respiratory: ['spo2', 'breathing'],
   cardiac: ['pulse'],
   recovery: ['pulse'],
 };
-
-/** Returns the cards that `kind` replaces; a bleeding notice has none. */
-export function findNoticeProfiles(kind: SafetyNoticeKind): ScoreProfile[] {
-  return SCORE_PROFILES.filter(profile =>
-    NOTICE_PREFIXES[profile]?.some(prefix => kind.startsWith(prefix)),
-  );
-}
 
 /** True when no band is paired and none has left a score for today. */
 export function lacksBand({ snapshot, bandMetrics }: DailyReport): boolean {
@@ -98,7 +101,7 @@ export function getScoreState(
   const { snapshot, notices } = report;
   const { score, inputs } = snapshot.scores[profile];
   const notice = notices.find(({ kind }) =>
-    findNoticeProfiles(kind).includes(profile),
+    NOTICE_PREFIXES[profile]?.some(prefix => kind.startsWith(prefix)),
   );
   if (notice) {
     return { kind: 'notice', notice };
@@ -132,25 +135,6 @@ export function getScoreState(
         ? 'sleepPending'
         : 'noData',
   };
-}
-
-/**
- * Returns what today's one piece of advice is about. A slight departure inside
- * a usual score is left to its card, and so is a manual entry of an earlier day.
- */
-export function findDailyFinding({ snapshot }: DailyReport): Finding | null {
-  // Sleep comes first on a tie, because it is the likeliest cause of the rest.
-  const profiles = ['sleep', ...SCORE_PROFILES] as const;
-  const inputs = profiles.flatMap(profile => {
-    const { score, inputs: profileInputs } = snapshot.scores[profile];
-    const isUsual = score === null || getScoreLevel(score) === 'usual';
-    return profileInputs.filter(
-      ({ date, comparison }) =>
-        date === snapshot.date &&
-        (!isUsual || comparison?.level === 'quiteOff'),
-    );
-  });
-  return findLeadingFinding(inputs);
 }
 
 /** True when no band measures `key`. */

@@ -1,6 +1,7 @@
 import {
   MINUTES_PER_DAY,
   parseClockTime,
+  toClockTime,
   type ClockTime,
   type IsoDate,
 } from '../dates';
@@ -19,6 +20,7 @@ import {
 export const AGE_RANGE = { minimum: 13, maximum: 80 };
 export const CYCLE_LENGTH_RANGE = { minimum: 21, maximum: 45 };
 const SLEEP_WINDOW_HOURS = { minimum: 3, maximum: 14 };
+const SUGGESTED_SLEEP_MINUTES = 8 * 60;
 
 export type ProfileFields = Omit<Profile, 'id' | 'createdAt'>;
 
@@ -107,6 +109,10 @@ export function applyAnswer(
     ...answer,
     symptoms: symptoms.length > 0 ? symptoms : undefined,
   };
+}
+
+export function getSuggestedBedtime(wakeTime: ClockTime): ClockTime {
+  return toClockTime(parseClockTime(wakeTime) - SUGGESTED_SLEEP_MINUTES);
 }
 
 export function getSleepWindowMinutes(

@@ -26,7 +26,11 @@ export function listReadingNotices(
     const kind = findReadingNotice(reading, lifeStage);
     const isLowGlucose = kind === 'glucoseLow' || kind === 'glucoseVeryLow';
     if (kind && (!isLowGlucose || reading === latestGlucose)) {
-      notices.set(kind, { kind, date: toIsoDate(reading.measuredAt) });
+      notices.set(kind, {
+        kind,
+        date: toIsoDate(reading.measuredAt),
+        measurement: reading,
+      });
     }
   }
   return [...notices.values()];

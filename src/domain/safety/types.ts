@@ -1,4 +1,5 @@
 import type { IsoDate } from '../dates';
+import type { ManualMeasurement } from '../manual/types';
 
 export type ReadingNoticeKind =
   | 'bloodPressureSevere'
@@ -29,6 +30,8 @@ export interface SafetyNotice {
   kind: SafetyNoticeKind;
   /** The date of the reading or log that raised it. */
   date: IsoDate;
+  /** Absent for a bleeding notice. */
+  measurement?: ManualMeasurement;
 }
 
 const URGENT_KINDS: readonly SafetyNoticeKind[] = [

@@ -31,10 +31,10 @@ export const advice = {
     },
     hrvLow: {
       short: 'Your body relaxed less than usual.',
-      full: 'Your body relaxed less in your sleep: heartbeat flexibility was {{value}}, and it is usually {{usual}}.',
+      full: 'Your body relaxed less in your sleep: heartbeat flexibility, a sign of rest, was {{value}}, and it is usually {{usual}}.',
     },
     spo2Low: {
-      short: 'Your oxygen was below your usual.',
+      short: 'Your oxygen was {{value}}, below your usual.',
       full: 'Your blood oxygen was {{value}}, and it is usually {{usual}}.',
     },
     respRateHigh: {
@@ -115,10 +115,23 @@ export const advice = {
     circulatory: 'Close to your earlier readings.',
   },
   lowRecovery: 'Not fully recharged. Keep exercise light.',
+  mostlyRecovered: 'Mostly recharged. Keep exercise light.',
+  easedReading: 'Down from your earlier, higher readings.',
   usualLutealWarmth: 'Warmth like this is usual before a period.',
   lutealNote:
     'After ovulation the body runs a little warmer and the pulse a little faster. Your usual range allows for that.',
   steadyDay: 'Today’s scores are in your usual range.',
+  mostlySteadyDay: 'Today’s scores are mostly in your usual range.',
+  openAlerts: {
+    rhrHigh:
+      'Your resting pulse has been above your usual in the last few days.',
+    multipleVitals: 'Your body has been working harder in the last few days.',
+    sleepLow: 'You have slept less well than usual in the last few days.',
+    spo2Low:
+      'Your band read low oxygen recently. If it reads low again, see a doctor the same day.',
+  },
+  followUp:
+    'This has gone on for a week or more. It is worth talking to a doctor.',
   mostlyUsual: 'Mostly usual',
   needsAttention: 'Needs attention',
   states: {

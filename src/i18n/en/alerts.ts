@@ -28,7 +28,7 @@ export const alerts = {
   },
   multipleVitals: {
     title: 'Your body was working harder',
-    figures: 'On two or more nights, these changed together:',
+    figures: 'For two days or more, these changed together as you slept:',
     causes: 'Hard exercise, stress, travel or feeling run down can do this.',
     action: 'Go slowly for a day or two. If you feel unwell, see a doctor.',
     usual: 'usually {{usual}}',
@@ -36,14 +36,14 @@ export const alerts = {
   sleepMin: {
     title: 'Shorter sleep than usual',
     figures:
-      'On 2 of 3 nights you slept about {{value}}. You usually get {{usual}}.',
-    causes: 'Late nights, worry or screens in bed can do this.',
+      'On 2 days out of 3 you slept about {{value}}. You usually get {{usual}}.',
+    causes: 'A late bedtime, worry or screens in bed can do this.',
     action: 'Try going to bed half an hour earlier.',
   },
   sleepEfficiency: {
     title: 'More broken sleep than usual',
     figures:
-      'On 2 of 3 nights you were asleep for {{value}} of your time in bed. Your usual is {{usual}}.',
+      'On 2 days out of 3 you were asleep for {{value}} of your time in bed. Your usual is {{usual}}.',
     causes: 'A warm room, worry or late tea can do this.',
     action: 'Try skipping tea and coffee in the 6 hours before bed.',
   },
@@ -73,7 +73,7 @@ export const alerts = {
     },
     sleepLow: {
       title: 'You have slept less well lately',
-      body: 'Tap to see what can help tonight.',
+      body: 'Tap to see what can help.',
     },
     spo2Low: {
       title: 'Please check on yourself now',

@@ -4,6 +4,7 @@ export const home = {
     afternoon: 'Good afternoon',
     evening: 'Good evening',
     night: 'Namaste',
+    anyTime: 'Namaste',
   },
   alertsUnread: 'Alerts, {{count}} new',
   settings: 'Settings',
@@ -14,17 +15,17 @@ export const home = {
     message:
       'Wear the band for at least 12 hours a day, and while you sleep. Then every score is measured against your own normal.',
     worn: 'Worn {{duration}} today',
-    notWorn: 'Not worn yet today',
+    notWorn: 'No band readings yet today',
     uncounted:
       'Yesterday did not count: the band was worn for {{duration}}, and a day needs 12 hours.',
     uncountedUnworn:
       'Yesterday did not count, because the band has no readings from it.',
   },
-  waiting: {
-    title: 'Waiting for your next sleep',
-    message:
-      'Today’s scores appear after you have slept with the band on and it has synced.',
-  },
+  dailyAdvice: 'One thing for today',
+  carriedOver:
+    'These scores are from your last sleep. New ones appear after you next wake up.',
+  waitingForSleep:
+    'Today’s scores appear once you have slept with the band on and it has synced.',
   noBand: {
     message:
       'Pair a band to see your heart, sleep, recovery, breathing and temperature against your own normal. Everything else works without one.',
@@ -42,13 +43,14 @@ export const home = {
   detail: {
     outOf: 'of 100',
     usualRange: 'Your usual: {{low}} to {{high}}',
-    enteredOn: 'You entered this: {{date}}',
+    earlierRange: 'Your earlier readings: about {{low}} to {{high}}',
+    enteredOn: 'Added by you · {{date}}',
+    fromYesterday: 'From the sleep that ended yesterday',
     notCompared: 'Too few earlier readings to compare with yet',
     noValue: 'No reading yet today',
     noEntry: 'No reading in the last 7 days',
     unsupported: 'Your band does not measure this',
     help: 'What can help',
-    keepGoing: 'One thing for today',
     lastDays: 'Last 7 days',
     noScore: 'No score',
     meaning:

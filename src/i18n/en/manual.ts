@@ -45,9 +45,9 @@ export const manual = {
     missing: 'Please write the reading.',
     notANumber: 'Please write digits only, without a unit.',
     outOfRange:
-      'This takes {{min}} to {{max}}. Check the number. If the meter really shows this, contact a doctor now.',
+      'A reading can be from {{min}} to {{max}}. Check the number. If the meter really shows this, contact a doctor now.',
     fitnessOutOfRange:
-      'This takes {{min}} to {{max}}. Please check the number.',
+      'A reading can be from {{min}} to {{max}}. Please check the number.',
     glucoseUnit: 'This looks like mmol/L. Multiply it by 18 and write that.',
     notBelowSystolic: 'The lower number must be smaller than the upper one.',
   },

@@ -28,8 +28,8 @@ export const onboarding = {
     lastPeriodStart: 'When did your last period start?',
     cycleLengthDays: 'How many days is your cycle, usually?',
     isIrregular: 'Do your periods come on time?',
-    conditions: 'Does any of this apply to you?',
-    symptoms: 'Last one. Has any of this troubled you lately?',
+    conditions: 'Do any of these apply to you?',
+    symptoms: 'Last one. Have any of these troubled you lately?',
   },
   hints: {
     dosha: 'Ayurveda describes three natures, called doshas.',
@@ -149,6 +149,7 @@ export const onboarding = {
   finish: 'See my plan',
   saveChanges: 'Save changes',
   saved: 'Your profile is updated.',
+  leaveEdit: 'Stop editing',
   discard: {
     title: 'Leave without saving?',
     message: 'The answers that you changed will go back to what they were.',

@@ -9,14 +9,14 @@ export const manual: Translation<typeof source> = {
   empty: {
     title: 'अभी कोई रीडिंग नहीं',
     message:
-      'ऊपर से कोई एक चुनें। एक ही तरह की तीन रीडिंग के बाद हर नई रीडिंग आपके सामान्य से मिलाई जाएगी।',
+      'ऊपर से कोई एक चुनें। एक ही तरह की तीन रीडिंग के बाद हर नई रीडिंग आपकी पिछली रीडिंग से मिलाई जाएगी।',
   },
   kinds: {
     bloodPressure: 'ब्लड प्रेशर',
     glucoseFasting: 'शुगर, खाली पेट',
     glucoseAfterMeal: 'शुगर, खाने के बाद',
     rhr: 'आराम की धड़कन',
-    spo2: 'खून में ऑक्सीजन',
+    spo2: 'ख़ून में ऑक्सीजन',
     respRate: 'साँस की गति',
     vo2max: 'दमखम (VO2 max)',
   },
@@ -40,8 +40,8 @@ export const manual: Translation<typeof source> = {
   },
   fields: {
     value: 'रीडिंग',
-    systolic: 'ऊपर वाला',
-    diastolic: 'नीचे वाला',
+    systolic: 'ऊपर वाला अंक',
+    diastolic: 'नीचे वाला अंक',
   },
   errors: {
     missing: 'कृपया रीडिंग लिखें।',

@@ -1,5 +1,5 @@
 import IconBellCheck from '@tabler/icons-react-native/IconBellCheck';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { InfoNote } from '../../components/InfoNote';
@@ -9,7 +9,10 @@ import { Column } from '../../components/Stack';
 import { StateCard } from '../../components/StateCard';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
-import { useAlertPagesInfiniteQuery } from '../../store/slices/alertsSlice';
+import {
+  useAlertPagesInfiniteQuery,
+  useMarkAlertsSeenMutation,
+} from '../../store/slices/alertsSlice';
 import { sizes } from '../../theme';
 import { AlertCard } from './AlertCard';
 import { NotificationPrompt } from './NotificationPrompt';
@@ -20,6 +23,12 @@ export function AlertList(): ReactNode {
   const { gutter, bottom } = useScreenPadding();
   const query = useAlertPagesInfiniteQuery();
   const alerts = query.data?.pages.flat() ?? [];
+  const [markAlertsSeen] = useMarkAlertsSeenMutation();
+  useEffect(() => {
+    if (query.data) {
+      void markAlertsSeen();
+    }
+  }, [query.data, markAlertsSeen]);
 
   return (
     <FlatList

@@ -4,13 +4,10 @@ import { AppText } from '../../components/AppText';
 import { HeroPanel } from '../../components/HeroPanel';
 import { SuggestedPractice } from '../../components/SuggestedPractice';
 import { getAdvice } from '../../content/advice';
-import {
-  findDailyFinding,
-  hasBandScore,
-  type DailyReport,
-} from '../../domain/advice/scoreState';
+import { findDailyFocus } from '../../domain/advice/dailyFocus';
+import { lacksBand, type DailyReport } from '../../domain/advice/scoreState';
 import { useLanguage } from '../../hooks/useLanguage';
-import { describeFinding } from '../../i18n/describeScore';
+import { describeDay } from '../../i18n/describeDay';
 import { colors } from '../../theme';
 import { CycleStatusPill } from '../cycle/CycleStatusPill';
 import { HeroText } from './HeroText';
@@ -19,36 +16,22 @@ import { HeroText } from './HeroText';
 export function AdviceHero({ report }: { report: DailyReport }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const finding = findDailyFinding(report);
-  const { title, action, goal } = getAdvice(report, finding);
+  const { title, action, goal } = getAdvice(report, findDailyFocus(report));
+  // Without a band her cycle and tasks follow directly, so the panel repeats neither.
+  const isCompact = lacksBand(report);
 
-  if (!finding && !hasBandScore(report.snapshot)) {
-    return (
-      <HeroPanel>
-        <CycleStatusPill />
-        <HeroText
-          title={t('home.waiting.title')}
-          message={t('home.waiting.message')}
-        />
-        <SuggestedPractice goal="calm" variant="hero" />
-      </HeroPanel>
-    );
-  }
   return (
     <HeroPanel>
-      <CycleStatusPill />
+      {!isCompact && <CycleStatusPill />}
       <HeroText
+        eyebrow={isCompact ? t('home.dailyAdvice') : null}
         title={title[language]}
-        message={
-          finding
-            ? describeFinding(language, finding).explanation
-            : t('advice.steadyDay')
-        }
+        message={describeDay(language, report)}
       />
       <AppText weight="medium" color={colors.white}>
         {action[language]}
       </AppText>
-      <SuggestedPractice goal={goal} variant="hero" />
+      {!isCompact && <SuggestedPractice goal={goal} variant="hero" />}
     </HeroPanel>
   );
 }

@@ -9,7 +9,8 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Stack';
 import { getMinuteOfDay } from '../../domain/dates';
-import type { Dosha } from '../../domain/profile/types';
+import { isDaySleeper } from '../../domain/plan/routine';
+import type { Profile } from '../../domain/profile/types';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormats } from '../../hooks/useFormats';
 import { useServices } from '../../hooks/useServices';
@@ -18,13 +19,19 @@ import { getDayPeriod } from '../../i18n/formats';
 import { useUnreadAlertCountQuery } from '../../store/slices/alertsSlice';
 import { radii, sizes, tones } from '../../theme';
 
-export function HomeHeader({ dosha }: { dosha: Dosha | undefined }): ReactNode {
+export function HomeHeader({ user }: { user: Profile | undefined }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDate } = useFormats();
   const { clock } = useServices();
   const today = useToday();
   const { data: unreadCount = 0 } = useUnreadAlertCountQuery();
+  const dosha = user?.dosha;
+  // The clock's morning is bedtime after a night shift.
+  const greeting =
+    user && isDaySleeper(user)
+      ? 'anyTime'
+      : getDayPeriod(getMinuteOfDay(clock.getTime()));
 
   return (
     <Row gap={8}>
@@ -43,7 +50,7 @@ export function HomeHeader({ dosha }: { dosha: Dosha | undefined }): ReactNode {
       )}
       <Column gap={0} isFlexible>
         <AppText role="heading" variant="section">
-          {t(`home.greetings.${getDayPeriod(getMinuteOfDay(clock.getTime()))}`)}
+          {t(`home.greetings.${greeting}`)}
         </AppText>
         <AppText variant="caption">
           {formatDate(today, 'weekdayDayMonth')}

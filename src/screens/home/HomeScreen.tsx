@@ -2,10 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import { AddReadingCard } from '../../components/AddReadingCard';
+import { AdviceSection } from '../../components/AdviceSection';
 import { PairBandCard } from '../../components/PairBandCard';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import {
+  findUrgentAlert,
+  isAdviceWithheld,
+} from '../../domain/advice/dailyFocus';
 import { lacksBand, type DailyReport } from '../../domain/advice/scoreState';
 import { useSyncBandMutation } from '../../store/slices/bandSlice';
 import { useDailyReportQuery } from '../../store/slices/reportSlice';
@@ -20,25 +25,30 @@ import { HomeHeader } from './HomeHeader';
 import { HomeNotices } from './HomeNotices';
 import { LearningHero } from './LearningHero';
 import { ScoreGrid } from './ScoreGrid';
+import { ScoreTimingNote } from './ScoreTimingNote';
 import { StepsCard } from './StepsCard';
 
 function BandSections({ report }: { report: DailyReport }): ReactNode {
   const { t } = useTranslation();
-  const { snapshot, notices } = report;
+  const { snapshot } = report;
   const { isReady } = snapshot.baseline;
+  const hasAdvice = !isAdviceWithheld(report);
   return (
     <>
       {!isReady && <LearningHero baseline={snapshot.baseline} />}
-      {/* A safety notice is the day's advice; a second one could contradict it. */}
-      {isReady && notices.length === 0 && <AdviceHero report={report} />}
+      {isReady && hasAdvice && <AdviceHero report={report} />}
       <BandNotices />
       <SectionHeader title={t('home.snapshot')}>
         <SyncStatus />
       </SectionHeader>
+      <ScoreTimingNote snapshot={snapshot} />
       <ScoreGrid report={report} />
       <StepsCard steps={snapshot.steps} usualSteps={snapshot.usualSteps} />
       <NotificationPrompt />
-      {(!isReady || notices.length > 0) && <CycleSummaryCard />}
+      {!isReady && hasAdvice && (
+        <AdviceSection report={report} finding={null} />
+      )}
+      {!(isReady && hasAdvice) && <CycleSummaryCard />}
       <TodayTasksSection />
     </>
   );
@@ -48,6 +58,7 @@ function NoBandSections({ report }: { report: DailyReport }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
+      {!isAdviceWithheld(report) && <AdviceHero report={report} />}
       <CycleSummaryCard />
       <TodayTasksSection />
       <SectionHeader title={t('home.snapshot')} />
@@ -57,6 +68,15 @@ function NoBandSections({ report }: { report: DailyReport }): ReactNode {
   );
 }
 
+/** Changes when the top of Home has something new to say. */
+function getHeadlineKey(report: DailyReport): string {
+  return [
+    report.snapshot.date,
+    findUrgentAlert(report)?.id,
+    ...report.notices.map(({ kind }) => kind),
+  ].join();
+}
+
 export function HomeScreen(): ReactNode {
   const query = useDailyReportQuery();
   const [syncBand, { isLoading: isSyncing }] = useSyncBandMutation();
@@ -64,7 +84,8 @@ export function HomeScreen(): ReactNode {
 
   return (
     <Screen
-      header={<HomeHeader dosha={report?.user.dosha} />}
+      header={<HomeHeader user={report?.user} />}
+      scrollResetKey={report && getHeadlineKey(report)}
       refreshControl={
         <RefreshControl
           refreshing={isSyncing}
@@ -76,7 +97,7 @@ export function HomeScreen(): ReactNode {
     >
       {report ? (
         <>
-          <HomeNotices notices={report.notices} />
+          <HomeNotices report={report} />
           {lacksBand(report) ? (
             <NoBandSections report={report} />
           ) : (

@@ -28,13 +28,11 @@ export function LearningHero({
   return (
     <>
       <HeroPanel>
-        <AppText weight="semiBold" color={colors.goldOnGreen}>
-          {t('home.learning.day', {
+        <HeroText
+          eyebrow={t('home.learning.day', {
             day: qualifyingDayCount + 1,
             total: REQUIRED_BASELINE_DAYS,
           })}
-        </AppText>
-        <HeroText
           title={t('home.learning.title')}
           message={t('home.learning.message')}
         />

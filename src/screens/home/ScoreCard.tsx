@@ -18,6 +18,10 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { describeScore } from '../../i18n/describeScore';
 import { colors } from '../../theme';
 
+const CARD_PADDING = 14;
+/** The padding and border on both sides of the title. */
+export const SCORE_TITLE_INSET = 2 * (CARD_PADDING + 1);
+
 interface ScoreCardProps {
   report: DailyReport;
   profile: ScoreProfile;
@@ -67,5 +71,5 @@ export function ScoreCard({ report, profile }: ScoreCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: 6, padding: 14 },
+  card: { flexGrow: 1, gap: 6, padding: CARD_PADDING },
 });

@@ -35,12 +35,10 @@ export function ManualEntrySheet({
   onClose,
 }: ManualEntrySheetProps): ReactNode {
   const { t } = useTranslation();
-  const [addReading, { isLoading, error: saveError }] =
+  const [addReading, { isLoading, isSuccess, error: saveError }] =
     useAddManualReadingMutation();
   const [errors, setErrors] = useState<EntryErrors>({});
-  const [savedNotice, setSavedNotice] = useState<ReadingNoticeKind | null>(
-    null,
-  );
+  const [notice, setNotice] = useState<ReadingNoticeKind | null>(null);
   const { kind } = entry;
   const title = t(`manual.kinds.${kind}`);
   const unit = t(`manual.units.${kind}`);
@@ -56,21 +54,28 @@ export function ManualEntrySheet({
   async function saveEntry(): Promise<void> {
     Keyboard.dismiss();
     const parsed = parseManualEntry(entry);
-    setErrors('errors' in parsed ? parsed.errors : {});
-    if ('errors' in parsed || (await addReading(parsed.measurement)).error) {
+    if ('errors' in parsed) {
+      setErrors(parsed.errors);
+      setNotice(
+        isDangerouslyLowOxygen(kind, parsed.errors) ? 'spo2VeryLow' : null,
+      );
+      return;
+    }
+    const readingNotice = findReadingNotice(parsed.measurement, lifeStage);
+    setErrors({});
+    // Before the save, so that a dangerous value gets its notice even on a full disk.
+    setNotice(readingNotice);
+    if ((await addReading(parsed.measurement)).error) {
       return;
     }
     onChange({ kind, valueText: '', diastolicText: '' });
-    const notice = findReadingNotice(parsed.measurement, lifeStage);
-    if (notice) {
-      setSavedNotice(notice);
-    } else {
+    if (!readingNotice) {
       onClose();
       showToast({ message: t('manual.saved') });
     }
   }
 
-  if (savedNotice) {
+  if (isSuccess && notice) {
     return (
       <Sheet
         title={title}
@@ -83,7 +88,7 @@ export function ManualEntrySheet({
           />
         }
       >
-        <SafetyNoticeCard kind={savedNotice} caption={t('manual.saved')} />
+        <SafetyNoticeCard kind={notice} caption={t('manual.saved')} />
       </Sheet>
     );
   }
@@ -122,9 +127,7 @@ export function ManualEntrySheet({
           onChangeText={diastolicText => onChange({ ...entry, diastolicText })}
         />
       )}
-      {isDangerouslyLowOxygen(kind, errors) && (
-        <SafetyNoticeCard kind="spo2VeryLow" />
-      )}
+      {notice && <SafetyNoticeCard kind={notice} />}
       <SaveError error={saveError} />
     </Sheet>
   );

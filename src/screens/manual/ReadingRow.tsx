@@ -12,6 +12,7 @@ import type { LifeStage } from '../../domain/profile/types';
 import { findReadingNotice } from '../../domain/safety/findReadingNotice';
 import { useFormats } from '../../hooks/useFormats';
 import { useToday } from '../../hooks/useToday';
+import { formatMeasurement } from '../../i18n/formatMeasurement';
 import { useRemoveManualReadingMutation } from '../../store/slices/manualReadingsSlice';
 import { KIND_ICONS } from './kindIcons';
 
@@ -22,17 +23,20 @@ interface ReadingRowProps {
 
 export function ReadingRow({ reading, lifeStage }: ReadingRowProps): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber, formatDateTime } = useFormats();
+  const formats = useFormats();
   const today = useToday();
   const [removeReading, removal] = useRemoveManualReadingMutation();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const { id, kind, value, diastolic, measuredAt } = reading;
-  const figures = diastolic === null ? [value] : [value, diastolic];
-  const valueText = `${figures.map(figure => formatNumber(figure, 1)).join('/')} ${t(`manual.units.${kind}`)}`;
+  const { id, kind, measuredAt } = reading;
+  const valueText = formatMeasurement(reading, t, formats);
   const kindText = t(`manual.kinds.${kind}`);
   const description = { reading: `${kindText} ${valueText}` };
   const notice = findReadingNotice(reading, lifeStage);
+  const subtitleLines = [
+    notice ? `${kindText} · ${t('advice.needsAttention')}` : kindText,
+    formats.formatDateTime(measuredAt, today),
+  ];
 
   return (
     <Card style={styles.card}>
@@ -40,7 +44,7 @@ export function ReadingRow({ reading, lifeStage }: ReadingRowProps): ReactNode {
         icon={KIND_ICONS[kind]}
         tone={notice ? getNoticeTone(notice) : undefined}
         title={valueText}
-        subtitle={`${kindText}\n${formatDateTime(measuredAt, today)}`}
+        subtitle={subtitleLines.join('\n')}
       >
         <IconButton
           icon={IconTrash}

@@ -1,8 +1,10 @@
 import { usePreventRemove } from '@react-navigation/native';
+import IconX from '@tabler/icons-react-native/IconX';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedProgress } from '../../components/SegmentedProgress';
@@ -113,7 +115,17 @@ export function AssessmentChat({
               total: questionIds.length,
             })}
             onBack={navigation.goBack}
-          />
+          >
+            {isEditing && (
+              <IconButton
+                icon={IconX}
+                label={t('onboarding.leaveEdit')}
+                onPress={() =>
+                  setExitState(hasUnsavedEdits ? 'asking' : 'leaving')
+                }
+              />
+            )}
+          </ScreenHeader>
           <SegmentedProgress
             segmentCount={questionIds.length}
             filledCount={questionIndex + 1}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Column, Row } from '../../components/Stack';
+import { isCarriedOver } from '../../domain/advice/carryOver';
 import {
   isManualInput,
   isUnsupportedInput,
@@ -69,12 +70,20 @@ export function InputRow({
       {comparison && <RangeBar value={value} comparison={comparison} />}
       <AppText variant="caption">
         {comparison
-          ? t('home.detail.usualRange', {
-              low: formatValue(comparison.usualLow),
-              high: formatValue(comparison.usualHigh),
-            })
+          ? t(
+              source === 'manual'
+                ? 'home.detail.earlierRange'
+                : 'home.detail.usualRange',
+              {
+                low: formatValue(comparison.usualLow),
+                high: formatValue(comparison.usualHigh),
+              },
+            )
           : t('home.detail.notCompared')}
       </AppText>
+      {isCarriedOver(input, snapshot) && (
+        <AppText variant="caption">{t('home.detail.fromYesterday')}</AppText>
+      )}
       {source === 'manual' && (
         <AppText variant="caption">
           {t('home.detail.enteredOn', {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AddReadingCard } from '../../components/AddReadingCard';
+import { AdviceSection } from '../../components/AdviceSection';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { HeroScreen } from '../../components/HeroScreen';
@@ -14,6 +15,7 @@ import { ScoreRing } from '../../components/ScoreRing';
 import { getScoreTone } from '../../components/scoreStyles';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Column, Row } from '../../components/Stack';
+import { isAdviceWithheld } from '../../domain/advice/dailyFocus';
 import {
   getScoreState,
   type DailyReport,
@@ -27,7 +29,6 @@ import { useDailyReportQuery } from '../../store/slices/reportSlice';
 import { colors, shadows, tones } from '../../theme';
 import { InputRow } from './InputRow';
 import { RecentScores } from './RecentScores';
-import { ScoreAdvice } from './ScoreAdvice';
 
 const PROFILES_WITH_MANUAL_INPUTS: readonly ScoreProfile[] = [
   'cardiac',
@@ -82,13 +83,13 @@ function ScoreDetails({ report, profile }: SectionProps): ReactNode {
           text={t('advice.lutealNote')}
         />
       )}
-      {PROFILES_WITH_MANUAL_INPUTS.includes(profile) && <AddReadingCard />}
-      {state.kind === 'scored' && report.notices.length === 0 && (
-        <ScoreAdvice report={report} finding={state.finding} />
+      {state.kind === 'scored' && !isAdviceWithheld(report) && (
+        <AdviceSection report={report} finding={state.finding} />
       )}
       {state.kind !== 'notice' && (
         <RecentScores snapshot={report.snapshot} profile={profile} />
       )}
+      {PROFILES_WITH_MANUAL_INPUTS.includes(profile) && <AddReadingCard />}
       <InfoNote
         text={`${t(`home.detail.about.${profile}`)}\n\n${t('home.detail.meaning')}`}
       />

@@ -8,7 +8,13 @@ export const { useDailyReportQuery } = serviceApi.injectEndpoints({
       queryFn: callService(({ database, clock }) =>
         database.read(sql => loadDailyReport(sql, clock.getTime())),
       ),
-      providesTags: ['insights', 'manualReadings', 'cycle', 'profile'],
+      providesTags: [
+        'insights',
+        'alerts',
+        'manualReadings',
+        'cycle',
+        'profile',
+      ],
     }),
   }),
 });

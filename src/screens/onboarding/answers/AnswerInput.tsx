@@ -8,6 +8,7 @@ import { DOSHA_ICONS } from '../../../components/doshaIcons';
 import {
   AGE_RANGE,
   CYCLE_LENGTH_RANGE,
+  getSuggestedBedtime,
   listConditionOptions,
   listSymptomOptions,
   type AssessmentAnswers,
@@ -21,6 +22,8 @@ import { ChoiceAnswer } from './ChoiceAnswer';
 import { MultipleChoiceAnswer } from './MultipleChoiceAnswer';
 import { NumberAnswer } from './NumberAnswer';
 import { TimeAnswer } from './TimeAnswer';
+
+const DEFAULT_WAKE_TIME = '06:30';
 
 interface AnswerInputProps {
   id: QuestionId;
@@ -92,14 +95,17 @@ export function AnswerInput({
     case 'wakeTime':
       return (
         <TimeAnswer
-          initialTime={answers.wakeTime ?? '06:30'}
+          initialTime={answers.wakeTime ?? DEFAULT_WAKE_TIME}
           onAnswer={wakeTime => onAnswer({ wakeTime })}
         />
       );
     case 'sleepTime':
       return (
         <TimeAnswer
-          initialTime={answers.sleepTime ?? '22:30'}
+          initialTime={
+            answers.sleepTime ??
+            getSuggestedBedtime(answers.wakeTime ?? DEFAULT_WAKE_TIME)
+          }
           wakeTime={answers.wakeTime}
           onAnswer={sleepTime => onAnswer({ sleepTime })}
         />

@@ -43,7 +43,10 @@ export function NumberAnswer({
         value={text}
         error={error}
         inputMode="numeric"
-        onChangeText={setText}
+        onChangeText={nextText => {
+          setText(nextText);
+          setError(undefined);
+        }}
         onSubmitEditing={submitText}
       />
       <Button label={t('common.continue')} onPress={submitText} />

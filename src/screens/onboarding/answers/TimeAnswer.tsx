@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { FieldError } from '../../../components/FieldError';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Stack';
 import {
@@ -88,16 +89,7 @@ export function TimeAnswer({
           </Column>
         ))}
       </Row>
-      {error !== undefined && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="small"
-          color={colors.danger}
-        >
-          {error}
-        </AppText>
-      )}
+      {error !== undefined && <FieldError message={error} />}
       <Button label={t('common.continue')} onPress={submitTime} />
     </>
   );

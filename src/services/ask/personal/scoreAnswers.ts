@@ -1,14 +1,23 @@
 import { getAdvice } from '../../../content/advice';
+import { listDailyVitals } from '../../../database/dailyVitalsRepository';
+import type { SqlExecutor } from '../../../database/types';
 import {
-  findDailyFinding,
   getScoreState,
+  lacksBand,
   type DailyReport,
 } from '../../../domain/advice/scoreState';
+import {
+  addDays,
+  DAY_MS,
+  toIsoDate,
+  type Timestamp,
+} from '../../../domain/dates';
 import {
   SCORE_PROFILES,
   type ScoreProfile,
 } from '../../../domain/scores/types';
-import { describeFinding, describeScore } from '../../../i18n/describeScore';
+import { describeDay } from '../../../i18n/describeDay';
+import { describeScore } from '../../../i18n/describeScore';
 import { loadDailyReport } from '../../advice/loadDailyReport';
 import { loadDailySnapshot } from '../../insights/loadDailySnapshot';
 import type { LoadAnswer, Wording } from './types';
@@ -58,20 +67,43 @@ export function createScoreLoader(profile: ScoreProfile): LoadAnswer {
   };
 }
 
+/** After midnight and after a night shift, her last sleep ended yesterday. */
+async function findYesterdaySleep(
+  sql: SqlExecutor,
+  now: Timestamp,
+): Promise<{ sleepMin: number; endedAt: Timestamp } | null> {
+  const yesterday = addDays(toIsoDate(now), -1);
+  const [day] = await listDailyVitals(sql, yesterday, yesterday);
+  const { sleepMin, nightEndedAt } = day ?? {};
+  return sleepMin && nightEndedAt && now - nightEndedAt < DAY_MS
+    ? { sleepMin, endedAt: nightEndedAt }
+    : null;
+}
+
 export const loadSleepAnswer: LoadAnswer = async (sql, now) => {
   const report = await loadDailyReport(sql, now);
   const { scores, isSleepPending } = report.snapshot;
   const duration = scores.sleep.inputs.find(({ key }) => key === 'sleepMin');
+  const earlierSleep = await findYesterdaySleep(sql, now);
   const state = getScoreState(report, 'sleep');
   const isDurationExplained =
     state.kind === 'scored' && state.finding?.input.key === 'sleepMin';
   return wording => {
-    const { t, formatDuration } = wording;
+    const { t, formatDuration, formatTime } = wording;
+    if (!duration && isSleepPending) {
+      return [t('ask.personal.sleepPending')];
+    }
+    if (!duration && lacksBand(report)) {
+      return [t('ask.personal.sleepNeedsBand')];
+    }
     if (!duration) {
       return [
-        t(
-          isSleepPending ? 'ask.personal.sleepPending' : 'ask.personal.noSleep',
-        ),
+        earlierSleep
+          ? t('ask.personal.sleptYesterday', {
+              duration: formatDuration(earlierSleep.sleepMin),
+              time: formatTime(earlierSleep.endedAt),
+            })
+          : t('ask.personal.noSleep'),
       ];
     }
     const status = describeStatus(report, 'sleep', wording);
@@ -88,7 +120,6 @@ export const loadSleepAnswer: LoadAnswer = async (sql, now) => {
 
 export const loadSummaryAnswer: LoadAnswer = async (sql, now) => {
   const report = await loadDailyReport(sql, now);
-  const finding = findDailyFinding(report);
   const profiles = SCORE_PROFILES.filter(profile =>
     ['scored', 'notice'].includes(getScoreState(report, profile).kind),
   );
@@ -102,10 +133,9 @@ export const loadSummaryAnswer: LoadAnswer = async (sql, now) => {
       profile =>
         `• ${t(`common.scoreProfiles.${profile}`)}: ${describeStatus(report, profile, wording)}`,
     );
-    return [
-      rows.join('\n'),
-      ...(finding ? [describeFinding(language, finding).explanation] : []),
-    ];
+    return [rows.join('\n'), describeDay(language, report)].filter(
+      paragraph => paragraph !== null,
+    );
   };
 };
 
