@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { seedProfile, type ProfileSeed } from '../../dev/scenarios/seedProfile';
 import { findKnowledgeEntry } from '../../src/content/knowledge';
+import { LIBRARY_ITEMS } from '../../src/content/library';
 import type { Language } from '../../src/domain/language';
 import { i18n } from '../../src/i18n';
 import { LANGUAGE_SETTING, writeSetting } from '../../src/services/settings';
@@ -72,6 +73,26 @@ describe('Ask by text', () => {
     expect(
       await screen.findByText('Please see a doctor right away'),
     ).toBeOnTheScreen();
+  });
+
+  it('gives a typed urgent reading only the steps of its safety notice', async () => {
+    await openAsk();
+
+    await sendQuestion('my BP is 184/112');
+
+    await screen.findByText(i18n.t('safety.bloodPressureSevere.message'));
+    expect(screen.queryByText(/Do not wait/)).toBeNull();
+  });
+
+  it('gives the reason for an excluded practice instead of its benefits', async () => {
+    await openAsk('en', { conditions: ['highBloodPressure'] });
+
+    await sendQuestion('kapalbhati kaise kare');
+
+    await screen.findByText(/not advised with high blood pressure/);
+    expect(
+      screen.queryByText(LIBRARY_ITEMS.kapalbhati.benefits[0]!.en),
+    ).toBeNull();
   });
 
   it('shows a stored reply in the new language', async () => {

@@ -1,15 +1,16 @@
 export const ask = {
   title: 'Ask',
-  subtitle: 'Offline · chats stay on this phone',
+  subtitle: 'Offline · stays on this phone',
   disclaimer: 'This is general information, not a doctor’s advice.',
   intro: {
     title: 'What would you like to know?',
     message:
-      'Type or speak, in Hindi or English. Ask about your body, a practice or your own day.',
+      'Type in Hindi or English, or speak. Ask about your body, a practice or your own day.',
     starters: 'Try asking',
   },
   starters: {
     lastNightSleep: 'How did I sleep last night?',
+    poorSleep: 'How can I sleep better?',
     nextPeriod: 'When is my next period?',
     cramps: 'What helps with period cramps?',
     iron: 'Which foods are rich in iron?',
@@ -34,7 +35,7 @@ export const ask = {
   },
   voice: {
     listening: 'Listening…',
-    prompt: 'Say your question. Your voice stays on this phone.',
+    prompt: 'Speak in English. Your voice stays on this phone.',
     finish: 'Done',
     useKeyboard: 'Type instead',
     nothingHeard: {
@@ -44,12 +45,11 @@ export const ask = {
     languageUnavailable: {
       title: 'English voice is not available on this phone',
       message:
-        'Ritulaya never sends your voice over the internet, and this phone cannot understand it offline. You can type your question.',
+        'It cannot understand speech offline, and Ritulaya never sends your voice anywhere.',
     },
     microphoneDenied: {
       title: 'The microphone is off for Ritulaya',
-      message:
-        'You can type your question. To speak, allow the microphone in your phone’s settings.',
+      message: 'To speak, allow it in your phone’s settings.',
     },
     recognizerError: {
       title: 'Voice did not work just now',
@@ -134,7 +134,10 @@ export const ask = {
   },
   practice: {
     excluded:
-      'This practice does not suit you at present. Try the one below instead.',
+      'Please skip this one for now. It is not advised with {{reasons}}.',
+    needsMedicalCare:
+      'Follow the safety notice on Home first, and leave all exercise until a doctor agrees.',
+    alternative: 'This one suits you better:',
   },
   topicRemoved: 'This answer is no longer in the app. Please ask again.',
   personal: {
@@ -146,7 +149,7 @@ export const ask = {
       temperatureScore: 'Your temperature score',
       circulatoryScore: 'Your circulatory score',
       todaySummary: 'Your scores today',
-      lastNightSleep: 'Your sleep last night',
+      lastNightSleep: 'Your last sleep',
       steps: 'Your steps today',
       nextPeriod: 'Your next period',
       lastPeriod: 'Your last period',
@@ -159,10 +162,14 @@ export const ask = {
     score: '{{score}} out of 100 · {{status}}',
     sleepScore: 'Sleep score: {{status}}',
     slept: 'You slept {{duration}}.',
+    sleptYesterday:
+      'Your last recorded sleep ended yesterday at {{time}}. You slept {{duration}}.',
     sleepPending:
-      'Last night’s sleep is counted an hour after you wake. Please ask again then.',
+      'Your sleep is counted an hour after you wake. Please ask again then.',
+    sleepNeedsBand:
+      'Ritulaya needs a band to measure your sleep. You can pair one in Settings.',
     noSleep:
-      'There is no record of last night’s sleep. Wear the band at night and sync it in the morning.',
+      'No sleep is recorded in the last day. Wear the band while you sleep, and sync it after you wake.',
     steps: 'You have walked {{steps}} steps so far today.',
     usualSteps: 'On a usual day you walk about {{steps}}.',
     noSteps: 'No steps have come from a band today.',

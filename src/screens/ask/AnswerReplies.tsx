@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { InfoNote } from '../../components/InfoNote';
 import { PracticeRow } from '../../components/PracticeRow';
+import { Row } from '../../components/Stack';
 import { findKnowledgeEntry } from '../../content/knowledge';
 import { LIBRARY_ITEMS } from '../../content/library';
+import type { Contraindication } from '../../domain/practice/contraindications';
 import type { PracticeId } from '../../domain/practice/types';
 import { useLanguage } from '../../hooks/useLanguage';
 import { tones } from '../../theme';
@@ -48,37 +50,59 @@ export function EntryReply({
 
 interface PracticeReplyProps {
   practiceId: PracticeId;
-  /** Differs from `practiceId` when that practice is excluded for her. */
+  contraindications: readonly Contraindication[];
+  /** An alternative to `practiceId` when there are `contraindications`. */
   linkedPracticeId: PracticeId | null;
 }
 
 export function PracticeReply({
   practiceId,
+  contraindications,
   linkedPracticeId,
 }: PracticeReplyProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { title, meaning, benefits, cautions } = LIBRARY_ITEMS[practiceId];
-  return (
-    <ReplyBubble title={`${title[language]} · ${meaning[language]}`}>
-      {linkedPracticeId !== practiceId && (
+  const heading = `${title[language]} · ${meaning[language]}`;
+  const link = linkedPracticeId && (
+    <PracticeRow practiceId={linkedPracticeId} variant="compact" />
+  );
+
+  // The benefits of an excluded practice would invite her to try it.
+  if (contraindications.length > 0) {
+    const reasons = contraindications
+      .filter(reason => reason !== 'medicalCare')
+      .map(reason => t(`library.contraindications.${reason}`));
+    return (
+      <ReplyBubble title={heading}>
         <InfoNote
           icon={IconAlertTriangle}
           tone={tones.warning}
-          text={t('ask.practice.excluded')}
+          text={
+            contraindications.includes('medicalCare')
+              ? t('ask.practice.needsMedicalCare')
+              : t('ask.practice.excluded', { reasons: reasons.join(', ') })
+          }
         />
-      )}
-      <AppText>
-        {benefits.map(benefit => `• ${benefit[language]}`).join('\n')}
-      </AppText>
+        {link && <AppText>{t('ask.practice.alternative')}</AppText>}
+        {link}
+      </ReplyBubble>
+    );
+  }
+  return (
+    <ReplyBubble title={heading}>
+      {benefits.map(benefit => (
+        <Row key={benefit.en} gap={8} align="flex-start">
+          <AppText aria-hidden>•</AppText>
+          <AppText>{benefit[language]}</AppText>
+        </Row>
+      ))}
       {cautions.length > 0 && (
         <AppText variant="small">
           {cautions.map(caution => caution[language]).join(' ')}
         </AppText>
       )}
-      {linkedPracticeId && (
-        <PracticeRow practiceId={linkedPracticeId} variant="compact" />
-      )}
+      {link}
     </ReplyBubble>
   );
 }

@@ -23,11 +23,13 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Row } from '../../components/Stack';
 import type { LifeStage } from '../../domain/profile/types';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
+import { useBandStatusQuery } from '../../store/slices/bandSlice';
 import { colors } from '../../theme';
-import { STARTERS, type Starter } from './starters';
+import { listStarters, type Starter } from './starters';
 
 const STARTER_ICONS: Record<Starter, IconGlyph> = {
   lastNightSleep: IconMoon,
+  poorSleep: IconMoon,
   nextPeriod: IconCalendarHeart,
   cramps: IconDroplet,
   iron: IconLeaf,
@@ -51,6 +53,7 @@ interface AskIntroProps {
 export function AskIntro({ lifeStage, onAsk }: AskIntroProps): ReactNode {
   const { t } = useTranslation();
   const { gutter } = useScreenPadding();
+  const hasBand = Boolean(useBandStatusQuery().data?.device);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -63,7 +66,7 @@ export function AskIntro({ lifeStage, onAsk }: AskIntroProps): ReactNode {
         <AppText color={colors.onGreen}>{t('ask.intro.message')}</AppText>
       </HeroPanel>
       <SectionHeader title={t('ask.intro.starters')} />
-      {STARTERS[lifeStage].map((starter, index) => {
+      {listStarters(lifeStage, hasBand).map((starter, index) => {
         const question = t(`ask.starters.${starter}`);
         return (
           <FadeInView key={starter} index={index}>

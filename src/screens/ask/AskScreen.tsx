@@ -38,6 +38,8 @@ export function AskScreen(): ReactNode {
             ...asking.data.exchange,
             id: UNSAVED_ITEM_ID,
             linkedPracticeId: null,
+            contraindications: [],
+            notice: null,
           },
           ...storedItems,
         ]

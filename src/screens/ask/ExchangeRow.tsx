@@ -20,7 +20,7 @@ interface ReplyViewProps {
 function ReplyView({ item, onAsk }: ReplyViewProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { reply, readingNotice, linkedPracticeId } = item;
+  const { reply, readingNotice, linkedPracticeId, contraindications } = item;
   switch (reply.kind) {
     case 'redFlag':
       return (
@@ -37,6 +37,7 @@ function ReplyView({ item, onAsk }: ReplyViewProps): ReactNode {
       return (
         <PracticeReply
           practiceId={reply.practiceId}
+          contraindications={contraindications}
           linkedPracticeId={linkedPracticeId}
         />
       );
@@ -90,9 +91,7 @@ export const ExchangeRow = memo(function ExchangeRow({
         </AppText>
       )}
       <UserBubble text={item.question} />
-      {item.readingNotice && item.reply.kind !== 'redFlag' && (
-        <SafetyNoticeCard kind={item.readingNotice} />
-      )}
+      {item.notice && <SafetyNoticeCard kind={item.notice} />}
       <ReplyView item={item} onAsk={onAsk} />
     </Column>
   );

@@ -42,15 +42,15 @@ export function VoiceFailureCard({
 
   return (
     <Card role="alert" aria-live="polite" tone={tones.primary}>
-      <Row gap={10} align="flex-start">
-        <Icon icon={IconMicrophoneOff} size={22} />
-        <Column gap={2} isFlexible>
+      <Column gap={2}>
+        <Row gap={8} align="flex-start">
+          <Icon icon={IconMicrophoneOff} size={22} />
           <AppText variant="cardTitle">
             {t(`ask.voice.${failure}.title`)}
           </AppText>
-          <AppText variant="small">{t(`ask.voice.${failure}.message`)}</AppText>
-        </Column>
-      </Row>
+        </Row>
+        <AppText variant="small">{t(`ask.voice.${failure}.message`)}</AppText>
+      </Column>
       <Row gap={8} isWrapping>
         {remedy && (
           <Button

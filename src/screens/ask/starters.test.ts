@@ -3,10 +3,11 @@ import { LANGUAGES } from '../../domain/language';
 import { LIFE_STAGES } from '../../domain/profile/types';
 import { KNOWLEDGE_ENTRIES } from '../../content/knowledge';
 import { i18n } from '../../i18n';
-import { STARTERS, type Starter } from './starters';
+import { listStarters, type Starter } from './starters';
 
 const EXPECTED_ROUTES: Record<Starter, object> = {
   lastNightSleep: { intent: 'lastNightSleep' },
+  poorSleep: { entryId: expect.stringMatching(/-sleep$/) },
   nextPeriod: { intent: 'nextPeriod' },
   cramps: { entryId: 'period-cramps' },
   iron: { entryId: 'iron-foods' },
@@ -25,7 +26,11 @@ describe.each(LANGUAGES)('questions that the screen offers in %s', language => {
   it.each(LIFE_STAGES)(
     'answers each starter on its topic while %s',
     lifeStage => {
-      const routes = STARTERS[lifeStage].map(
+      const starters = [true, false].flatMap(hasBand =>
+        listStarters(lifeStage, hasBand),
+      );
+
+      const routes = starters.map(
         starter =>
           routeQuestion(
             i18n.getFixedT(language)(`ask.starters.${starter}`),
@@ -34,7 +39,7 @@ describe.each(LANGUAGES)('questions that the screen offers in %s', language => {
       );
 
       expect(routes).toMatchObject(
-        STARTERS[lifeStage].map(starter => EXPECTED_ROUTES[starter]),
+        starters.map(starter => EXPECTED_ROUTES[starter]),
       );
     },
   );

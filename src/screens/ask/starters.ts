@@ -3,15 +3,20 @@ import type { ask } from '../../i18n/en/ask';
 
 export type Starter = keyof typeof ask.starters;
 
-export const STARTERS: Record<LifeStage, readonly Starter[]> = {
-  menstruating: ['lastNightSleep', 'nextPeriod', 'cramps', 'iron'],
-  pregnant: ['lastNightSleep', 'pregnancyFood', 'pregnancyExercise', 'nausea'],
-  postpartum: [
-    'lastNightSleep',
-    'breastfeeding',
-    'postpartumExercise',
-    'stress',
-  ],
-  perimenopause: ['lastNightSleep', 'nextPeriod', 'hotFlashes', 'menopause'],
-  menopause: ['lastNightSleep', 'hotFlashes', 'bones', 'stress'],
+const STAGE_STARTERS: Record<LifeStage, readonly Starter[]> = {
+  menstruating: ['nextPeriod', 'cramps', 'iron'],
+  pregnant: ['pregnancyFood', 'pregnancyExercise', 'nausea'],
+  postpartum: ['breastfeeding', 'postpartumExercise', 'stress'],
+  perimenopause: ['nextPeriod', 'hotFlashes', 'menopause'],
+  menopause: ['hotFlashes', 'bones', 'stress'],
 };
+
+export function listStarters(
+  lifeStage: LifeStage,
+  hasBand: boolean,
+): Starter[] {
+  return [
+    hasBand ? 'lastNightSleep' : 'poorSleep',
+    ...STAGE_STARTERS[lifeStage],
+  ];
+}

@@ -11,7 +11,10 @@ import { runWithEachFailure } from '../../../test/faults/runWithEachFailure';
 import type { PersonalReply } from '../../domain/ask/chatTypes';
 import type { PersonalIntent } from '../../domain/ask/matchTypes';
 import { MAX_QUESTION_LENGTH } from '../../domain/ask/routeQuestion';
+import { DAY_MS, HOUR_MS } from '../../domain/dates';
 import { createFormats } from '../../i18n/formats';
+import { getToday } from '../context';
+import { saveCycleLog } from '../cycle/saveCycleLog';
 import { loadDailySnapshot } from '../insights/loadDailySnapshot';
 import { askQuestion } from './askQuestion';
 import { clearChat } from './clearChat';
@@ -129,6 +132,20 @@ describe('answers from her own data', () => {
     );
   });
 
+  it('reports a sleep that ended yesterday when she asks at 02:00', async () => {
+    const context = await createUser();
+    await pairFakeBand(context, context.bandLink, {
+      historyDays: 2,
+      isNoiseless: true,
+    });
+
+    context.clock.advanceTime(16.5 * HOUR_MS);
+
+    expect(await answerIntent(context, 'lastNightSleep')).toMatch(
+      /ended yesterday at 6:30.am. You slept 7.h/,
+    );
+  });
+
   it.each<[PersonalIntent, ProfileSeed, string | RegExp]>([
     [
       'nextPeriod',
@@ -164,7 +181,7 @@ describe('answers from her own data', () => {
     ],
     ['recoveryScore', {}, 'Scores need band data'],
     ['todaySummary', {}, 'Scores need band data'],
-    ['lastNightSleep', {}, 'no record of last night'],
+    ['lastNightSleep', {}, 'needs a band to measure'],
     ['steps', {}, 'No steps have come'],
     ['bandBattery', {}, 'No band is paired'],
     ['todayTasks', {}, /day 1 of 21.*Still to do:\n• /],
@@ -207,6 +224,25 @@ describe('loadChatPage', () => {
     const [after] = await listItems(context);
     expect(before?.linkedPracticeId).toBe('kapalbhati');
     expect(after?.linkedPracticeId).not.toBe('kapalbhati');
+  });
+
+  it("puts an active urgent notice above today's replies only", async () => {
+    const context = await createUser({ lifeStage: 'pregnant' });
+    await ask(context, 'what should I do today');
+    context.clock.advanceTime(DAY_MS);
+    await saveCycleLog(context, {
+      date: getToday(context),
+      flow: 'spotting',
+      symptoms: [],
+      hasHeavyFlowWarning: false,
+    });
+
+    await ask(context, 'what should I do today');
+
+    expect((await listItems(context)).map(item => item.notice)).toEqual([
+      'bleedingInPregnancy',
+      null,
+    ]);
   });
 
   it('is empty after the chat is cleared', async () => {
