@@ -11,14 +11,19 @@ import {
 } from './privacy/deleteAllData';
 import { loadProfile } from './profile/loadProfile';
 
-/** Brings everything that depends on the time up to date. */
-async function refreshForCurrentTime(context: ServiceContext): Promise<void> {
-  await runOutsideDeletion(context, async () => {
+/** Evaluates what time, or an interrupted run, has left stale. It needs no band. */
+function refreshInsights(context: ServiceContext): Promise<void> {
+  return runOutsideDeletion(context, async () => {
     // An update stores its progress, and an erased database has to stay empty.
     if (await loadProfile(context)) {
       await updateDailyInsights(context);
     }
   }).catch(error => context.events.emit('error', error));
+}
+
+/** Brings everything that depends on the time up to date. */
+async function refreshForCurrentTime(context: ServiceContext): Promise<void> {
+  await refreshInsights(context);
   context.events.emit('change', TOPICS);
 }
 
@@ -33,7 +38,9 @@ async function resumeDeletion(context: ServiceContext): Promise<void> {
 export function startServices(context: ServiceContext): () => void {
   const logError = (error: unknown): void => void recordError(context, error);
   context.events.on('error', logError);
-  resumeDeletion(context).catch(logError);
+  resumeDeletion(context)
+    .then(() => refreshInsights(context))
+    .catch(logError);
   const stopBandMonitoring = startBandMonitoring(context);
 
   // Polling also notices a changed phone clock, which a timer to midnight would miss.
