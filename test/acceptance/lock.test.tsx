@@ -8,6 +8,7 @@ import { expectPermissionDialog } from '../../src/services/pin/permissionDialog'
 import { isPinEnabled, setPin, verifyPin } from '../../src/services/pin/pin';
 import { changeAppState } from '../changeAppState';
 import { createTestContext } from '../createTestContext';
+import { mockAndroidBack } from '../mockAndroidBack';
 import { INSTALLED_STATE, readStoredState } from '../readStoredState';
 import { pressControl, renderApp, typeInto } from '../renderApp';
 
@@ -157,6 +158,47 @@ describe('on return', () => {
     await changeAppState('active');
 
     expect(screen.queryByText(LOCK_TITLE) !== null).toBe(isLocked);
+  });
+});
+
+describe("Android's back button", () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it('leaves the app from the lock screen, and keeps the screen behind it', async () => {
+    const { pressBack, exitApp } = mockAndroidBack();
+    await renderUnlockedApp();
+    await pressControl('Settings');
+    await changeAppState('background', 'active');
+
+    await pressBack();
+
+    expect(exitApp).toHaveBeenCalledTimes(1);
+    await enterPin(SCENARIO_PIN);
+    await screen.findByRole('heading', { name: 'Settings' });
+  });
+
+  it('returns from the forgotten-PIN page to the keypad', async () => {
+    const { pressBack, exitApp } = mockAndroidBack();
+    await renderLockedApp();
+    await pressControl('Forgot your PIN?');
+
+    await pressBack();
+
+    expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
+    expect(exitApp).not.toHaveBeenCalled();
+  });
+
+  it('reaches the navigator again after the PIN', async () => {
+    const { pressBack } = mockAndroidBack();
+    await renderUnlockedApp();
+    await pressControl('Settings');
+    await changeAppState('background', 'active');
+    await enterPin(SCENARIO_PIN);
+    await screen.findByRole('heading', { name: 'Settings' });
+
+    await pressBack();
+
+    expect(screen.queryByRole('heading', { name: 'Settings' })).toBeNull();
   });
 });
 

@@ -1,165 +1,20 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import type { FakeContext } from '../../dev/fakes/createFakeContext';
 import { pairFakeBand } from '../../dev/fakes/pairFakeBand';
-import { SilentAudioPlayer } from '../../dev/fakes/SilentAudioPlayer';
-import { SCENARIOS } from '../../dev/scenarios';
-import { seedProfile } from '../../dev/scenarios/seedProfile';
 import { DAY_MS } from '../../src/domain/dates';
-import { askQuestion } from '../../src/services/ask/askQuestion';
-import {
-  loadErrorLog,
-  recordError,
-} from '../../src/services/errorLog/errorLog';
-import { deleteAllData } from '../../src/services/privacy/deleteAllData';
+import { loadErrorLog } from '../../src/services/errorLog/errorLog';
 import { loadDataSummary } from '../../src/services/privacy/loadDataSummary';
 import {
   NOTIFICATIONS_SETTING,
   readSetting,
 } from '../../src/services/settings';
 import { changeAppState } from '../changeAppState';
-import { createTestContext } from '../createTestContext';
-import { INSTALLED_STATE, readStoredState } from '../readStoredState';
-import { pressControl, renderApp, resumeAt, typeInto } from '../renderApp';
+import { pressControl, renderApp, resumeAt } from '../renderApp';
+import { createScenarioContext, openSettings } from './settingsSteps';
 
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 
-async function createScenarioContext(name: string) {
-  const context = await createTestContext({ AudioPlayer: SilentAudioPlayer });
-  await SCENARIOS[name]!(context);
-  return context;
-}
-
-async function openSettings(context: FakeContext) {
-  renderApp(context);
-  await pressControl('Settings');
-  return context;
-}
-
-async function confirmDeletion(text = 'DELETE') {
-  await pressControl('Delete all data');
-  await typeInto('Type DELETE to confirm', text);
-  await pressControl('Delete everything');
-}
-
-/** Only Welcome has the consent box. */
-function findWelcome() {
-  return screen.findByRole('checkbox');
-}
-
 afterEach(() => jest.restoreAllMocks());
-
-describe('delete all data', () => {
-  it('check 11: returns to Welcome with every collection empty', async () => {
-    const context = await createScenarioContext('alerts-oxygen');
-    await askQuestion(context, { text: 'Pitta', lifeStage: 'menopause' });
-    await recordError(context, new Error());
-    await openSettings(context);
-    expect(await readStoredState(context)).toEqual({
-      filledTables: expect.arrayContaining([
-        'profile',
-        'readings',
-        'alerts',
-        'plans',
-        'chat_exchanges',
-      ]),
-      settingKeys: expect.arrayContaining(['language', 'errorLog']),
-      notificationIds: [expect.any(String)],
-      monitorNotification: expect.any(Object),
-      connectedBandId: expect.any(String),
-    });
-
-    await confirmDeletion();
-
-    await findWelcome();
-    expect(await readStoredState(context)).toEqual(INSTALLED_STATE);
-  });
-
-  it('deletes nothing without the word', async () => {
-    const context = await openSettings(await createScenarioContext('no-band'));
-
-    await confirmDeletion('DEL');
-
-    await screen.findByText(/Nothing was deleted/);
-    expect((await readStoredState(context)).filledTables).toContain('profile');
-  });
-
-  it('completes during a sync that she started', async () => {
-    const context = await openSettings(await createScenarioContext('learning'));
-    context.bandLink.latencyMs = 1000;
-    context.clock.advanceTime(DAY_MS);
-    await pressControl('Sync now');
-    await screen.findByRole('button', { name: 'Sync now', busy: true });
-
-    await confirmDeletion();
-
-    await findWelcome();
-    await act(() => jest.advanceTimersByTimeAsync(20_000));
-    expect(await readStoredState(context)).toEqual(INSTALLED_STATE);
-  });
-
-  it('waits for a save that is still running', async () => {
-    const context = await createScenarioContext('no-band');
-    context.notifier.setPermissionStatus('undetermined');
-    context.notifier.requestPermission = () =>
-      new Promise(resolve => setTimeout(resolve, 60_000, 'granted'));
-    await openSettings(context);
-    await pressControl(/Notifications/, 'switch');
-
-    await confirmDeletion();
-    await act(() => jest.advanceTimersByTimeAsync(60_000));
-
-    await findWelcome();
-    expect(await readStoredState(context)).toEqual(INSTALLED_STATE);
-  });
-
-  it('shows the next profile nothing from the deleted one', async () => {
-    const context = await openSettings(await createScenarioContext('learning'));
-    await screen.findByText('R09_4F2A');
-    await confirmDeletion();
-    await findWelcome();
-
-    await pressControl('English', 'radio');
-    await act(() => seedProfile(context));
-    await pressControl('Settings');
-
-    expect(screen.queryByText('R09_4F2A')).toBeNull();
-    expect(await screen.findByText('No band paired')).toBeOnTheScreen();
-  });
-
-  it('says so when it fails, and finishes on a retry', async () => {
-    const context = await openSettings(
-      await createScenarioContext('settings-deletion-fails-once'),
-    );
-    await confirmDeletion();
-    await screen.findByText('Deleting did not finish');
-
-    await pressControl('Try again');
-
-    await findWelcome();
-    expect(await readStoredState(context)).toEqual(INSTALLED_STATE);
-  });
-
-  it('finishes at the next launch when it was cut short', async () => {
-    const context = await createScenarioContext('settings-deletion-fails-once');
-    await deleteAllData(context).catch(() => undefined);
-
-    renderApp({ ...context });
-
-    await findWelcome();
-    expect(await readStoredState(context)).toEqual(INSTALLED_STATE);
-  });
-
-  it('is offered when the database cannot be opened', async () => {
-    const context = await createScenarioContext('newer-database');
-    renderApp(context);
-
-    await confirmDeletion();
-
-    await findWelcome();
-    expect(await readStoredState(context)).toEqual(INSTALLED_STATE);
-  });
-});
 
 describe('airplane mode', () => {
   const originalGlobals = NETWORK_GLOBALS.map(name => [

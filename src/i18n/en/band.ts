@@ -40,7 +40,7 @@ export const band = {
   connecting: {
     title: 'Connecting to {{name}}',
     message: 'Keep the band close. This takes a few seconds.',
-    retrying: 'It did not answer. Try {{attempt}} of {{attemptCount}}…',
+    retrying: 'No answer yet. Attempt {{attempt}} of {{attemptCount}}…',
   },
   reading: {
     title: 'Reading your band',

@@ -93,7 +93,7 @@ export const settings = {
         amount_other: '{{number}} readings',
       },
       cycleDays: {
-        title: 'Cycle log',
+        title: 'Cycle and symptom log',
         amount_one: '{{number}} day logged',
         amount_other: '{{number}} days logged',
       },
@@ -164,10 +164,10 @@ export const settings = {
       profile: 'Your profile and cycle log',
       health: 'All readings, scores and alerts',
       plan: 'Your plan, coins and questions',
-      settings: 'Your settings, PIN and paired band',
+      settings: 'Your settings, PIN and any paired band',
     },
     bandMemory:
-      'A band keeps its last few days in its own memory. Ritulaya does not clear those.',
+      'If you use a band, it keeps its last few days in its own memory. Ritulaya does not clear those.',
     prompt: 'Type DELETE to confirm',
     mismatch: 'Nothing was deleted. Type the word DELETE first.',
     confirm: 'Delete everything',

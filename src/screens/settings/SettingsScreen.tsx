@@ -31,7 +31,7 @@ export function SettingsScreen({
   const { data: errorLog } = useErrorLogQuery();
   const profileSummary = profile
     ? [
-        profile.ageYears,
+        t('onboarding.years', { count: profile.ageYears }),
         t(`common.doshas.${profile.dosha}`),
         t(`common.diets.${profile.diet}`),
       ].join(' · ')

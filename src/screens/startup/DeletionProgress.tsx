@@ -9,7 +9,7 @@ import { Column } from '../../components/Stack';
 import { StateCard } from '../../components/StateCard';
 import { useDeleteAllDataMutation } from '../../store/slices/settingsSlice';
 
-const CONFIRMATION_DURATION_MS = 1200;
+const CONFIRMATION_DURATION_MS = 4000;
 
 const STATUS_ICONS = {
   running: IconTrash,
@@ -38,7 +38,11 @@ export function DeletionProgress({
 
   const outcome = isError ? 'failed' : 'finished';
   const status = isError || isSuccess ? outcome : 'running';
-  const retry = { label: t('common.retry'), onPress: () => deleteAllData() };
+  const actions = {
+    running: undefined,
+    failed: { label: t('common.retry'), onPress: () => deleteAllData() },
+    finished: { label: t('common.continue'), onPress: onDeleted },
+  };
   return (
     <Screen header={<ScreenHeader title={t('common.appName')} />}>
       <Column role="alert" aria-live="polite" isFlexible justify="center">
@@ -46,7 +50,7 @@ export function DeletionProgress({
           icon={STATUS_ICONS[status]}
           title={t(`settings.deletion.${status}.title`)}
           message={t(`settings.deletion.${status}.message`)}
-          action={isError ? retry : undefined}
+          action={actions[status]}
         />
       </Column>
     </Screen>
