@@ -15,7 +15,8 @@ const MIN_LUTEAL_DAYS = 3;
 
 const COMPLETED_SCALE_DAYS = 1.8;
 const MIN_ONGOING_SCALE_DAYS = 2.4;
-const UNKNOWN_LENGTH: UsualLength = { days: 35, spreadDays: 10, cycleCount: 0 };
+/** "Longer or not sure" says little, so a tight curve would pull a late ovulation early. */
+const UNKNOWN_LENGTH: UsualLength = { days: 40, spreadDays: 20, cycleCount: 0 };
 
 /** The share of its weight that a day keeps when the period is overdue after it, as in a pregnancy. */
 const OVERDUE_WEIGHT = 0.05;
