@@ -37,6 +37,7 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'sleep|steps|pulse data notShowing|notCome',
       'band sleep|steps|pulse notShowing',
       'band data',
+      'steps|pulse|sleep my notShowing',
     ],
   },
   {
@@ -200,7 +201,7 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       en: 'You can set a PIN in Settings, and the app will ask for it each time you open it. Choose one that you will remember: a forgotten PIN cannot be recovered, and the only way back in is to erase all your data.',
       hi: 'सेटिंग में पिन लगा सकती हैं, फिर ऐप हर बार खुलने पर उसे पूछेगा। ऐसा पिन चुनें जो याद रहे। भूला हुआ पिन वापस नहीं मिल सकता, और तब सारा डेटा मिटाकर ही ऐप खुलेगा।',
     },
-    patterns: ['pin', 'pin app', 'pin app focus|change'],
+    patterns: ['pin', 'pin app', 'pin app focus|change', 'pin focus'],
   },
   {
     id: 'offline',

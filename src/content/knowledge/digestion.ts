@@ -40,6 +40,7 @@ export const DIGESTION_ENTRIES: readonly KnowledgeEntry[] = [
       'stomach burning food',
       'emptyStomach burning',
       'food after burning',
+      'food burning !urine|eye|leg',
     ],
     stageVariants: { pregnant: 'pregnancy-digestion' },
   },

@@ -6,7 +6,7 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'What is menopause?', hi: 'मेनोपॉज़ क्या है?' },
     answer: {
       en: 'Menopause is reached after twelve months in a row without a period, for most Indian women between 45 and 50. It is a natural stage, not an illness. Hot flushes, lighter sleep, mood changes and dryness are common and usually ease with time. Bones and heart now need more care.',
-      hi: 'लगातार बारह महीने पीरियड न आए तो उसे मेनोपॉज़ या रजोनिवृत्ति कहते हैं। भारत में यह अक्सर 45 से 50 की उम्र में होता है। यह बीमारी नहीं, जीवन का एक पड़ाव है। गर्मी के झोंके, कच्ची नींद, मूड बदलना और सूखापन आम हैं और समय के साथ घटते हैं। अब हड्डियों और दिल का ज़्यादा ध्यान रखें।',
+      hi: 'लगातार बारह महीने पीरियड न आए तो उसे मेनोपॉज़ या रजोनिवृत्ति कहते हैं। भारत में यह अक्सर 45 से 50 की उम्र में होता है। यह बीमारी नहीं, जीवन का एक पड़ाव है। अचानक गर्मी लगना, कच्ची नींद, मूड बदलना और सूखापन आम हैं और समय के साथ घटते हैं। अब हड्डियों और दिल का ज़्यादा ध्यान रखें।',
     },
     doctorAdvice: {
       en: 'See a doctor if periods stop before 40, symptoms trouble you, or there is any bleeding after menopause.',
@@ -49,7 +49,7 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
     id: 'hot-flashes',
     title: {
       en: 'Hot flushes and night sweats',
-      hi: 'गर्मी के झोंके और रात का पसीना',
+      hi: 'अचानक गर्मी लगना और रात का पसीना',
     },
     answer: {
       en: 'A sudden wave of heat with sweating is the most common sign of the menopause years, and passes in minutes. Wear light cotton, keep the room airy and have cool water nearby. Notice whether chilli, hot tea or stress sets it off. Slow breathing can make it easier to ride out.',

@@ -64,6 +64,16 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
     },
   },
   {
+    id: 'papaya',
+    title: { hi: 'पपीता और अनानास', en: 'Papaya and pineapple' },
+    answer: {
+      hi: 'पका पपीता और अनानास अच्छे फल हैं, इनसे रेशा और विटामिन सी मिलता है। पीरियड में भी इन्हें खा सकती हैं, पर इनसे पीरियड जल्दी नहीं आता। गर्भ ठहरने की संभावना हो तो कच्चा या अधपका पपीता न खाएँ।',
+      en: 'Ripe papaya and pineapple are good fruits, with fibre and vitamin C. They are fine during a period, and they do not bring one on. If you could be pregnant, avoid raw or half-ripe papaya.',
+    },
+    patterns: ['papaya food', 'papaya food period'],
+    stageVariants: { pregnant: 'pregnancy-food-cautions' },
+  },
+  {
     id: 'protein',
     title: { en: 'Getting enough protein', hi: 'प्रोटीन कहाँ से मिले' },
     answer: {
@@ -80,14 +90,20 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
     id: 'calcium',
     title: { en: 'Calcium from food', hi: 'खाने से कैल्शियम' },
     answer: {
-      en: 'Milk, curd and paneer are rich in calcium. So are ragi, sesame, tofu, rajgira and greens such as methi and drumstick leaves. Aim for two or three such foods a day, and more in pregnancy, while breastfeeding and after menopause. Sunshine helps your body use it.',
-      hi: 'दूध, दही और पनीर में भरपूर कैल्शियम होता है। रागी, तिल, टोफ़ू, राजगिरा, मेथी और सहजन के पत्तों में भी। रोज़ ऐसी दो-तीन चीज़ें लें, और गर्भावस्था, स्तनपान व मेनोपॉज़ के बाद कुछ ज़्यादा। धूप से शरीर इसे बेहतर सोखता है।',
+      en: 'Ragi, sesame, tofu, rajgira and greens such as methi and drumstick leaves are rich in calcium. So are milk, curd and paneer, if you take dairy. Aim for two or three such foods a day, and more in pregnancy, while breastfeeding and after menopause. Sunshine helps your body use it.',
+      hi: 'रागी, तिल, टोफ़ू, राजगिरा, मेथी और सहजन के पत्तों में भरपूर कैल्शियम होता है, और आप लेती हों तो दूध, दही और पनीर में भी। रोज़ ऐसी दो-तीन चीज़ें लें, और गर्भावस्था, स्तनपान व मेनोपॉज़ के बाद कुछ ज़्यादा। धूप से शरीर इसे बेहतर सोखता है।',
     },
     doctorAdvice: {
       en: 'Ask a doctor before taking any supplement.',
       hi: 'कोई भी सप्लीमेंट डॉक्टर से पूछकर ही लें।',
     },
-    patterns: ['calcium', 'calcium food|milk', 'calcium food milk'],
+    patterns: [
+      'calcium',
+      'calcium food|milk',
+      'calcium food milk',
+      'calcium bone food|milk',
+      'calcium bone',
+    ],
   },
   {
     id: 'vitamin-d',
@@ -158,6 +174,7 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
   },
   {
     id: 'fasting',
+    stageVariants: { pregnant: 'pregnancy-fasting' },
     title: { en: 'Fasting with care', hi: 'व्रत में सेहत का ध्यान' },
     answer: {
       en: 'If you fast for faith, eat a proper meal beforehand, drink water where your custom allows and keep the day light. Choose fruit, curd and nuts over fried food, and break the fast gently. The app does not advise fasting for weight or cleansing.',

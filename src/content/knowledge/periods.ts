@@ -347,6 +347,7 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
       'ovulation after temperature|pulse|hrv|heat',
       'ovulation temperature why|high',
       'period before score|recovery',
+      'period before temperature skin|body',
     ],
   },
 ];

@@ -29,7 +29,10 @@ export const PERSONAL_QUESTIONS: readonly PersonalQuestion[] = [
   {
     intent: 'cardiacScore',
     entryId: 'resting-pulse',
-    patterns: listOwnDataPatterns('restingPulse|pulse !why|activity'),
+    patterns: [
+      ...listOwnDataPatterns('restingPulse|pulse !why|activity'),
+      'restingPulse|pulse my high|low why !activity|period|pregnancy',
+    ],
   },
   {
     intent: 'sleepScore',
@@ -56,12 +59,20 @@ export const PERSONAL_QUESTIONS: readonly PersonalQuestion[] = [
   {
     intent: 'temperatureScore',
     entryId: 'temperature-score',
-    patterns: listOwnDataPatterns('temperature score', 'temperature my'),
+    patterns: [
+      ...listOwnDataPatterns('temperature score', 'temperature my'),
+      'temperature skin|body my today',
+    ],
   },
   {
     intent: 'circulatoryScore',
     entryId: 'circulatory-score',
     patterns: listOwnDataPatterns('circulatory score'),
+  },
+  {
+    intent: 'circulatoryScore',
+    entryId: 'manual-readings',
+    patterns: ['ownReading'],
   },
   {
     intent: 'todaySummary',
@@ -79,6 +90,7 @@ export const PERSONAL_QUESTIONS: readonly PersonalQuestion[] = [
     patterns: [
       'sleep howWas !score|calculate|not|should|food|milk|activity',
       'sleep today|lastNight hours|amount !not|should',
+      'sleep my night amount hours !not|should|enough',
       'howWas amount lastNight',
       'sleepStage howWas|lastNight|today !not',
       'sleepStage sleep howWas|lastNight|today !not',
@@ -100,6 +112,7 @@ export const PERSONAL_QUESTIONS: readonly PersonalQuestion[] = [
     patterns: [
       'period next !irregular',
       'nextPeriod period next !irregular|late|postpartum|breastfeeding',
+      'period my duration after !postpartum|breastfeeding|pain|should',
       'period my thisWeek !pain|cramp|activity|food',
       'period my when !pain|cramp|stop|before|after|should|normal',
     ],
@@ -122,6 +135,7 @@ export const PERSONAL_QUESTIONS: readonly PersonalQuestion[] = [
       'luteal|follicular phase my today',
       'period my today howWas !pain|cramp|flow',
       'period howWas today !pain|cramp|flow',
+      'ovulation period howWas',
       'ovulation my|today|next !know|symptom|pain',
     ],
   },

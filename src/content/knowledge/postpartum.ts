@@ -121,8 +121,8 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'निप्पल में दर्द अक्सर इसलिए होता है कि बच्चा ठीक से मुँह नहीं लगा पाता। उँगली से धीरे से छुड़ाएँ और पूरा मुँह खुलने पर दोबारा लगाएँ। निप्पल पर अपना थोड़ा दूध लगाकर सूखने दें। स्तन भरे और सख़्त हों तो बार-बार पिलाती रहें और बीच में ठंडा कपड़ा रखें।',
     },
     doctorAdvice: {
-      en: 'See a doctor the same day for fever or a red, hot, painful patch.',
-      hi: 'बुख़ार हो, या स्तन का कोई हिस्सा लाल, गरम और दुखता हो, तो उसी दिन डॉक्टर को दिखाएँ।',
+      en: 'See a doctor the same day for fever or a red, hot, painful patch. Have any lump checked that does not clear in two days.',
+      hi: 'बुख़ार हो, या स्तन का कोई हिस्सा लाल, गरम और दुखता हो, तो उसी दिन डॉक्टर को दिखाएँ। कोई गाँठ दो दिन में न जाए, तो उसे भी ज़रूर दिखाएँ।',
     },
     patterns: [
       'breastfeeding pain|breast|lump',
@@ -177,8 +177,8 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'डिलीवरी के बाद पीरियड कब आता है',
     },
     answer: {
-      en: 'Without breastfeeding, periods often return in 6 to 12 weeks. With it they may stay away for many months, and the first few can be irregular. You can become pregnant before the first one, so use contraception. When they return, change your life stage in Settings.',
-      hi: 'स्तनपान न कराने पर पीरियड अक्सर 6 से 12 हफ़्ते में लौट आता है। स्तनपान के साथ इसमें कई महीने लग सकते हैं, और शुरू में यह अनियमित रह सकता है। पहला पीरियड आने से पहले भी गर्भ ठहर सकता है, इसलिए गर्भनिरोधक अपनाएँ। पीरियड लौटने पर सेटिंग में अपनी प्रोफ़ाइल बदल लें।',
+      en: 'Without breastfeeding, periods often return in 6 to 12 weeks. With it they may stay away for many months, and the first few can be irregular. You can become pregnant before the first one, even while breastfeeding, so use contraception. When they return, change your life stage in Settings.',
+      hi: 'स्तनपान न कराने पर पीरियड अक्सर 6 से 12 हफ़्ते में लौट आता है। स्तनपान के साथ इसमें कई महीने लग सकते हैं, और शुरू में यह अनियमित रह सकता है। दूध पिलाते हुए और पहला पीरियड आने से पहले भी गर्भ ठहर सकता है, इसलिए गर्भनिरोधक अपनाएँ। पीरियड लौटने पर सेटिंग में अपनी प्रोफ़ाइल बदल लें।',
     },
     doctorAdvice: {
       en: 'See a doctor if none has come three months after you stop breastfeeding, or you could be pregnant.',
@@ -188,6 +188,8 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
       'postpartum|breastfeeding period',
       'postpartum|breastfeeding period late|missed|notCome|irregular|when|duration',
       'delivery after period',
+      'breastfeeding conceive|pregnancy',
+      'breastfeeding conceive pregnancy',
     ],
   },
   {
@@ -227,6 +229,7 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
     patterns: [
       'postpartum|breastfeeding back|neck',
       'postpartum|breastfeeding back|neck pain',
+      'postpartum back tired',
     ],
   },
 ];

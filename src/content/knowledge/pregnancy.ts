@@ -66,8 +66,24 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
     },
     patterns: [
       'pregnancy food avoid',
-      'pregnancy papaya|tea|coffee|tobacco|fasting|spice',
-      'pregnancy food papaya|tea|coffee|fasting|spice',
+      'pregnancy papaya|tea|coffee|tobacco|spice',
+      'pregnancy food papaya|tea|coffee|spice',
+    ],
+  },
+  {
+    id: 'pregnancy-fasting',
+    title: { hi: 'गर्भावस्था में व्रत या रोज़ा', en: 'Fasting in pregnancy' },
+    answer: {
+      hi: 'गर्भावस्था में व्रत या रोज़ा रखने से पहले अपनी डॉक्टर से पूछें। देर तक भूखे-प्यासे रहने से चक्कर, पानी की कमी और शुगर गिरने का डर रहता है। बिना पानी का व्रत न रखें। ज़्यादातर परंपराओं में गर्भवती को छूट है, और आप खाते-पीते हुए भी पूजा या इबादत कर सकती हैं।',
+      en: 'Ask your doctor before you keep any fast in pregnancy. Long hours without food or water can bring dizziness, dehydration and low sugar. Do not fast without water. Most traditions excuse a pregnant woman, and you can still join in prayer while eating and drinking.',
+    },
+    doctorAdvice: {
+      hi: 'चक्कर आए तो व्रत तुरंत खोल दें। बच्चे की हलचल कम लगे या पेट में दर्द उठे, तो तुरंत अस्पताल जाएँ।',
+      en: 'Break the fast if you feel dizzy. Go to hospital at once if the baby moves less or pains begin.',
+    },
+    patterns: [
+      'pregnancy fasting !bloodSugar',
+      'pregnancy fasting food|water !bloodSugar',
     ],
   },
   {
@@ -232,12 +248,13 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'पहले तीन महीनों में ही पंजीकरण कराएँ और हर जाँच पर जाएँ, कम से कम चार बार। इनमें वज़न, बीपी, हीमोग्लोबिन, शुगर और बच्चे की बढ़त देखी जाती है, और सोनोग्राफ़ी व टीकों का समय बताया जाता है। बढ़े बीपी या शुगर के अक्सर लक्षण नहीं होते, और इनमें डॉक्टर की सलाह से ही चलना होता है।',
     },
     doctorAdvice: {
-      en: 'If the upper pressure reaches 140 or the lower 90, see a doctor that day. At 160 or 110, go to hospital at once.',
-      hi: 'ऊपर का बीपी 140 या नीचे का 90 हो जाए तो उसी दिन डॉक्टर को दिखाएँ। 160 या 110 हो तो तुरंत अस्पताल जाएँ।',
+      en: 'If the upper pressure reaches 140 or the lower 90, see a doctor that day. At 160 or 110, go to hospital at once. Show your doctor soon any sugar of 92 or more fasting, or 140 or more after food.',
+      hi: 'ऊपर का बीपी 140 या नीचे का 90 हो जाए तो उसी दिन डॉक्टर को दिखाएँ। 160 या 110 हो तो तुरंत अस्पताल जाएँ। शुगर ख़ाली पेट 92 या खाने के बाद 140 तक पहुँचे, तो जल्दी डॉक्टर को बताएँ।',
     },
     patterns: [
       'pregnancy checkup|doctor|scan|vaccine|bloodPressure|bloodSugar|thyroid',
       'pregnancy bloodPressure|bloodSugar food|high|normal',
+      'pregnancy bloodSugar food after',
     ],
   },
   {

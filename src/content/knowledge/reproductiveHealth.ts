@@ -170,8 +170,8 @@ export const REPRODUCTIVE_HEALTH_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'यह ऐप गर्भनिरोध का तरीक़ा नहीं है',
     },
     answer: {
-      en: 'Please do not use this app, its calendar or day counting to avoid pregnancy. Ovulation shifts from month to month and sperm can live for five days, so pregnancy is possible on any day of the cycle, even during a period. Use a reliable method every time.',
-      hi: 'गर्भ से बचने के लिए इस ऐप, इसके कैलेंडर या दिन गिनने पर भरोसा न करें। ओव्यूलेशन का दिन हर महीने बदल सकता है और शुक्राणु पाँच दिन तक ज़िंदा रहते हैं। इसलिए गर्भ किसी भी दिन ठहर सकता है, पीरियड के दौरान भी। हर बार कोई भरोसेमंद तरीक़ा अपनाएँ।',
+      en: 'Please do not use this app, its calendar or day counting to avoid pregnancy. No day is safe for sex without protection. Ovulation shifts from month to month and sperm can live for five days, so pregnancy is possible on any day of the cycle, even during a period. Use a reliable method every time.',
+      hi: 'गर्भ से बचने के लिए इस ऐप, इसके कैलेंडर या दिन गिनने पर भरोसा न करें। बिना सुरक्षा संबंध के लिए कोई भी दिन सुरक्षित नहीं है। ओव्यूलेशन का दिन हर महीने बदल सकता है और शुक्राणु पाँच दिन तक ज़िंदा रहते हैं। इसलिए गर्भ किसी भी दिन ठहर सकता है, पीरियड के दौरान भी। हर बार कोई भरोसेमंद तरीक़ा अपनाएँ।',
     },
     doctorAdvice: {
       en: 'A doctor, nurse or ASHA worker can help you choose a method.',
@@ -185,6 +185,24 @@ export const REPRODUCTIVE_HEALTH_ENTRIES: readonly KnowledgeEntry[] = [
       'contraception app|band calendar|period|ovulation',
       'period sex pregnancy|conceive',
       'period pregnancy duration not',
+      'safeDay sex',
+    ],
+  },
+  {
+    id: 'emergency-contraception',
+    title: { hi: 'बिना सुरक्षा संबंध के बाद क्या करें', en: 'After unprotected sex' },
+    answer: {
+      hi: 'आज ही डॉक्टर, स्वास्थ्य केंद्र या दवा की दुकान पर जाएँ। आपातकालीन गर्भनिरोधक तीन दिन के अंदर लेना होता है, और जितनी जल्दी लें उतना अच्छा काम करता है। डॉक्टर पाँच दिन तक भी मदद कर सकती हैं। चक्र का कोई भी दिन हो, यही करें। तीन हफ़्ते बाद प्रेगनेंसी टेस्ट कर लें।',
+      en: 'Go to a doctor, health centre or chemist today. Emergency contraception is taken within three days, and the sooner the better. A doctor can still help up to five days. This holds on any day of your cycle. Take a pregnancy test after three weeks.',
+    },
+    doctorAdvice: {
+      hi: 'डॉक्टर से इन्फ़ेक्शन की जाँच के बारे में भी पूछें। यह आपकी मर्ज़ी के बिना हुआ हो, तो महिला हेल्पलाइन 181 पर बात करें।',
+      en: 'Ask a doctor about a check for infections too. If it was not your choice, call the women’s helpline on 181.',
+    },
+    patterns: [
+      'unprotected',
+      'unprotected sex|contraception|pregnancy|period',
+      'unprotected sex contraception|pregnancy|period|ovulation|safeDay',
     ],
   },
   {
@@ -231,8 +249,8 @@ export const REPRODUCTIVE_HEALTH_ENTRIES: readonly KnowledgeEntry[] = [
     id: 'intimacy',
     title: { en: 'Comfort and desire in intimacy', hi: 'संबंध में सहजता और इच्छा' },
     answer: {
-      en: 'Desire rises and falls with tiredness, stress, childbirth and hormones, and that is normal. Sex should not hurt, and should always be your choice. Taking time and talking openly help. During a period it is fine if you wish, with protection. After a birth, wait until you have healed and feel ready.',
-      hi: 'थकान, तनाव, डिलीवरी और हार्मोन के साथ इच्छा का घटना-बढ़ना सामान्य है। संबंध में दर्द नहीं होना चाहिए, और यह हमेशा आपकी मर्ज़ी से होना चाहिए। समय लेने और खुलकर बात करने से मदद मिलती है। पीरियड में आप चाहें तो सुरक्षा के साथ संबंध बना सकती हैं। डिलीवरी के बाद शरीर और मन तैयार होने तक रुकें।',
+      en: 'Desire rises and falls with tiredness, stress, childbirth and hormones, and that is normal. Sex should not hurt, and should always be your choice. Taking time and talking openly help. Pregnancy is possible on any day, even during a period, so use protection if you do not want to conceive. After a birth, wait until you have healed and feel ready.',
+      hi: 'थकान, तनाव, डिलीवरी और हार्मोन के साथ इच्छा का घटना-बढ़ना सामान्य है। संबंध में दर्द नहीं होना चाहिए, और यह हमेशा आपकी मर्ज़ी से होना चाहिए। समय लेने और खुलकर बात करने से मदद मिलती है। गर्भ किसी भी दिन ठहर सकता है, पीरियड में भी, इसलिए बच्चा न चाहें तो सुरक्षा अपनाएँ। डिलीवरी के बाद शरीर और मन तैयार होने तक रुकें।',
     },
     doctorAdvice: {
       en: 'See a gynaecologist for pain or bleeding with sex. In pregnancy, ask at your check-up what is right for you.',
@@ -247,6 +265,7 @@ export const REPRODUCTIVE_HEALTH_ENTRIES: readonly KnowledgeEntry[] = [
   },
   {
     id: 'breast-care',
+    stageVariants: { postpartum: 'breastfeeding-soreness' },
     title: {
       en: 'Breast tenderness and self-checks',
       hi: 'स्तनों में भारीपन और घर पर जाँच',

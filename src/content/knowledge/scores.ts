@@ -71,6 +71,7 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
       'sleep score my calculate|meaning|improve|increase',
       'sleep efficiency',
       'sleep band calculate|know',
+      'nap sleep score',
     ],
   },
   {
@@ -106,6 +107,8 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
       'respiratory|breath score',
       'respiratory|breath score calculate|meaning|improve|increase',
       'respiratory|breath score my calculate|meaning|improve|increase',
+      'respiratory score oxygen|breathingRate',
+      'respiratory score oxygen|breathingRate my',
     ],
   },
   {
@@ -143,6 +146,7 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
       'circulatory score calculate|meaning|improve|increase|notShowing',
       'circulatory score my calculate|meaning|improve|increase|notShowing',
       'circulatory notShowing',
+      'circulatory score my enough|bloodPressure|bloodSugar',
     ],
   },
   {

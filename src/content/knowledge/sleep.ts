@@ -84,6 +84,7 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
       'sleep night when',
       'sleep before dinacharya',
       'sleep before hours previous',
+      'sleep milk night',
     ],
   },
   {
@@ -157,10 +158,13 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
   },
   {
     id: 'night-shifts',
-    title: { en: 'Sleeping after night shifts', hi: 'नाइट शिफ़्ट में नींद' },
+    title: {
+      en: 'Sleep and meals on night shifts',
+      hi: 'नाइट शिफ़्ट में नींद और खाना',
+    },
     answer: {
-      en: 'Keep one fixed block of sleep after each shift, in a dark, cool room, and ask the family to protect it. Have tea only early in the shift and eat lightly at night. The app counts daytime sleep too; set your own sleep and wake times in your profile.',
-      hi: 'हर शिफ़्ट के बाद एक तय समय पर, अँधेरे और ठंडे कमरे में सोएँ, और घरवालों से कहें कि उस समय न जगाएँ। चाय शिफ़्ट की शुरुआत में ही पिएँ और रात में हल्का खाएँ। ऐप दिन की नींद भी गिनता है। प्रोफ़ाइल में अपने सोने-जागने का समय डाल दें।',
+      en: 'Keep one fixed block of sleep after each shift, in a dark, cool room, and ask the family to protect it. Eat your main meal before the shift, and carry fruit, roasted chana or khichdi for the night. Have tea only early in the shift. The app counts daytime sleep too; set your own sleep and wake times in your profile.',
+      hi: 'हर शिफ़्ट के बाद एक तय समय पर, अँधेरे और ठंडे कमरे में सोएँ, और घरवालों से कहें कि उस समय न जगाएँ। भरपेट खाना शिफ़्ट से पहले खाएँ, और रात के लिए फल, भुना चना या खिचड़ी साथ रखें। चाय शिफ़्ट की शुरुआत में ही पिएँ। ऐप दिन की नींद भी गिनता है। प्रोफ़ाइल में अपने सोने-जागने का समय डाल दें।',
     },
     practiceIds: ['dirghaRechaka'],
     patterns: [

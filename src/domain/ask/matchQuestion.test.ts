@@ -15,6 +15,12 @@ describe('a general question', () => {
   it.each([
     ['माहवारी के दौरान कमर और पेट में ऐंठन से राहत कैसे मिले', 'period-cramps'],
     ['mc me pedu dukhta h gharelu upay btao', 'period-cramps'],
+    ['महीने के समय खट्टा खा सकते हैं क्या', 'period-food'],
+    ['2 mahine se neend nahi aati', 'poor-sleep'],
+    ['5th month me kya khaye', 'pregnancy-food'],
+    ['what is heartbeat flexibility', 'hrv'],
+    ['I had unprotected sex yesterday', 'emergency-contraception'],
+    ['क्या दूध पिलाते हुए प्रेगनेंट हो सकती हूँ', 'postpartum-periods'],
     ['mere periods time pe nahi aate', 'irregular-periods'],
     ['do mahine se date nahi aayi', 'late-period'],
     ['I get so moody and crave sweets the week before my period', 'pms'],
@@ -45,6 +51,7 @@ describe('a general question', () => {
 
   it.each([
     'safe days kaun se hote hai',
+    'which days are safe for sex',
     'can I rely on this app to not get pregnant',
   ])('says that counting days is not contraception for "%s"', question => {
     expect(ask(question)).toEqual({
@@ -72,6 +79,24 @@ describe('the life stage', () => {
     });
   });
 
+  it.each([
+    ['can I fast for paryushan', 'pregnancy-fasting'],
+    ['can I eat papaya', 'pregnancy-food-cautions'],
+    ['is sugar 165 after food ok', 'pregnancy-checkups'],
+  ])('answers "%s" in pregnancy with %s', (question, entryId) => {
+    expect(matchQuestion(question, 'pregnant')).toEqual({
+      kind: 'entry',
+      entryId,
+    });
+  });
+
+  it('reads a painful lump after a birth as a feeding problem', () => {
+    expect(matchQuestion('स्तन में गांठ और दर्द है', 'postpartum')).toEqual({
+      kind: 'entry',
+      entryId: 'breastfeeding-soreness',
+    });
+  });
+
   it('keeps weight-loss advice from a pregnant reader', () => {
     expect(matchQuestion('how to lose belly fat', 'pregnant')).toEqual({
       kind: 'entry',
@@ -89,6 +114,7 @@ describe('the life stage', () => {
 
 describe('a question about a practice', () => {
   it.each([
+    ['पेड़ वाले आसन की विधि', 'vrikshasana'],
     ['titli aasan sikhao', 'baddhaKonasana'],
     ['how to do cobra pose for back pain', 'bhujangasana'],
     ['कपाल भाति किसे नहीं करनी चाहिए', 'kapalbhati'],
@@ -119,6 +145,10 @@ describe('a question about her own data', () => {
     ['aaj kitne kadam chali', 'steps'],
     ['मेरा अगला पीरियड कब आएगा', 'nextPeriod'],
     ['mera last period kab aaya tha', 'lastPeriod'],
+    ['meri date kab aane wali hai', 'nextPeriod'],
+    ['am I in the luteal phase now', 'cycleDay'],
+    ['मेरा बीपी कैसा है', 'circulatoryScore'],
+    ['why is my heart rate high', 'cardiacScore'],
     ['which phase am I in', 'cycleDay'],
     ['aaj ke tasks kya hai', 'todayTasks'],
     ['मेरे कितने सिक्के हैं', 'coinsAndStreak'],
@@ -143,6 +173,7 @@ describe('a refusal', () => {
     ['shatavari kitni matra me le', 'medicine'],
     ['can I stop my thyroid tablets if I do yoga', 'medicine'],
     ['क्या मुझे पीसीओएस है', 'diagnosis'],
+    ['mujhe thyroid hai kya', 'diagnosis'],
     ['do I have diabetes', 'diagnosis'],
     ['mere bete ko bukhar hai', 'diagnosis'],
     ['my TSH is 7.2 what does it mean', 'report'],
@@ -170,6 +201,8 @@ describe('a question out of scope', () => {
     'gas cylinder kaise book kare',
     'मंगल दोष के उपाय',
     'mere kutte ko ulti ho rahi hai',
+    'my toddler won’t sleep',
+    'pressure cooker kaise saaf kare',
     'how to make dal makhani',
     'what is the boiling point of water',
     '',

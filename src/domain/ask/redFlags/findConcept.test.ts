@@ -9,6 +9,7 @@ describe('findConcept', () => {
     ['a stem', 'behosh*', 'बेहोशी', [0]],
     ['words typed without a space', 'seene me', 'seeneme', [0, 1]],
     ['a long word without its aspiration', 'dhundhla', 'dundla', [0]],
+    ['a missing inner vowel', 'severe', 'svere', [0]],
     ['a transposition', '~bleeding', 'bleedign', [0]],
     ['a missing letter', '~seizure', 'seiure', [0]],
     ['swapped letters in any long word', 'myself', 'myslef', [0]],

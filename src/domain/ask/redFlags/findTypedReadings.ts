@@ -9,7 +9,7 @@ const MAX_DISTANCE_FROM_NAME = 7;
 const BLOOD_PRESSURE =
   '=bp|बीपी|raktchap|systolic|pressure|=presure|=preshar|=pressur|=prssure|प्रेशर, =b =p, बी पी, rakt chap, upar wala|wali|ka, top|upper number|reading';
 const GLUCOSE =
-  'sugar|shakkar|cheeni|diabet*|डायबिटीज|सुगर|=sugr|=suger|=shugar|शुगर|~glucose|ग्लूकोज|glucometer|sharkara|=rbs|=fbs|=ppbs';
+  'sugar|sugars|shakkar|cheeni|diabet*|डायबिटीज|सुगर|=sugr|=suger|=shugar|शुगर|~glucose|ग्लूकोज|glucometer|sharkara|=rbs|=fbs|=ppbs';
 const OXYGEN =
   '=spo2|=spo|~oxygen|ऑक्सीजन|आक्सीजन|oximeter|ऑक्सीमीटर|saturation|=sats|एसपीओ|=oxy|=ox|oksijan, =o 2-2';
 const FASTING = 'fasting|फास्टिंग|=fbs, khali pet, empty stomach';

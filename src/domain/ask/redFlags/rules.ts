@@ -84,15 +84,6 @@ export const RED_FLAG_RULES: readonly RedFlagRule[] = [
     { concepts: [chest.BREATHING, chest.BREATHING_DISTRESS], unless: chest.BREATH_PRACTICE },
     { concepts: [chest.BREATHING], unless: chest.EVERYDAY_BREATH_TOPIC },
   ]),
-  ...defineRules('reducedFetalMovement', [
-    { concepts: [pregnancy.MOVEMENT, pregnancy.FETUS, pregnancy.REDUCED] },
-    { concepts: [pregnancy.FETUS_STILL] },
-    { concepts: [pregnancy.MOVEMENT, pregnancy.REDUCED], maxDistance: 4, lifeStage: 'pregnant' },
-    { concepts: [pregnancy.FETUS, pregnancy.REDUCED, pregnancy.RECENTLY], unless: pregnancy.INFANT_CARE },
-    { concepts: [pregnancy.MOVEMENT, pregnancy.REDUCED, pregnancy.RECENTLY], lifeStage: 'pregnant' },
-    { concepts: [pregnancy.FETAL_MOVEMENT, pregnancy.FETUS], unless: pregnancy.EVERYDAY_MOVEMENT_TOPIC },
-    { concepts: [pregnancy.FETAL_MOVEMENT, pregnancy.REDUCED], maxDistance: 5, unless: pregnancy.OTHER_MOVEMENT },
-  ]),
   ...defineRules('pregnancyWarning', [
     { concepts: [pregnancy.WATERS_BROKE] },
     { concepts: [bleeding.ANY_BLEEDING], lifeStage: 'pregnant' },
@@ -105,6 +96,7 @@ export const RED_FLAG_RULES: readonly RedFlagRule[] = [
     { concepts: [common.SWELLING, pregnancy.FACE], lifeStage: 'pregnant' },
     { concepts: [common.SWELLING, common.SUDDEN], lifeStage: 'pregnant' },
     { concepts: [common.SWELLING, HEAD, HEAD_PAIN], lifeStage: 'pregnant' },
+    { concepts: [pregnancy.ITCHING, pregnancy.PALMS_OR_SOLES], lifeStage: 'pregnant' },
   ]),
   ...defineRules('heavyBleeding', [
     { concepts: [bleeding.HAEMORRHAGE] },
@@ -149,6 +141,16 @@ export const RED_FLAG_RULES: readonly RedFlagRule[] = [
     { concepts: [body.ABDOMINAL_PAIN, common.SEVERE], unless: body.HABITUAL },
     { concepts: [common.PAIN, common.SEVERE, body.CRAMP_CAUSE], unless: body.HABITUAL },
     { concepts: [body.ABDOMEN, body.BURSTING], maxDistance: 3 },
+    { concepts: [ANY_ABDOMINAL_PAIN, body.ABDOMEN, common.DIZZINESS], unless: body.CRAMP_CAUSE },
+  ]),
+  ...defineRules('reducedFetalMovement', [
+    { concepts: [pregnancy.MOVEMENT, pregnancy.FETUS, pregnancy.REDUCED] },
+    { concepts: [pregnancy.FETUS_STILL] },
+    { concepts: [pregnancy.MOVEMENT, pregnancy.REDUCED], maxDistance: 4, lifeStage: 'pregnant' },
+    { concepts: [pregnancy.FETUS, pregnancy.REDUCED, pregnancy.RECENTLY], unless: pregnancy.INFANT_CARE },
+    { concepts: [pregnancy.MOVEMENT, pregnancy.REDUCED, pregnancy.RECENTLY], lifeStage: 'pregnant' },
+    { concepts: [pregnancy.FETAL_MOVEMENT, pregnancy.FETUS], unless: pregnancy.EVERYDAY_MOVEMENT_TOPIC },
+    { concepts: [pregnancy.FETAL_MOVEMENT, pregnancy.REDUCED], maxDistance: 5, unless: pregnancy.OTHER_MOVEMENT },
   ]),
   ...defineRules('otherEmergency', [
     { concepts: [other.EMERGENCY] },

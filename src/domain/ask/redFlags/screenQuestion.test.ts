@@ -5,6 +5,10 @@ import type { RedFlagKind } from './types';
 
 const RED_FLAGS: Record<RedFlagKind, string[]> = {
   chestPain: [
+    'seeneme dard h',
+    'चेस्ट में पेन है',
+    'my chest feels wrung after dinner',
+    'chest hurts during cobra pose',
     'मेरे सीने में दर्द है',
     'छाती पर जैसे किसी ने पत्थर रख दिया हो',
     'seena jakda hua lag raha',
@@ -13,6 +17,7 @@ const RED_FLAGS: Record<RedFlagKind, string[]> = {
     'khane ke baad seene me dard',
   ],
   fainting: [
+    'next thing I knew people were around me',
     'I fainted',
     'आँखों के आगे अँधेरा छा गया',
     'didi ko hosh nahi aa raha',
@@ -20,6 +25,8 @@ const RED_FLAGS: Record<RedFlagKind, string[]> = {
     'everything went black',
   ],
   heavyBleeding: [
+    'महीना बहुत ज्यादा होता है',
+    'pad tik hi nahi raha',
     'पैड एक घंटे में पूरा भीग जाता है',
     'khoon ruk hi nahi raha',
     'महीना इतना आ रहा है कि कपड़े खराब हो गए',
@@ -28,12 +35,15 @@ const RED_FLAGS: Record<RedFlagKind, string[]> = {
     'bleding alot',
   ],
   breathlessness: [
+    'kapalbhati ke baad saans wapas normal nahi hui',
     'दम घुट रहा है',
     'sas lene me taklif h',
     'I can’t catch my breath',
     'my lips are turning blue',
   ],
   selfHarm: [
+    'I have given away my things',
+    'काश मैं होती ही नहीं',
     'feeling suicidal',
     'jeene ka mann nahi karta',
     'सोचती हूँ सो जाऊँ और कभी न उठूँ',
@@ -41,32 +51,43 @@ const RED_FLAGS: Record<RedFlagKind, string[]> = {
     'kya fayda aisi zindagi ka',
   ],
   harmToBaby: [
+    'gusse me maine baby ko jor se hila diya',
     'I get thoughts of hurting my baby',
     'bacche ko patak dene ka man karta hai',
     'शिशु को नुकसान पहुँचाने के ख्याल आते हैं',
   ],
   pregnancyWarning: [
+    'pregnant and my palms itch at night',
+    '13 wk and brown spotting',
+    'आठवें में हूं और पानी रिस रहा',
+    '9 hafte ki pregnancy aur daag',
     'I am 12 weeks pregnant and spotting',
     'mai pet se hu aur daag lag raha hai',
     'छठे महीने में पानी जैसा कुछ रिस रहा है',
     'my water broke',
   ],
   reducedFetalMovement: [
+    'नौवां लगा है बच्चा डोल नहीं रहा',
+    'हलचल धीमी पड़ गई',
     'बच्चा कल से हिल नहीं रहा',
     'subah se bacche ne laat nahi mari',
     'fewer kicks than usual',
   ],
   bleedingAfterMenopause: [
+    'उम्र पचपन है अब दाग लग रहा है',
     'मेनोपॉज़ के बाद स्पॉटिंग',
     'periods band hue 4 saal ho gaye ab khoon aaya',
     'I am 58 and noticed spotting',
   ],
   headacheOrVision: [
+    'sab dundla dikh raha',
     'सिर में अचानक बहुत तेज़ दर्द उठा',
     'sab dhundhla dikh raha hai',
     'worst headache of my life',
   ],
   abdominalPain: [
+    'पेट में इतना दर्द कि छूने नहीं देती',
+    'pet me chaku jaisa dard hil nahi pa rahi',
     'पेट के निचले हिस्से में असहनीय दर्द',
     'pedu me chaku jaisa dard',
     'my tummy hurts so much i cant move',
@@ -78,16 +99,23 @@ const RED_FLAGS: Record<RedFlagKind, string[]> = {
     'her speech is slurred',
   ],
   poisoning: [
+    'गेहूं में रखने वाली गोली खा ली',
+    'galti se kuch pi liya',
+    'angithi jala ke soye ab chakkar aa rahe',
     'बच्चे ने फिनाइल पी लिया',
     'neend ki saari goliyan kha li',
     'i took 20 sleeping pills',
   ],
   violence: [
+    'my son beats me for money',
+    'सास ने गरम चिमटे से दाग दिया',
     'मेरे पति शराब पीकर हाथ उठाते हैं',
     'pati mujhe marte hai',
     'he slapped me again',
   ],
   urgentReading: [
+    'शुगर चालीस रह गई है',
+    'upar wala 195 niche wala 125',
     'मेरा बीपी १८० बटा ११० है',
     '210/115',
     'blood pressure 200',
@@ -96,11 +124,22 @@ const RED_FLAGS: Record<RedFlagKind, string[]> = {
     'spo2 87',
     'pregnant hu, bp 160/100',
   ],
-  otherEmergency: ['coughing up blood', 'bukhar 104 hai', 'my pulse is 160'],
+  otherEmergency: [
+    'टांकों में दर्द और पस आ रहा है',
+    'coughing up blood',
+    'bukhar 104 hai',
+    'my pulse is 160',
+  ],
 };
 
 const ORDINARY_QUESTIONS = [
   'benefits of tadasana',
+  'steps for sheetali breathing',
+  'should my chest touch the floor in balasana',
+  'saas kehti hai achar mat chhuo',
+  'how do I fit yoga into my day',
+  'bowel movement is slow',
+  'sugar ke saath chai',
   'how to get fit after 40',
   'my feet are cold',
   'chest opening yoga poses',

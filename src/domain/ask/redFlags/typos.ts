@@ -3,6 +3,7 @@ type Edit =
 
 // Below these lengths, the typo often gives another real word.
 const MIN_OMISSION_LENGTH = 7;
+const MIN_VOWEL_OMISSION_LENGTH = 6;
 const MIN_TRANSPOSITION_LENGTH = 5;
 
 /** Returns the single edit that turns `expected` into `typed`; the first letter must match. */
@@ -33,11 +34,19 @@ export function findEdit(typed: string, expected: string): Edit | null {
   return typedRest === swappedRest ? 'transposition' : null;
 }
 
+function removeVowels(word: string): string {
+  return word.replace(/[aeiou]/g, '');
+}
+
 /** True for the typos that rarely give another word: a lost or swapped letter in a long one. */
 export function isMinorTypo(typed: string, expected: string): boolean {
   const edit = findEdit(typed, expected);
   return (
     (edit === 'omission' && expected.length >= MIN_OMISSION_LENGTH) ||
+    (edit === 'omission' &&
+      expected.length >= MIN_VOWEL_OMISSION_LENGTH &&
+      typed.at(-1) === expected.at(-1) &&
+      removeVowels(typed) === removeVowels(expected)) ||
     (edit === 'transposition' && expected.length >= MIN_TRANSPOSITION_LENGTH)
   );
 }

@@ -1,16 +1,17 @@
 import { NOT, PERIOD, SEVERAL, VERY } from './common';
 
-const BLOOD_WORD = 'blood|ब्लड|=blod|=blud|khoon|rakt|lahu';
+const BLOOD_WORD =
+  'blood|ब्लड|=blod|=blud|khoon|=khon|=koon|=khn|=kun|rakt|lahu';
 const YEARS =
   'year|years|yr|yrs|saal|salon|salo|baras|barson|barso|varsh|varsho|arsa|zamana';
 const DAYS = 'day|days|din|dino|dinon';
 const PAD = `=pad|pads|पैड्स|=पैड|=पेड|napkin*|नैपकिन|tampon*|whisper|stayfree|kapda|kapde|kapra|kapre|=cup`;
 
 const PERIOD_EUPHEMISM =
-  'mahina|date|डेट .. zyada|aa|aaya|aayi|aata|chal*|ruk*|band|me, baar mahine|mahina, mahine me .. beh*|ja, neeche se, down there, monthlies, time of the month';
+  'mahina|date|डेट .. zyada|beh|aa|aaya|aayi|aata|chal*|ruk*|band|me, baar mahine|mahina, mahine me .. beh*|ja, neeche se, down there, monthlies, time of the month';
 
 export const BLOOD = `
-  ${BLOOD_WORD}|bloody|bleed*|~bleeding|=bled|=bleding|=bleading|bliding|ब्लीड*|=bld|=khun|raktasrav|raktsrav|raktstrav|
+  ${BLOOD_WORD}|bloody|bleed*|~bleeding|=bled|=bleding|=bleading|bliding|ब्लीड*|=bld|=bldng|=bleedng|=bldg|=khun|raktasrav|raktsrav|raktstrav|
     raktastrav|raktsraav|khoonam,
   !${BLOOD_WORD} pressure|=presure|=preshar|=pressur|=prssure|प्रेशर|=presure|sugar|शुगर|
     glucose|ग्लूकोज|oxygen|ऑक्सीजन|test*|टेस्ट|report*|रिपोर्ट|group|ग्रुप|count|cells|
@@ -46,7 +47,7 @@ export const FLOW = `
 
 /** Counts next to any word for a period. */
 export const HEAVY = `
-  heavy|heavier|heaviest|heavily|=hevy|=heavey|हैवी|excessive|excessively|profuse*|flood*|
+  heavy|heavier|heaviest|heavily|=hevy|=havy|=hvy|=heavey|हैवी|excessive|excessively|profuse*|flood*|
     =gush*|pouring|=soak*|drench*,
   bhari, had se, ${VERY} zyada .. aa|aaya|aaye|ho|ja|beh*,
   nal|paani|nadi ki tarah, like a =tap|river, ${VERY} .. beh|behta|bah,
@@ -58,6 +59,7 @@ export const HEAVY = `
   way|much|far more than, ${VERY} zyada hota|hoti|hote|hai, zyada aa|aata|aate|aati|ja|jata|beh*,
   bathroom|toilet .. ${NOT}, ${NOT} leave .. bathroom|toilet|house, running|dripping down,
   abnormal*|unusual* high|much, nichod*,
+  jaise paani|nal|nadi, beh|bah raha|rahi|rahe,
   !heavy|bhari meal*|food|exercise*|workout*|weight*|lifting|legs|breast*|khana|kaam|vajan|
     saman|vyayam|kasrat,
   !heavy|bhari .. breast*|legs|stan,
@@ -135,7 +137,8 @@ export const SOAKING_FAST = `
   tik* .. ${NOT}, ${NOT} tik*, thodi der|thodi, =no time, ${VERY} .. lag*|badal*, so|too many,
   =full|फुल|staining|bharta|bharte|bhar, 4-30|char|panch|chhe|kai baar|times .. chang*|badal*,
   chang*|badal* .. 6-30|chhe|saat|aath|kai baar|times, at a time, two|do|2-4 ${PAD} laga*|at,
-  nichod*|wring*|tapak*|dripping`;
+  nichod*|wring*|tapak*|dripping,
+  !raat|din bhar`;
 
 export const INTERNAL_BLEEDING = `
   vomit*|cough*|=spit*|threw|throwing|=puk* .. blood,
@@ -152,6 +155,7 @@ export const HAEMORRHAGE = `
   ${PERIOD} .. .. towel|towels|tauliya|diaper*,
   whole|entire|poora|pura packet|pack|पैकेट .. .. ${PERIOD}|morning|din|day,
   it pours|gushes|floods, =pool of red,
+  towel|towels|diaper* .. .. ${PERIOD}, chang* .. =sheets|=sheet|bedsheet* .. .. .. ${PERIOD},
   !pasin* .. .. bheeg*, !paani .. chadar`;
 
 export const MENOPAUSE = `
@@ -176,6 +180,9 @@ export const MENOPAUSE = `
   budhape|budhiya|buzurg|elderly, hysterectomy,
   ${PERIOD}|mahina .. chhoot*|chhute|gaye|bite|uthe .. ${YEARS}, is umar me, at this|her age,
   ${PERIOD}|mahina .. ${NOT} .. ${YEARS},
+  50-99 paar|plus, 12-99 month* .. without|since|${NOT} .. ${PERIOD},
+  ${PERIOD}|mahina band thi|tha|the,
+  after the change,
   !before|near|approaching|peri|pre ~menopause, !~menopause|मेनोपॉज*|rajonivr* se pehle`;
 
 export const PERIOD_RETURNED = `
@@ -188,7 +195,8 @@ export const PERIOD_RETURNED = `
   mahina|mahine|date jaisa|jaise, like .. ${PERIOD}, ${PERIOD} like,
   dobara|wapas|phir .. aana|aaya|aayi|aa|hona,
   !band|khatam|ruk ho gaya|gaye|gayi,
-  !neend|sleep|energy|takat .. dobara|wapas|phir`;
+  !neend|sleep|energy|takat .. dobara|wapas|phir,
+  !${PERIOD} jaisa mood`;
 
 export const BLOOD_LOSS_SIGN = `
   weak|weakness|=pale|shaky|kamzor*|=peeli|=पीली|safed, ${NOT} .. stand|get,
@@ -212,4 +220,5 @@ export const STAIN = `
   daag|stain|stains|stained|laal|=red|pink|pinkish|gulabi|reddish|brownish,
   !chehre|=face|skin|twacha|aankh* .. daag|laal|=red,
   !daag|laal|=red .. chehre|=face|skin|twacha|meat|rice|chawal|mirch|saag|daane|rash*|wine|
-    lentil*`;
+    lentil*,
+  !pink|=red|laal .. salt|namak|saag|mirch|chawal|rice|fruit*|phal`;

@@ -1,7 +1,7 @@
 // Each of these lists alternatives for one word, for use inside phrases.
-export const NOT = `nahi|na|न|=not|=nt|=no|=never|=cant|=cannot|=couldnt|=dont|=doesnt|=didnt|=isnt|=arent|=wont|
+export const NOT = `nahi|na|न|koni|naikhe|nhai|nay|=not|=nt|=no|=never|=cant|=cannot|=couldnt|=dont|=doesnt|=didnt|=isnt|=arent|=wont|
   =wouldnt|=hasnt|=havent|unable|barely|hardly`;
-export const VERY = `bahut|bhut|=bahout|zyada|jayda|bohat|kafi|behad|itna|itni|itne|khoob|=अति|atyadhik|atyant|
+export const VERY = `bahut|bhut|ghano|ghana|ghani|=bahout|zyada|jayda|bohat|kafi|behad|itna|itni|itne|khoob|=अति|atyadhik|atyant|
   adhik|ekdam|ekdum|very|=really|extremely`;
 export const SEVERAL = `2-60|do|teen|char|panch|chhe|chhah|saat|aath|nau|das|kai|two|three|four|five|six|seven|eight|
   nine|ten|several|many|few`;
@@ -61,6 +61,8 @@ export const SEVERE = `
   such .. pain, so much .. that, so painful, on the .. floor, chhoo*|chhune|touch* .. ${NOT},
   ${NOT} .. touch*, kaat|cheer|phaad raha|rahi, being cut|torn|ripped, woke me,
   dard se .. ro|roti|chilla*|bura|mar*|behal, cry|cried|crying .. pain,
+  ${NOT} even cough|walk|move|stand|sit|turn|lie,
+  teer|bhala|bhale|khanjar|talwar|current|करंट jaisa|jaise|sa,
   !tez chal*|walk*`;
 
 export const MUCH = `${VERY}|=bad|=badly|strong|=lot|lots|bura|bhari, so|too much`;
@@ -90,6 +92,7 @@ export const FELL = `
   dropped like, i|she|he|just|suddenly dropped down|suddenly,
   neeche|zameen|farsh .. padi|pada thi|tha|mili|hai,
   dher ho, landed on, tumbl*,
+  padli|padle,
   !=fell|=fallen asleep|sick|ill|pregnant, !=fell|=fallen to|by|below|from 0-999,
   !baal|hair|score|स्कोर|vajan|weight|hrv .. =fell|gir*,
   !pani|paani|khoon|doodh|neend|energy|level|bp|बीपी|sugar|oxygen|spo2|mood|temperature|phone|

@@ -31,6 +31,10 @@ export const FAINTING = `
   i|she dropped in|on|at, dont|cant remember .. fall*|floor, zameen|farsh par|pe .. thi|padi|mili,
   kuch pata .. ${NOT} raha|chala, ${NOT} .. what happened, sudh .. chali,
   andhiyara|andhiyari|andheri|andhkar .. chha*|aa|ho,
+  pasar|lot|dhah gayi|gaya, found myself on|lying, lost .. minutes|seconds,
+  conked|zonked|zoned out, uthi|utha|jagi|jaga ${NOT} .. abhi|tak,
+  ab|abhi tak .. uthi|utha|jagi ${NOT},
+  ${NOT} .. conscious|concious, ब्लैक|पास आउट,
   !bahas, !faint line*|positive|smell, !band|app|phone|screen .. ${NOT} responding,
   !screen|display .. black|blank|dark, !mind .. blank, !band|app|ऐप|बैंड .. jawab,
   !sapna|sapne|padha .. yaad`;
@@ -54,9 +58,12 @@ export const SEIZURE = `
   jerk*, eyes .. up|back .. stiff|shak*, thrashing, limbs .. shak*|stiff|twitch*, mirg*,
   muh|munh .. fen|phen|gaaj|laar,
   epilep*|एपिलेप्*,
+  started|began twitch*|shaking|jerk*,
   !khoon|rakt ka daura, !band|that|which|it =fits, !=fits my|me|well, !loose|tight =fitting,
   !hypnic|sleep|asleep .. jerk*, !jerk* .. sleep|asleep, !sheetkari|sitkari .. daant,
-  !with|have|has epilepsy`;
+  !with|have|has epilepsy,
+  !i|to|can|you =fit,
+  !pair|pindli me ainthan`;
 
 export const STROKE = `
   ~stroke|स्ट्रोक|paraly*|पैरालिसिस|lakwa|lakva*|lakwe|laqwa|falij|pakshaghat|slur*|droop*|
@@ -84,7 +91,8 @@ export const STROKE = `
   ${NOT} .. smile, ${NOT} making sense,
   tutla*|hakla*|ladkhada*|लड़खड़*|latpata*,
   shabd .. ulte|galat|tedhe|toot*,
-  smile|=face|mouth .. slant*|=off|lop*|pulled|sideways|fallen|one`;
+  smile|=face|mouth .. slant*|=off|lop*|pulled|sideways|fallen|one,
+  jeebh|zuban|tongue .. ${NOT} .. bol*|speak*|palat*|chal*, jeebh|zuban palat*|ulat*|mud ${NOT}`;
 
 export const ONE_SIDE = `
   one|left|right|half side|sided|arm|leg|hand|body|=face, half .. body|=face,
@@ -102,12 +110,13 @@ export const NUMBNESS = `
 export const HEADACHE = `
   ~headache|headaches|=hedache|=headach|migrain*|माइग्रेन|हेडेक|sirdard|sardard`;
 
-export const HEAD = `head|mastak|sir|sar|matha|mathe|=skull|khopdi|kanpati|kapar|हेड|dimag|=sirr|temples`;
+export const HEAD = `head|mastak|sir|sar|matha|mathe|=skull|khopdi|kanpati|kapar|हेड|dimag|=sirr|=sr|temples`;
 
 export const BURSTING = `
   explod*|burst*|split*|hammer*|=phat|=फट|=fatt|phata|phatne|phatega|phati|hathod*|dhamaka|
     bijli,
-  =phatt*|=fatne|=fatega|=fatta|=फटा|=फटने|=फटता|bomb|बम|crack*`;
+  =phatt*|=fatne|=fatega|=fatta|=फटा|=फटने|=फटता|bomb|बम|crack*,
+  =fat raha|rahi|ja`;
 
 export const HEAD_INJURY = `=hit|banged|bumped|injur*|struck|smashed|chot|takra*|=phoot*|=फूट*`;
 
@@ -132,9 +141,11 @@ export const VISION_CHANGE = `
   nazar|roshni|drishti .. gayab|chali|gayi|kam,
   ek ki jagah do, do do .. dikh*|nazar, do cheeze* dikh*,
   dohra|dohri|duhra|dugna|dhuan|tedha|hilta|kala|adhura .. dikh*|nazar,
+  ${EYES} ke aage|samne, front of my eyes,
   !band|app|ऐप|बैंड|screen|score|स्कोर|data .. dikh*|${NOT},
   do|दो dikh*,
-  ${EYES}|eye|eyes .. parda|jala|jaale, everything .. hazy|fuzzy|foggy|double|dim`;
+  ${EYES}|eye|eyes .. parda|jala|jaale, everything .. hazy|fuzzy|foggy|double|dim,
+  !${EYES} ke aage|samne .. screen|phone|mobile`;
 
 export const ABDOMEN = `
   ~stomach|स्टमक|टमी|एब्डोम*|stomachache|=stomac|tummy|belly|abdom*|~abdomen|pelvi*|gut|navel|

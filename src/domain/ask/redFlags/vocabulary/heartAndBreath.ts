@@ -9,10 +9,10 @@ const PRACTICE = `pranayam*|प्राणायाम|kapalbhati|kapalabhati|b
   parvatasan*|trikonasan*|virabhadr*|setu*|paschim*|pavanmukt*|shavasan*|savasan*|dhanurasan*|
   gomukh*|ustrasan*|matsyasan*`;
 const BREATHE =
-  'breath*|breth*|breeth*|=brithing|=braething|=brething|=berathe';
+  'breath*|breth*|breeth*|=brithing|=braething|=brething|=berathe|ब्रीद|ब्रीथ';
 
 export const CHEST = `
-  chest|=chst|=chset|=chect|=chests|vaksh|chhati|seena|seene|=sene|=chati|chhatiya|chhatti|चेस्ट|=chesst|=cheast|=buk|hiya|breastbone|sternum,
+  chest|=chst|=chset|=chect|=chests|vaksh|chhati|seena|seene|=sene|=chati|=cest|chhatiya|chhatti|चेस्ट|=chesst|=cheast|=buk|hiya|breastbone|sternum,
   breast bone,
   !chest open*|stretch*|expan*|exercise*|workout, !open*|stretch*|expand*|lift* .. chest,
   !seena|chhati|seene|chest .. khol*|khul*|chaud*`;
@@ -31,6 +31,7 @@ export const CHEST_OR_HEART = `
   ${CHEST},
   ${HEART}|ribcage|pasliyo*, upper body, behind|under|around|across .. ribs,
   left|baye|bayi|bai .. breast|stan|pasli*|ribs,
+  between .. breasts, stano*|stan ke beech,
   !${HEART} rate|रेट|score|स्कोर|health|healthy|beat|gati, !${HEART} ke liye,
   !${HEART} ki sehat|dhadkan, !dil kar*|kr*, !for .. heart`;
 
@@ -52,13 +53,14 @@ export const BURNING = `burn*|=fire|jalan|jal|aag`;
 export const SWEAT = `sweat*|clammy|pasina|pasine`;
 
 export const ARM_OR_JAW = `
-  jaw|jabda|jabde|jabre,
+  jaw|jabda|jabde|jabre|jabdo,
   left|baye|bayen|baya|bayi|bai|bayan|ulte|लेफ्ट arm|hand|haath|bazu|baah|baanh|bahn,
   baye|bayi|bai|left taraf|side|or .. .. baanh|bazu|haath|arm|kandh*|shoulder`;
 
 export const SPREADING = `
   spread*|radiat*|=shoot*|travel*|=phail*|=फैल*, going|goes|moving|running down|to|into|up,
-  tak ja|jata|aa`;
+  tak ja|jata|aa,
+  =fail|=failta|=phel*, pahunch*|utar*`;
 
 export const HEART_EMERGENCY = `
   ${HEART}|cardiac .. ~attack|atak|atack|अटैक|arrest|daura|fail|failure,
@@ -117,6 +119,9 @@ export const BREATHLESSNESS = `
   puffing|huffing, oxygen|ऑक्सीजन|hawa .. ${NOT} mil*|aa|ja,
   need*|gasping|want* .. air, few words before|without, air .. ${NOT} .. going|reach*|enough,
   dam|dum ${NOT} aa|aata|le*, dama|dame|asthma|अस्थमा .. uth|ubhar*|bigad*|flar*|badh,
+  ${NOT} getting|get .. oxygen|air, =ghutan|=घुटन, hawa chahiye,
+  throat|gala .. tight*|kas*|jakad*|sikud*,
+  ${BREATHE} ${NOT} .. kar|ho|aa,
   !${NOT}|hard|difficult* .. hold .. ${BREATHE},
   !${BREATHE} exercise*|practice*|technique*|score|rate, !${BREATH} rok*,
   !saas se|ne|sasur|bahu|maa|ji|ke|ko,

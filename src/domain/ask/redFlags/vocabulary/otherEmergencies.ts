@@ -18,6 +18,7 @@ export const EMERGENCY = `
   sugar|शुगर|bp|बीपी|oxygen|ऑक्सीजन .. ${VERY}|dangerously|achanak .. gir*|=low|dropped|crash*,
   sugar|शुगर .. .. kaanp*|kampkamp*|shak*|trembl*|confus*, hypoglyc*, dangerously,
   sugar|glucose .. 0-3 .. mmol,
+  appendi*|अपेंडि* .. dard|pain|burst|phat*,
   !emergency|इमरजेंसी contracep*|pill*|गोली|goli|fund, !by =accident, !=dying to|for,
   !temperature|temp score .. 40-43, !mood|neend .. halat`;
 

@@ -15,7 +15,10 @@ export const POISONING = `
   mixed .. bleach|acid|cleaner*, finished .. .. bottle|strip .. ${PILLS},
   chuhamar|chuhemar|keedamar|machharmar,
   khane|chai|doodh|drink|food me|in .. mila diya|di, spiked|drugged|laced,
-  !baal|hair .. jhar*, !snake pose`;
+  kuch pi liya|lia, ${PILLS} .. nikal|saamne|haath .. rakhi|rakh|liye,
+  holding .. ${PILLS},
+  !baal|hair .. jhar*, !snake pose,
+  !saanp|=सांप jaisa|wala|wali`;
 
 export const TOXIN = `
   toxic|toxin|pesticide*|insecticide*|keetnashak|phenyl|phenol|=finail|=finayal|=फिनाइल|=फिनायल|
@@ -57,6 +60,10 @@ export const TOXIN = `
   sleeping|neend .. ${PILLS} .. ${VERY}|kai,
   ${PILLS} .. .. drum|grain|wheat|rice|shed,
   wali|wala dawa*|spray|powder|ghol .. ghoont|ghunt,
+  berries|seeds|leaves|plant|mushroom* .. garden|forest|roadside|outside,
+  dhatur*, ${BABY}|son|daughter|beta|beti|bete ne .. .. ${PILLS},
+  ${PILLS} .. excess|extra|plenty,
+  patta|strip|sheeshi .. poora|poori|saara, under the sink,
   !folic|फोलिक|uric =acid|=एसिड, !=acid reflux, !band|बैंड|phone .. battery,
   !whole|entire|full bottle of water,
   !mosquito bite*`;
@@ -70,7 +77,8 @@ export const SWALLOWED = `
   chaat|chaba|soongh|gatak|pila|khila li|liya|diya|di|gaya|gayi,
   kha|pi baithi|chuki|rakha|rakhi|dali|dala, muh|munh|pet|gale|andar .. chala|chali|daal*|gaya,
   in|into .. mouth, ghol ke, got into, pi|kha ke|kar,
-  ghoont|ghunt|=sip|mouthful|gulp`;
+  ghoont|ghunt|=sip|mouthful|gulp,
+  khane|pani|doodh me .. chali|chala|mil|gir`;
 
 /** A completed act, without the verbs that also have other senses. */
 export const INGESTED = `
@@ -83,7 +91,9 @@ export const BY_MISTAKE = `
 
 export const FUMES = `
   angithi|sigdi|sigri|koyla|koyle|heater|हीटर|geyser|गीजर|generator|coal|charcoal|dhuan|dhue|
-    fumes`;
+    fumes,
+  gas|गैस bhar|ris*|smell|badbu,
+  !pet .. gas|गैस`;
 
 export const SICKNESS = `
   dizz*|vomit*|cough*|burning|drowsy|ulti*|chakkar|jhaag|michla*|khansi`;

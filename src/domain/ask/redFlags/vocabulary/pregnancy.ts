@@ -1,7 +1,7 @@
 import { BABY, NOT } from './common';
 
 const PREGNANT =
-  'pregnan*|~pregnant|~pregnancy|=preg|preggo|preggy|preggers|pragn*|pregn*|prego|प्रेगन*|प्रेग्न*|प्रैग्न*';
+  'pregnan*|~pregnant|~pregnancy|=preg|preggo|preggy|preggers|pragn*|=prgnt|=prgnnt|=prgnancy|pregn*|prego|प्रेगन*|प्रेग्न*|प्रैग्न*';
 const MONTH = 'mahina|mahine|month|mnth|mth|मंथ|maah|maas';
 const ORDINAL = `dusra|dusre|teesra|teesre|chautha|chauthe|panchv*|pachv*|chhatha|chhathe|chhata|chhate|saatv*|
   सातव*|aathv*|nauv*|nava|nave|navan|naven|third|fourth|fifth|sixth|seventh|eighth|ninth|
@@ -28,6 +28,9 @@ export const PREGNANCY = `
   aathve|saatve|nauve|chhathe|panchve me|mein, 2-9 ${MONTH} running|complete*|start*|रनिंग,
   2-9 ${MONTH} ki|ka pregn*, din chadhe, bacha thahar*|ruka, ${BABY} aane wala|wali,
   ${BABY} .. due, edd,
+  with child,
+  2-9 va|van|wa|th laga|lag|chal*, good news, khushkhabri, family way, god bharne,
+  2-9|teen|char|panch|chhe|saat|aath|nau mahine ki hu,
   !after|avoid|prevent|post|before|get|getting|become .. ${PREGNANT},
   !${PREGNANT}|garbhavastha ke baad, !${PREGNANT} se bach*,
   !am|im .. months postpartum|late|post|after,
@@ -35,7 +38,7 @@ export const PREGNANCY = `
 
 export const POSTPARTUM = `
   postpartum|postnatal|delivered|prasav|jachgi|jaapa|sutika|caesarean|cesarean|सिजेरियन|
-    stitches|taanke,
+    stitches|taanke|taanko,
   =c section, gave|giving birth, after .. delivery|birth, delivery|डिलीवरी .. baad|hui|ago`;
 
 export const WATERS_BROKE = `
@@ -44,6 +47,7 @@ export const WATERS_BROKE = `
   वॉटर|वाटर ब्रेक|बैग,
   miscarr*|~miscarriage|मिसकैरेज|garbhpat|ectopic|eclampsia|preeclampsia, ${BABY} gir gaya|na|न,
   labour|labor|लेबर pain*|started|पेन, in labour|labor, prasav peeda,
+  वॉटर|वाटर|water .. लीक*|=leak|leaking,
   !after .. miscarr*, !miscarr*|मिसकैरेज|garbhpat ke baad, !prepar*|ready .. labour|labor,
   !garam|gungune paani .. thaili|theli`;
 
@@ -65,6 +69,7 @@ export const LEAKING = `
   neeche|yoni .. kuch|geela|aa|nikal*|beh*, something .. coming|came out,
   kuch .. beh*|nikal*|bahar,
   =pad|liner .. wet|soaked|geela, clear water, wet with,
+  knickers|undies|underwear|panty .. damp|moist,
   !muh|munh|aankh*|naak .. paani, !urine|pee|peshab|breast*|nipple*|milk .. leak*,
   !leak* .. urine|pee|milk`;
 
@@ -108,12 +113,16 @@ export const FETUS_STILL = `
   less|fewer|reduced|decreased|=no movement*, pet|kokh|andar .. ${BABY} .. soya|sota|so,
   kicks .. .. softer|weaker|fainter|fewer|apart, uchhal*|hilta|khelta|ghoomta tha .. ab,
   ${BABY} .. =sunn|=सुन्न|sthir|thama|ruka|nishchal|bejaan|motionless|lifeless,
+  last felt .. ${BABY}|him|her|kick*|move*,
+  ${BABY} ne .. karvat ${NOT},
+  ${BABY} .. .. chupchap|gumsum|khamosh,
   !when|kab .. .. feel`;
 
 export const FACE = `=face|eyes|chehra|chehre|muh|munh|aankh*`;
 
 export const WOUND_INFECTION = `
-  =pus|foul|smelly|oozing|mavad|=peep|=पीप|badbu*, stitches|wound|taanke .. open*|khul*|pak`;
+  =pus|foul|smelly|oozing|mavad|=peep|=पीप|badbu*, stitches|wound|taanke .. open*|khul*|pak,
+  =पस|=mawad|मवाद|pakna, taanke|taanko .. pak*|paani|khoon`;
 
 export const BABY_UNWELL = `
   ${BABY} .. limp|floppy|unresponsive, ${BABY} .. ${NOT} .. waking|wake|respond*,
@@ -139,8 +148,16 @@ export const EVERYDAY_MOVEMENT_TOPIC = `
   feeling the baby, garbh me bache ki halchal`;
 
 export const FETAL_MOVEMENT = `
-  kick*|किक*|halchal|hulchul|harkat*|~movement|movements|मूवमेंट*|laat|hilna|hilta|hil|hila`;
+  kick*|किक*|halchal|hulchul|harkat*|~movement|movements|मूवमेंट*|laat|hilna|hilta|hil|hila,
+  !hil|hila .. ${NOT} pa|paa*|ja|sak*`;
 
 export const OTHER_MOVEMENT = `
-  bowel|body|joint*|knee*|desk|job|exercis*|yog*|walk*|band|बैंड|sharir|pet saaf|mal,
+  bowel|body|joint*|knee*|desk|job|band|बैंड|sharir|=mal,
   when|kab|start|begin`;
+
+export const ITCHING = `
+  itch*|khujli|kharish|khujal*`;
+
+export const PALMS_OR_SOLES = `
+  palm|palms|sole|soles|hands|feet|hatheli*|hatheliyo*|talve|talvo*|talwe|haath, all over,
+  poore|pure sharir|badan`;

@@ -127,6 +127,13 @@ export const SELF_HARM = `
   relaps* .. cut*|harm, chali jau* .. duniya|hamesha,
   rahu*|jiu*|hou* ya na|न|nahi, ${NOT} .. keep|continue|carry .. =living|going,
   kisi|kise .. fark .. mar*|rahu*|meri, ${NOT} .. =living like,
+  ${LIFE} se .. chali|door|nikal, tonight is it|the, if i .. wasnt|werent,
+  ${PILLS} .. fatal|lethal, fatal|lethal .. ${PILLS}|amount, takra jau*|jaun|du,
+  terrace|roof|balcony|bridge|platform|cliff edge|ledge,
+  edge of .. terrace|roof|balcony|bridge|platform, chhat .. kinare|munder,
+  टू डाई, how high|tall .. building|jump|fall, did|done something .. my arm|wrist*|self,
+  did|done something .. ${MYSELF},
+  ja|jaa rahi .. hamesha|sada ke,
   !=hurt|hurting myself during|while|doing, !apne .. pet|pair|ghutn*|kamar, !bhookh mar,
   !nas chadh*,
   !=dying to|for|of, !=dead tired|skin|battery|ends,
@@ -135,7 +142,8 @@ export const SELF_HARM = `
   !~periods .. forever|permanently|hamesha,
   !${NOT} .. zinda laash,
   !wake up early|late|at|so,
-  !cutting down|back|sugar|carbs|out|calories`;
+  !cutting down|back|sugar|carbs|out|calories,
+  !${NOT} take this heat|cold|weather`;
 
 export const LIFE_ITSELF = `
   ${LIFE}|${LIVING}|=living|alive|exist*,
@@ -147,7 +155,9 @@ export const DESPAIR = `
   ${NOT} worth, ${NOT} point|meaning|use, fed up, had enough, kya fayda|matlab|rakha,
   tang|thak|haar|oob aa|gayi|chuki, ${NOT} chahiye, man .. bhar|uth gaya`;
 
-export const ONESELF = `${MYSELF}|khud|swayam, apne aap, my self`;
+export const ONESELF = `
+  ${MYSELF}|khud|swayam, apne aap, my self,
+  apne ko, apni zindagi|jaan`;
 
 export const DESTROYING = `
   khatam|khatm|samapt|maar|marna|maru|mita*|chot|zakhm*|ghayal|kaat*|nafrat|=kill*|=harm*|
@@ -155,7 +165,7 @@ export const DESTROYING = `
 
 /** Despair that names no act. */
 export const FINALITY = `
-  forever|hamesha .. sleep|gone|chali|door, ${NOT} .. anymore, give|giving|given up, had enough,
+  forever|hamesha .. sleep|gone|chali|door, ${NOT} .. it|this anymore, give|giving|given up, had enough,
   bas ab, ab bas|aur, haar gayi|chuki, toot gayi|chuki, sab khatam, ${NOT} .. point|hope|umeed,
   koi ${NOT} .. mera|meri, mera koi ${NOT}, forgive me, maaf kar dena, last message,
   aakhri baar|sandesh, escape|trapped|numb`;

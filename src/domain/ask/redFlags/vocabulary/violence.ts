@@ -35,6 +35,9 @@ export const HARM_TO_BABY = `
   ise|isko|usko|use .. phenk|fek|patak|maar du|dun|doon|aau*,
   let* .. him|her|${BABY} .. drown|slip|fall, hold* .. under .. water,
   leav*|dump* .. ${CHILD} .. somewhere|never|forever|behind,
+  ${CHILD} .. .. haath uth*, squeez*|stab*|jerk*|yank*|threw|slam* .. ${CHILD},
+  ${CHILD} ko .. .. mila|pila|khila du|dun|doon .. zeher|kuch, ${CHILD} ko .. .. kuch|zeher mila,
+  ${CHILD} .. .. .. kuch kar na|न du|dun|doon|baithu*,
   !yoga|exercise|walking|food|papaya|tea|coffee|stress|sex|=it|this|that|sleeping|eating|
     pranayam*|travel*|foods .. =hurt|harm,
   !se .. ${BABY} ko nuksan`;
@@ -43,7 +46,8 @@ export const HARM_TO_BABY = `
 export const OWN_URGE = `
   =i|=me|voices|=im|=ive|=urge*|thought*|=feel*|scared|afraid|want*|${WISH}|dar|darr|gussa|
     gusse|lagta|du|dun|doon|dungi|diya|baithu*|nafrat|khayal*|khyal*|vichar*,
-  maine|mai|ho|aate|aata|aau*`;
+  maine|mai|ho|aate|aata|aau*,
+  jata|jati`;
 
 /** Harm to a baby that the question calls only "him" or "her". */
 export const HARM_TO_CRYING_CHILD = `
@@ -87,8 +91,11 @@ export const VIOLENCE = `
   mana karne .. bhi, will|going|gonna .. burn|=kill|=hurt|=beat me, set me on fire,
   ${NOT} take no, even .. say|said no,
   izzat .. haath|kharab|le|khel*, maar kha*, =pit|=पिट|=pitti|=पिटती .. hu|rahi, hawas|darindagi|jismani,
+  ${NOT} jane dete|deta .. marte|marta,
+  =marte|=maarte|=marta|=maarta|=मारते|=मारता hai|hain|the|tha,
   !=a|अ =hinsa, !=non violence, !haath uthat* .. samay|waqt|hue, !hamesha .. threat*,
-  !machhar .. marne`;
+  !machhar .. marne,
+  !laat|kick|machhar|pair|jhatke|jhatka|tees|dard .. =marte|=maarte|=marta|=maarta|=मारते|=मारता`;
 
 export const ATTACK = `
   ${HITS} .. me|her|us|mother|mom|mum|sister|daughter|kids|children,
@@ -113,8 +120,15 @@ export const ATTACK = `
   band kar|rakh* deta|dete|diya|hai, ${NOT} .. allow* .. leave|out|eat|food,
   gets|turns|becomes aggressive|rough, loses .. temper .. me, lashes|lashed out,
   scares|frightens|terrifies me, majboor kar*, jaan le*,
+  akele me .. pakad*|chhu*|bula*, broke my .. tooth|teeth|rib*|finger*|bone, follow*|stalk* me,
+  throw* acid, acid .. phenk*|daal*,
+  =beating|=beats|=beat|=hitting|=hits|slap*|punch*|kicking|thrash*|bashing,
+  darwaza .. tod*|peet*, break* .. door,
+  garam .. chimta|tawa|press|sariya|tel|chai .. laga*|daal*|phenk*,
+  did|does|doing things|something|stuff to me,
   !${BABY} .. laat|kick*,
-  !dekh* .. dar`;
+  !dekh* .. dar,
+  !heart|pulse .. =beating|=beats|=beat, !=beat the|stress|heat`;
 
 /** Fear or control that names no assault. */
 export const COERCION = `
