@@ -6,9 +6,11 @@ import {
 import { classifyFailure, type Failure } from '../services/classifyFailure';
 import { TOPICS, type ServiceContext } from '../services/context';
 
+export const baseQuery = fakeBaseQuery<Failure>();
+
 /** The cache of what the screens show. Each slice injects its endpoints. */
 export const serviceApi = createApi({
-  baseQuery: fakeBaseQuery<Failure>(),
+  baseQuery,
   tagTypes: TOPICS,
   // The default would hold every reload until a running band sync ends.
   invalidationBehavior: 'immediately',

@@ -8,10 +8,10 @@ import { insertAlerts } from '../../src/database/alertRepository';
 import { addDays, countDaysBetween, DAY_MS } from '../../src/domain/dates';
 import { loadAlertPage } from '../../src/services/alerts/alertList';
 import { getToday } from '../../src/services/context';
-import { loadPhaseDays } from '../../src/services/cycle/loadPhaseDays';
 import { recordPeriodStart } from '../../src/services/cycle/recordPeriodStart';
 import { LANGUAGE_SETTING, writeSetting } from '../../src/services/settings';
 import { createTestContext } from '../createTestContext';
+import { loadPhaseDays } from '../loadPhaseDays';
 import { pressControl, renderApp, resumeAt } from '../renderApp';
 import { loadSnapshot } from '../storeBandDays';
 

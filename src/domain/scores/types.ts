@@ -65,7 +65,6 @@ export interface BaselineProgress {
 /** What Home and Profile Detail show about today. */
 export interface DailySnapshot {
   date: IsoDate;
-  hasBandData: boolean;
   baseline: BaselineProgress;
   scores: DailyScores;
   /** Today and the six days before it, oldest first. */

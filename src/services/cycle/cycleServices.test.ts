@@ -12,6 +12,7 @@ import { createTestDatabaseFile } from '../../../test/createTestDatabase';
 import { dumpDatabase } from '../../../test/dumpDatabase';
 import { createFaultyFile } from '../../../test/faults/createFaultyFile';
 import { runWithEachFailure } from '../../../test/faults/runWithEachFailure';
+import { loadPhaseDays } from '../../../test/loadPhaseDays';
 import { upsertDailyVitals } from '../../database/dailyVitalsRepository';
 import { listPeriodsAround } from '../../database/periodRepository';
 import { derivePeriods } from '../../domain/cycle/periods';
@@ -22,7 +23,7 @@ import { loadCycleMonth } from './loadCycleMonth';
 import { loadCycleOverview } from './loadCycleOverview';
 import { loadCycleSummary } from './loadCycleSummary';
 import { loadPastCycles } from './loadPastCycles';
-import { findEarliestAffectedDate, loadPhaseDays } from './loadPhaseDays';
+import { findEarliestAffectedDate } from './findEarliestAffectedDate';
 import { recordPeriodStart } from './recordPeriodStart';
 import { removeCycleLog, saveCycleLog } from './saveCycleLog';
 

@@ -19,7 +19,6 @@ describe('loadDailySnapshot', () => {
     const snapshot = await loadSnapshot(await createProfileContext());
 
     expect(snapshot).toMatchObject({
-      hasBandData: false,
       baseline: { isReady: false, qualifyingDayCount: 0, uncountedDay: null },
       scores: { cardiac: { score: null } },
       steps: null,
@@ -74,7 +73,6 @@ describe('loadDailySnapshot', () => {
     context.clock.advanceTime(30 * DAY_MS);
 
     expect(await loadSnapshot(context)).toMatchObject({
-      hasBandData: true,
       baseline: { isReady: false, qualifyingDayCount: 0 },
     });
   });

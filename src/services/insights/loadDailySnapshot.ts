@@ -1,7 +1,4 @@
-import {
-  hasDailyVitals,
-  listDailyVitals,
-} from '../../database/dailyVitalsRepository';
+import { listDailyVitals } from '../../database/dailyVitalsRepository';
 import { getEpisodesBefore } from '../../database/insightsRepository';
 import { listManualReadings } from '../../database/manualReadingRepository';
 import type { SqlExecutor } from '../../database/types';
@@ -81,7 +78,6 @@ export async function loadDailySnapshot(
   }
   return {
     date,
-    hasBandData: await hasDailyVitals(sql),
     scores: todayScores,
     recentScores: scoredDays.map(day => ({
       date: day.date,

@@ -115,7 +115,7 @@ describe('readings', () => {
     await storeBatch(context, { readings: [{ ...reading, measuredAt }] });
 
     expect(await listValues(context)).toEqual([]);
-    expect((await loadSnapshot(context)).hasBandData).toBe(false);
+    expect(await listDays(context)).toEqual([]);
   });
 
   it('stores nothing when a batch is repeated', async () => {

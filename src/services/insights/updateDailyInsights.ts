@@ -31,7 +31,7 @@ import {
 import { isNightPending } from '../../domain/vitals/pendingNight';
 import { notifyAlerts } from '../alerts/notifyAlerts';
 import type { ServiceContext, Topic } from '../context';
-import { findEarliestAffectedDate } from '../cycle/loadPhaseDays';
+import { findEarliestAffectedDate } from '../cycle/findEarliestAffectedDate';
 import { loadObservedDays } from './loadObservedDays';
 
 /** Returns the earliest date with a change; the passing of a day counts as one. */

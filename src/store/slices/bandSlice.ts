@@ -1,3 +1,4 @@
+import type { BandSeries } from '../../domain/band/types';
 import {
   loadBandStatus,
   type BandStatus,
@@ -22,3 +23,12 @@ export const {
     }),
   }),
 });
+
+/** Unlike the whole status, this does not change with each step of a sync. Undefined while loading. */
+export function useBandMetrics(): BandSeries[] | null | undefined {
+  return useBandStatusQuery(undefined, {
+    selectFromResult: ({ data }) => ({
+      metrics: data && (data.device?.supportedMetrics ?? null),
+    }),
+  }).metrics;
+}

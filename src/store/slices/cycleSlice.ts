@@ -20,19 +20,12 @@ import {
   saveCycleLog,
 } from '../../services/cycle/saveCycleLog';
 import { callService, serviceApi } from '../serviceApi';
+import { withoutReloadRenders } from '../withoutReloadRenders';
 
 /** Phases follow the logs, the life stage and the nightly temperatures. */
 const PHASE_TOPICS = ['cycle', 'profile', 'insights'] as const;
 
-export const {
-  useCycleSummaryQuery,
-  useCycleOverviewQuery,
-  useCycleMonthQuery,
-  usePastCyclesQuery,
-  useSaveCycleLogMutation,
-  useRemoveCycleLogMutation,
-  useConfirmLongCycleMutation,
-} = serviceApi.injectEndpoints({
+const cycleApi = serviceApi.injectEndpoints({
   endpoints: build => ({
     cycleSummary: build.query<CycleSummary, void>({
       queryFn: callService(context =>
@@ -63,3 +56,19 @@ export const {
     }),
   }),
 });
+
+export const useCycleSummaryQuery = withoutReloadRenders(
+  cycleApi.useCycleSummaryQuery,
+);
+export const useCycleOverviewQuery = withoutReloadRenders(
+  cycleApi.useCycleOverviewQuery,
+);
+export const useCycleMonthQuery = withoutReloadRenders(
+  cycleApi.useCycleMonthQuery,
+);
+export const {
+  usePastCyclesQuery,
+  useSaveCycleLogMutation,
+  useRemoveCycleLogMutation,
+  useConfirmLongCycleMutation,
+} = cycleApi;

@@ -6,14 +6,9 @@ import {
   verifyPin,
 } from '../../services/pin/pin';
 import { callService, serviceApi } from '../serviceApi';
+import { withoutReloadRenders } from '../withoutReloadRenders';
 
-export const {
-  useIsPinEnabledQuery,
-  usePinDelaySecondsQuery,
-  useVerifyPinMutation,
-  useSetPinMutation,
-  useRemovePinMutation,
-} = serviceApi.injectEndpoints({
+const pinApi = serviceApi.injectEndpoints({
   endpoints: build => ({
     isPinEnabled: build.query<boolean, void>({
       queryFn: callService(isPinEnabled),
@@ -31,3 +26,13 @@ export const {
     removePin: build.mutation<void, void>({ queryFn: callService(removePin) }),
   }),
 });
+
+export const useIsPinEnabledQuery = withoutReloadRenders(
+  pinApi.useIsPinEnabledQuery,
+);
+export const {
+  usePinDelaySecondsQuery,
+  useVerifyPinMutation,
+  useSetPinMutation,
+  useRemovePinMutation,
+} = pinApi;

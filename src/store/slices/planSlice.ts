@@ -17,6 +17,7 @@ import {
   type TaskUpdateResult,
 } from '../../services/plan/setTaskDone';
 import { callService, serviceApi } from '../serviceApi';
+import { withoutReloadRenders } from '../withoutReloadRenders';
 
 const planQueries = serviceApi.injectEndpoints({
   endpoints: build => ({
@@ -31,14 +32,7 @@ const planQueries = serviceApi.injectEndpoints({
   }),
 });
 
-export const {
-  usePlanDayQuery,
-  usePlanSummaryQuery,
-  useSetTaskDoneMutation,
-  useSwitchPlanMutation,
-  useDeclinePlanSwitchMutation,
-  useAcceptPhoneDateMutation,
-} = planQueries.injectEndpoints({
+const planApi = planQueries.injectEndpoints({
   endpoints: build => ({
     setTaskDone: build.mutation<TaskUpdateResult, TaskUpdate>({
       queryFn: callService(setTaskDone),
@@ -73,3 +67,12 @@ export const {
     }),
   }),
 });
+
+export const usePlanDayQuery = withoutReloadRenders(planApi.usePlanDayQuery);
+export const {
+  usePlanSummaryQuery,
+  useSetTaskDoneMutation,
+  useSwitchPlanMutation,
+  useDeclinePlanSwitchMutation,
+  useAcceptPhoneDateMutation,
+} = planApi;

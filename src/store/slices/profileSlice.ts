@@ -16,15 +16,9 @@ import {
 } from '../../services/profile/saveProfile';
 import { readSetting, writeSetting } from '../../services/settings';
 import { callService, serviceApi } from '../serviceApi';
+import { withoutReloadRenders } from '../withoutReloadRenders';
 
-export const {
-  useOnboardingStageQuery,
-  useProfileQuery,
-  useAssessmentStartQuery,
-  useAssessmentDraftQuery,
-  useSaveAssessmentDraftMutation,
-  useSaveProfileMutation,
-} = serviceApi.injectEndpoints({
+const profileApi = serviceApi.injectEndpoints({
   endpoints: build => ({
     onboardingStage: build.query<OnboardingStage, void>({
       queryFn: callService(loadOnboardingStage),
@@ -55,3 +49,14 @@ export const {
     }),
   }),
 });
+
+export const useOnboardingStageQuery = withoutReloadRenders(
+  profileApi.useOnboardingStageQuery,
+);
+export const useProfileQuery = withoutReloadRenders(profileApi.useProfileQuery);
+export const {
+  useAssessmentStartQuery,
+  useAssessmentDraftQuery,
+  useSaveAssessmentDraftMutation,
+  useSaveProfileMutation,
+} = profileApi;

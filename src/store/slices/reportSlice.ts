@@ -1,8 +1,9 @@
 import type { DailyReport } from '../../domain/advice/scoreState';
 import { loadDailyReport } from '../../services/advice/loadDailyReport';
 import { callService, serviceApi } from '../serviceApi';
+import { withoutReloadRenders } from '../withoutReloadRenders';
 
-export const { useDailyReportQuery } = serviceApi.injectEndpoints({
+const reportApi = serviceApi.injectEndpoints({
   endpoints: build => ({
     dailyReport: build.query<DailyReport, void>({
       queryFn: callService(({ database, clock }) =>
@@ -18,3 +19,7 @@ export const { useDailyReportQuery } = serviceApi.injectEndpoints({
     }),
   }),
 });
+
+export const useDailyReportQuery = withoutReloadRenders(
+  reportApi.useDailyReportQuery,
+);

@@ -3,12 +3,12 @@ import { listAlerts } from '../../../src/database/alertRepository';
 import type { CycleLog } from '../../../src/domain/cycle/types';
 import { getDayStart, HOUR_MS } from '../../../src/domain/dates';
 import type { ReadingBatch } from '../../../src/domain/readings/types';
-import { loadPhaseDays } from '../../../src/services/cycle/loadPhaseDays';
 import {
   removeCycleLog,
   saveCycleLog,
 } from '../../../src/services/cycle/saveCycleLog';
 import { loadDailySnapshot } from '../../../src/services/insights/loadDailySnapshot';
+import { loadPhaseDays } from '../../loadPhaseDays';
 import { DISK_FULL_ERROR } from '../createFaultyFile';
 import { buildPairedFile, createPhone, type Phone } from './createPhone';
 import { performAction, stepArbitrary } from './steps';
