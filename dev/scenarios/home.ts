@@ -96,6 +96,11 @@ export const homeScenarios: Scenarios = {
     await pairFakeBand(context, context.bandLink);
     context.clock.setTime(Date.parse('2027-01-12T00:30+05:30'));
   },
+  async 'overdue-recheck'(context) {
+    await seedProfile(context, PROFILE);
+    await seedManualReadings(context, [buildPressure(152, 96)]);
+    context.clock.advanceTime(8 * DAY_MS);
+  },
   async 'lasting-notice'(context) {
     await seedProfile(context, {
       lifeStage: 'menopause',

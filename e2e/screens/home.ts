@@ -14,6 +14,7 @@ const HOME_SCENARIOS = [
   'manual-readings',
   'safety-notice',
   'lasting-notice',
+  'overdue-recheck',
   'period-day',
   'after-midnight',
   'alerts-follow-up',
@@ -54,6 +55,11 @@ export const homeStates: ScreenState[] = [
         new RegExp(`^${app.t(`common.scoreProfiles.${profile}`)},`),
       ),
   })),
+  {
+    name: 'home-doctor-seen',
+    scenario: 'safety-notice',
+    open: app => app.pressControl(app.t('home.doctorSeen')),
+  },
   { name: 'manual-empty', scenario: 'no-band', open: openReadings },
   { name: 'manual-history', scenario: 'manual-readings', open: openReadings },
   {

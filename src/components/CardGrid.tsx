@@ -1,12 +1,12 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from './AppText';
 import { FadeInView } from './FadeInView';
+import { LongestWordMeasure } from './LongestWordMeasure';
 import { Row } from './Stack';
 
 interface CardGridProps {
   cells: readonly { title: string; card: ReactNode }[];
-  titleVariant: ComponentProps<typeof AppText>['variant'];
+  titleVariant: ComponentProps<typeof LongestWordMeasure>['variant'];
   /** The width of a card that its title cannot use. */
   titleInset: number;
   gap?: number;
@@ -22,16 +22,11 @@ export function CardGrid({
   const [longestWordWidth, setLongestWordWidth] = useState(0);
   return (
     <Row gap={gap} align="stretch" isWrapping>
-      {/* Yoga has no min-content width, so this invisible text measures it. */}
-      <AppText
-        aria-hidden
+      <LongestWordMeasure
+        texts={cells.map(({ title }) => title)}
         variant={titleVariant}
-        weight="semiBold"
-        onLayout={event => setLongestWordWidth(event.nativeEvent.layout.width)}
-        style={styles.measuredText}
-      >
-        {cells.flatMap(({ title }) => title.split(' ')).join('\n')}
-      </AppText>
+        onMeasure={setLongestWordWidth}
+      />
       {cells.map(({ title, card }, index) => (
         <FadeInView
           key={title}
@@ -46,6 +41,5 @@ export function CardGrid({
 }
 
 const styles = StyleSheet.create({
-  measuredText: { position: 'absolute', opacity: 0, pointerEvents: 'none' },
   cell: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -50,6 +50,14 @@ it('does not call a score usual while one input is quite off', () => {
   });
 });
 
+it('calls four hours of sleep short even when that is usual for her', () => {
+  const report = buildReport('sleep', 100, [
+    buildScoreInput('sleepMin', 0, 240),
+  ]);
+
+  expect(describeScore('en', report, 'sleep').summary).toMatch(/but short/);
+});
+
 it('replaces a score of 100 with its safety notice', () => {
   const report = buildReport(
     'circulatory',

@@ -2,10 +2,13 @@ import { i18n } from '.';
 import { getDirection, type Finding } from '../domain/advice/findings';
 import { getScoreState, type DailyReport } from '../domain/advice/scoreState';
 import type { Language } from '../domain/language';
-import type { ScoreProfile } from '../domain/scores/types';
+import type { ScoreInput, ScoreProfile } from '../domain/scores/types';
 import type { advice } from './en/advice';
 import { formatInputValue } from './formatInputValue';
 import { createFormats } from './formats';
+
+/** Sleep below this is called short even when it is usual for her. */
+const SHORT_SLEEP_MINUTES = 6 * 60;
 
 interface FindingText {
   /** Fits a Home card. */
@@ -44,6 +47,24 @@ export function describeFinding(
         : t(`advice.findings.${textKey}.short`, figures),
     explanation: t(`advice.findings.${textKey}.full`, figures),
   };
+}
+
+function getUsualTextKey(
+  profile: ScoreProfile,
+  inputs: readonly ScoreInput[],
+): `advice.${'usualLutealWarmth' | 'usualShortSleep' | `usual.${ScoreProfile}`}` {
+  const isLuteal = inputs.some(
+    ({ comparison }) => comparison?.isLutealBaseline,
+  );
+  const isShortSleep = inputs.some(
+    ({ key, value }) => key === 'sleepMin' && value < SHORT_SLEEP_MINUTES,
+  );
+  if (profile === 'temperature' && isLuteal) {
+    return 'advice.usualLutealWarmth';
+  }
+  return profile === 'sleep' && isShortSleep
+    ? 'advice.usualShortSleep'
+    : `advice.usual.${profile}`;
 }
 
 export function describeScore(
@@ -87,13 +108,9 @@ export function describeScore(
       explanation,
     };
   }
-  const isLutealWarmth =
-    profile === 'temperature' &&
-    report.snapshot.scores.temperature.inputs.some(
-      ({ comparison }) => comparison?.isLutealBaseline,
-    );
+  const { inputs } = report.snapshot.scores[profile];
   return buildText(
     t('common.scoreLevels.usual'),
-    t(isLutealWarmth ? 'advice.usualLutealWarmth' : `advice.usual.${profile}`),
+    t(getUsualTextKey(profile, inputs)),
   );
 }

@@ -1,8 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { pairFakeBand } from '../../dev/fakes/pairFakeBand';
 import { SCENARIOS } from '../../dev/scenarios';
 import { seedProfile } from '../../dev/scenarios/seedProfile';
-import { loadManualReadings } from '../../src/services/manual/manualReadings';
+import { HOUR_MS } from '../../src/domain/dates';
+import {
+  addManualReading,
+  loadManualReadings,
+} from '../../src/services/manual/manualReadings';
 import { createTestContext } from '../createTestContext';
 import { createTestDatabaseFile } from '../createTestDatabase';
 import { createFaultyFile } from '../faults/createFaultyFile';
@@ -135,6 +139,51 @@ describe('Home', () => {
     await resumeAt(context, Date.parse('2027-01-12T00:05+05:30'));
 
     expect(await screen.findByText('Day 3 of 7')).toBeOnTheScreen();
+  });
+});
+
+describe('a safety notice on Home', () => {
+  const HIGH_PRESSURE = {
+    kind: 'bloodPressure',
+    value: 184,
+    diastolic: 112,
+  } as const;
+
+  async function renderNotice() {
+    const { context } = await renderHome();
+    await act(() => addManualReading(context, HIGH_PRESSURE));
+    await screen.findByText('184/112 mmHg · Today');
+    return context;
+  }
+
+  it('shrinks to a note once she has seen a doctor', async () => {
+    await renderNotice();
+
+    await pressControl('I have seen a doctor');
+
+    expect(
+      await screen.findByText(/^Follow what your doctor/),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText('Call 112')).toBeNull();
+  });
+
+  it('returns in full for a new dangerous reading', async () => {
+    const context = await renderNotice();
+    await pressControl('I have seen a doctor');
+    await screen.findByText(/^Follow what your doctor/);
+
+    context.clock.advanceTime(HOUR_MS);
+    await act(() => addManualReading(context, HIGH_PRESSURE));
+
+    expect(await screen.findByText('Call 112')).toBeOnTheScreen();
+  });
+
+  it('becomes a reminder after a week without a recheck', async () => {
+    const context = await renderNotice();
+
+    await resumeAt(context, Date.parse('2027-01-18T09:00+05:30'));
+
+    expect(await screen.findByText('Time to measure again')).toBeOnTheScreen();
   });
 });
 

@@ -261,7 +261,7 @@ export const STEADY_ADVICE: Record<Audience, readonly Advice[]> = {
       goal: 'breath',
       action: {
         en: 'Make your last meal warm and simple, and eat it early.',
-        hi: 'दिन का आख़िरी खाना गरम और सादा रखें, और जल्दी खा लें।',
+        hi: 'दिन का आखिरी खाना गरम और सादा रखें, और जल्दी खा लें।',
       },
     },
     {
@@ -380,8 +380,8 @@ export const STEADY_ADVICE: Record<Audience, readonly Advice[]> = {
     },
     {
       title: {
-        en: 'Eat a little, and often',
-        hi: 'थोड़ा-थोड़ा, कई बार खाएँ',
+        en: 'Feed the two of you',
+        hi: 'खाना आप दोनों के लिए',
       },
       goal: 'breath',
       action: {
@@ -520,7 +520,7 @@ export const STEADY_ADVICE: Record<Audience, readonly Advice[]> = {
       goal: 'rest',
       action: {
         en: 'Hand one chore to someone else, and eat one meal sitting down.',
-        hi: 'घर का एक काम किसी और को दें, और एक वक़्त का खाना चैन से बैठकर खाएँ।',
+        hi: 'घर का एक काम किसी और को दें, और एक वक्त का खाना चैन से बैठकर खाएँ।',
       },
     },
     {
@@ -597,7 +597,7 @@ export const STEADY_ADVICE: Record<Audience, readonly Advice[]> = {
       goal: 'energy',
       action: {
         en: 'Have dal, a sabzi and roti or rice. Your body is still rebuilding.',
-        hi: 'दाल, सब्ज़ी और रोटी या चावल खाएँ। शरीर अभी ताक़त लौटा रहा है।',
+        hi: 'दाल, सब्ज़ी और रोटी या चावल खाएँ। शरीर अभी ताकत लौटा रहा है।',
       },
     },
     {
@@ -628,7 +628,7 @@ export const STEADY_ADVICE: Record<Audience, readonly Advice[]> = {
     {
       title: {
         en: 'Feed your strength',
-        hi: 'ताक़त वाला खाना खाएँ',
+        hi: 'ताकत वाला खाना खाएँ',
       },
       goal: 'energy',
       action: {
@@ -650,7 +650,7 @@ export const STEADY_ADVICE: Record<Audience, readonly Advice[]> = {
     {
       title: {
         en: 'Keep your legs strong',
-        hi: 'पैरों की ताक़त बनाए रखें',
+        hi: 'पैरों की ताकत बनाए रखें',
       },
       goal: 'energy',
       action: {
@@ -695,12 +695,12 @@ export const STEADY_ADVICE: Record<Audience, readonly Advice[]> = {
     {
       title: {
         en: 'Dal at two meals',
-        hi: 'दोनों वक़्त दाल',
+        hi: 'दोनों वक्त दाल',
       },
       goal: 'energy',
       action: {
         en: 'Muscles need more protein now. Have dal, chana or soya at two meals.',
-        hi: 'अब मांसपेशियों को ज़्यादा प्रोटीन चाहिए। दो वक़्त दाल, चना या सोया लें।',
+        hi: 'अब मांसपेशियों को ज़्यादा प्रोटीन चाहिए। दो वक्त दाल, चना या सोया लें।',
       },
     },
   ],
@@ -787,7 +787,7 @@ export const STEADY_ADVICE: Record<Audience, readonly Advice[]> = {
     {
       title: {
         en: 'Eat for strength',
-        hi: 'ताक़त वाला खाना खाएँ',
+        hi: 'ताकत वाला खाना खाएँ',
       },
       goal: 'rest',
       action: {
@@ -850,7 +850,7 @@ export const STEADY_ADVICE: Record<Audience, readonly Advice[]> = {
       goal: 'calm',
       action: {
         en: 'Sit down for one meal with the phone away, and chew slowly.',
-        hi: 'एक वक़्त का खाना फ़ोन दूर रखकर, बैठकर और चबा-चबाकर खाएँ।',
+        hi: 'एक वक्त का खाना फ़ोन दूर रखकर, बैठकर और चबा-चबाकर खाएँ।',
       },
     },
     {
@@ -983,7 +983,7 @@ export const STEADY_ADVICE: Record<Audience, readonly Advice[]> = {
       goal: 'calm',
       action: {
         en: 'Turn down one thing that you have no energy for.',
-        hi: 'जिस काम की आज ताक़त नहीं है, उसके लिए प्यार से मना कर दें।',
+        hi: 'जिस काम की आज ताकत नहीं है, उसके लिए प्यार से मना कर दें।',
       },
     },
     {

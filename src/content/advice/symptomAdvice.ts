@@ -16,7 +16,7 @@ export const SYMPTOM_ADVICE: SymptomCatalogue = {
   lowEnergy: {
     title: {
       en: 'Go easy today',
-      hi: 'आज ख़ुद पर नरमी रखें',
+      hi: 'आज खुद पर नरमी रखें',
     },
     goal: 'rest',
     action: {
@@ -49,7 +49,7 @@ export const SYMPTOM_ADVICE: SymptomCatalogue = {
   moodSwings: {
     title: {
       en: 'Be kind to yourself',
-      hi: 'ख़ुद से प्यार से पेश आएँ',
+      hi: 'खुद से प्यार से पेश आएँ',
     },
     goal: 'calm',
     action: {

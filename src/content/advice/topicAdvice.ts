@@ -332,7 +332,7 @@ export const TOPIC_ADVICE: Record<AdviceTopic, TopicAdvice> = {
       },
       {
         en: 'Have your last tea or coffee at least six hours before bed.',
-        hi: 'आख़िरी चाय या कॉफ़ी सोने से कम से कम छह घंटे पहले लें।',
+        hi: 'आखिरी चाय या कॉफ़ी सोने से कम से कम छह घंटे पहले लें।',
       },
     ],
   },

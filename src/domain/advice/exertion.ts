@@ -1,4 +1,5 @@
 import type { HealthCondition } from '../profile/types';
+import { isAdviceWithheld } from './dailyFocus';
 import { findLeadingFinding } from './findings';
 import type { DailyReport } from './scoreState';
 
@@ -27,7 +28,10 @@ function needsGentleDay(report: DailyReport): boolean {
 
 export function listAllowedExertions(report: DailyReport): Exertion[] {
   const { conditions, lifeStage, ageYears } = report.user;
-  if (conditions.some(item => CONDITIONS_WITHOUT_WALKS.includes(item))) {
+  if (
+    isAdviceWithheld(report) ||
+    conditions.some(item => CONDITIONS_WITHOUT_WALKS.includes(item))
+  ) {
     return ['none'];
   }
   const isLimited =

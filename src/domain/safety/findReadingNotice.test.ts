@@ -41,11 +41,11 @@ it.each([
   ).toBe(expected);
 });
 
-it('lowers the fasting glucose threshold to 92 in pregnancy', () => {
-  expect(
-    findReadingNotice(
-      { kind: 'glucoseFasting', value: 92, diastolic: null },
-      'pregnant',
-    ),
-  ).toBe('glucoseHigh');
+it.each([
+  ['glucoseFasting', 92],
+  ['glucoseAfterMeal', 140],
+] as const)('lowers the %s threshold to %d in pregnancy', (kind, value) => {
+  expect(findReadingNotice({ kind, value, diastolic: null }, 'pregnant')).toBe(
+    'glucoseHigh',
+  );
 });

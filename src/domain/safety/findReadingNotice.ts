@@ -44,7 +44,7 @@ export function findReadingNotice(
     case 'glucoseFasting':
       return findGlucoseNotice(value, lifeStage === 'pregnant' ? 92 : 126);
     case 'glucoseAfterMeal':
-      return findGlucoseNotice(value, 200);
+      return findGlucoseNotice(value, lifeStage === 'pregnant' ? 140 : 200);
     case 'spo2':
       if (value < 88) {
         return 'spo2VeryLow';

@@ -29,7 +29,7 @@ export function listReadingNotices(
       notices.set(kind, {
         kind,
         date: toIsoDate(reading.measuredAt),
-        measurement: reading,
+        reading,
       });
     }
   }

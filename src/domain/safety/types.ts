@@ -1,5 +1,5 @@
 import type { IsoDate } from '../dates';
-import type { ManualMeasurement } from '../manual/types';
+import type { ManualReading } from '../manual/types';
 
 export type ReadingNoticeKind =
   | 'bloodPressureSevere'
@@ -31,7 +31,7 @@ export interface SafetyNotice {
   /** The date of the reading or log that raised it. */
   date: IsoDate;
   /** Absent for a bleeding notice. */
-  measurement?: ManualMeasurement;
+  reading?: ManualReading;
 }
 
 const URGENT_KINDS: readonly SafetyNoticeKind[] = [

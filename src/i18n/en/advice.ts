@@ -108,8 +108,8 @@ export const advice = {
   },
   usual: {
     cardiac: 'Your heart rested as it usually does.',
-    sleep: 'You slept as well as you usually do.',
-    recovery: 'Your body has recharged as usual.',
+    sleep: 'Your sleep was close to your usual.',
+    recovery: 'You recovered as you usually do.',
     respiratory: 'You breathed as you usually do.',
     temperature: 'Your skin was as warm as usual.',
     circulatory: 'Close to your earlier readings.',
@@ -117,6 +117,7 @@ export const advice = {
   lowRecovery: 'Not fully recharged. Keep exercise light.',
   mostlyRecovered: 'Mostly recharged. Keep exercise light.',
   easedReading: 'Down from your earlier, higher readings.',
+  usualShortSleep: 'Usual for you, but short. Rest whenever you can.',
   usualLutealWarmth: 'Warmth like this is usual before a period.',
   lutealNote:
     'After ovulation the body runs a little warmer and the pulse a little faster. Your usual range allows for that.',

@@ -47,6 +47,10 @@ export const alerts = {
     causes: 'A warm room, worry or late tea can do this.',
     action: 'Try skipping tea and coffee in the 6 hours before bed.',
   },
+  postpartumSleep: {
+    causes: 'Feeds and a restless baby often do this.',
+    action: 'Ask someone to look after the baby for a few hours, and sleep.',
+  },
   spo2Low: {
     title: 'Oxygen reading was low',
     figures:

@@ -25,7 +25,7 @@ export const home = {
   carriedOver:
     'These scores are from your last sleep. New ones appear after you next wake up.',
   waitingForSleep:
-    'Today’s scores appear once you have slept with the band on and it has synced.',
+    'Today’s scores appear once you have slept with the band on and it has sent its readings.',
   noBand: {
     message:
       'Pair a band to see your heart, sleep, recovery, breathing and temperature against your own normal. Everything else works without one.',
@@ -40,6 +40,13 @@ export const home = {
     subtitle: 'Blood pressure, sugar, pulse and more',
   },
   recheck: 'Add a new reading',
+  recheckReminder: {
+    title: 'Time to measure again',
+    message: '{{kind}} was {{value}} on {{date}}, and needed attention.',
+  },
+  doctorSeen: 'I have seen a doctor',
+  doctorSeenNote:
+    'Follow what your doctor advised. If anything gets worse, get help at once or call 112.',
   detail: {
     outOf: 'of 100',
     usualRange: 'Your usual: {{low}} to {{high}}',

@@ -6,7 +6,7 @@ export const advice: Translation<typeof source> = {
     rhr: 'आराम की धड़कन',
     sleepingHr: 'नींद में धड़कन',
     hrv: 'धड़कन का लचीलापन',
-    spo2: 'ख़ून में ऑक्सीजन',
+    spo2: 'खून में ऑक्सीजन',
     respRate: 'एक मिनट में साँसें',
     skinTemp: 'त्वचा का तापमान',
     sleepMin: 'कुल नींद',
@@ -38,7 +38,7 @@ export const advice: Translation<typeof source> = {
     },
     spo2Low: {
       short: 'ऑक्सीजन {{value}} रही, रोज़ से कम।',
-      full: 'आपके ख़ून में ऑक्सीजन {{value}} रही, जो आम तौर पर {{usual}} रहती है।',
+      full: 'आपके खून में ऑक्सीजन {{value}} रही, जो आम तौर पर {{usual}} रहती है।',
     },
     respRateHigh: {
       short: 'साँस रोज़ से तेज़ चली।',
@@ -112,14 +112,15 @@ export const advice: Translation<typeof source> = {
   usual: {
     cardiac: 'दिल को रोज़ जैसा आराम मिला।',
     sleep: 'नींद रोज़ जैसी रही।',
-    recovery: 'शरीर रोज़ की तरह तरोताज़ा है।',
-    respiratory: 'साँस रोज़ की तरह सहज रही।',
+    recovery: 'शरीर को रोज़ जितना आराम मिला।',
+    respiratory: 'साँस रोज़ की तरह चली।',
     temperature: 'त्वचा का तापमान रोज़ जैसा रहा।',
     circulatory: 'पिछली रीडिंग के आसपास ही है।',
   },
   lowRecovery: 'थकान पूरी नहीं उतरी। कसरत हल्की रखें।',
   mostlyRecovered: 'थकान लगभग उतर गई है। कसरत हल्की रखें।',
   easedReading: 'पिछली ऊँची रीडिंग से कम है।',
+  usualShortSleep: 'नींद रोज़ जैसी रही, पर कम है। मौका मिलते ही आराम करें।',
   usualLutealWarmth: 'पीरियड से पहले इतनी गरमाहट सामान्य है।',
   lutealNote:
     'ओव्यूलेशन के बाद शरीर थोड़ा गरम रहता है और धड़कन थोड़ी तेज़। आपके सामान्य दायरे में यह पहले से जोड़ा गया है।',

@@ -50,6 +50,10 @@ export const alerts: Translation<typeof source> = {
     causes: 'गरम कमरे, चिंता या देर से चाय पीने से ऐसा हो सकता है।',
     action: 'सोने से पहले के 6 घंटों में चाय-कॉफ़ी न लें।',
   },
+  postpartumSleep: {
+    causes: 'दूध पिलाने और बच्चे के जागने से अक्सर ऐसा होता है।',
+    action: 'कुछ घंटे बच्चे को किसी को सौंपें और सो लें।',
+  },
   spo2Low: {
     title: 'ऑक्सीजन की रीडिंग कम आई',
     figures:

@@ -16,7 +16,7 @@ export const manual: Translation<typeof source> = {
     glucoseFasting: 'शुगर, खाली पेट',
     glucoseAfterMeal: 'शुगर, खाने के बाद',
     rhr: 'आराम की धड़कन',
-    spo2: 'ख़ून में ऑक्सीजन',
+    spo2: 'खून में ऑक्सीजन',
     respRate: 'साँस की गति',
     vo2max: 'दमखम (VO2 max)',
   },

@@ -16,6 +16,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormats } from '../../hooks/useFormats';
 import { useToday } from '../../hooks/useToday';
 import { useDismissAlertMutation } from '../../store/slices/alertsSlice';
+import { useProfileQuery } from '../../store/slices/profileSlice';
 import { colors, tones } from '../../theme';
 import { ActionPair } from './ActionPair';
 import { DepartureList } from './DepartureList';
@@ -37,12 +38,13 @@ export function AlertCard({ alert }: { alert: AlertRecord }): ReactNode {
   const formats = useFormats();
   const today = useToday();
   const navigation = useAppNavigation();
+  const { data: user } = useProfileQuery();
   const [dismissAlert, { error }] = useDismissAlertMutation();
 
   const { id, raisedAt, finding, isDismissed } = alert;
   const { icon, profile, tone: newTone } = RULE_STYLES[finding.rule];
   const tone = isDismissed ? tones.neutral : newTone;
-  const text = describeAlert(alert, t, formats);
+  const text = describeAlert(alert, t, formats, user?.lifeStage);
   const date = toIsoDate(raisedAt);
   const isSpo2 = finding.rule === 'spo2Low';
 

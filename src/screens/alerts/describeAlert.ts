@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { AlertRecord, Departure } from '../../domain/alerts/types';
+import type { LifeStage } from '../../domain/profile/types';
 import { formatInputValue } from '../../i18n/formatInputValue';
 import type { Formats } from '../../i18n/formats';
 
@@ -19,7 +20,7 @@ interface AlertText {
   action: string;
 }
 
-type Finding = AlertRecord['finding'];
+type AlertFinding = AlertRecord['finding'];
 
 function describeDeparture(
   { key, value, usualValue }: Departure,
@@ -37,7 +38,7 @@ function describeDeparture(
 }
 
 function describeFigures(
-  finding: Finding,
+  finding: AlertFinding,
   t: TFunction,
   formats: Formats,
 ): string {
@@ -66,10 +67,13 @@ export function describeAlert(
   { finding, isFollowUp }: Pick<AlertRecord, 'finding' | 'isFollowUp'>,
   t: TFunction,
   formats: Formats,
+  lifeStage: LifeStage | undefined,
 ): AlertText {
   const isSleep = finding.rule === 'sleepLow';
   const wording = isSleep ? finding.departure.key : finding.rule;
-  const causes = t(`alerts.${wording}.causes`);
+  const guidance =
+    isSleep && lifeStage === 'postpartum' ? 'postpartumSleep' : wording;
+  const causes = t(`alerts.${guidance}.causes`);
   const isLuteal = 'isLuteal' in finding && finding.isLuteal;
   return {
     title: isFollowUp
@@ -81,6 +85,6 @@ export function describeAlert(
         ? finding.departures.map(item => describeDeparture(item, t, formats))
         : [],
     causes: isLuteal ? `${t('alerts.lutealNote')} ${causes}` : causes,
-    action: t(`alerts.${isFollowUp ? 'followUp' : wording}.action`),
+    action: t(`alerts.${isFollowUp ? 'followUp' : guidance}.action`),
   };
 }

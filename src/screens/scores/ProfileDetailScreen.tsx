@@ -22,8 +22,10 @@ import {
 } from '../../domain/advice/scoreState';
 import { PROFILE_INPUTS } from '../../domain/scores/scoreDay';
 import type { ScoreProfile } from '../../domain/scores/types';
+import { useFormats } from '../../hooks/useFormats';
 import { useLanguage } from '../../hooks/useLanguage';
 import { describeScore } from '../../i18n/describeScore';
+import { formatMeasurement } from '../../i18n/formatMeasurement';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useDailyReportQuery } from '../../store/slices/reportSlice';
 import { colors, shadows, tones } from '../../theme';
@@ -42,15 +44,19 @@ interface SectionProps {
 }
 
 function ScoreSummary({ report, profile }: SectionProps): ReactNode {
+  const { t } = useTranslation();
+  const formats = useFormats();
   const state = getScoreState(report, profile);
   const { status, explanation } = describeScore(useLanguage(), report, profile);
+  // The notice's own card follows directly, with the same title as `explanation`.
+  const reading = state.kind === 'notice' && state.notice.reading;
   return (
     <Row gap={16} isWrapping>
       <ScoreRing state={state} variant="hero" />
       <Column gap={8} style={styles.summary}>
         <Pill label={status} tone={getScoreTone(state)} />
         <AppText variant="cardTitle" weight="medium" color={colors.white}>
-          {explanation}
+          {reading ? formatMeasurement(reading, t, formats) : explanation}
         </AppText>
       </Column>
     </Row>

@@ -1,8 +1,8 @@
 import IconDeviceWatchHeart from '@tabler/icons-react-native/IconDeviceWatchHeart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../hooks/useAppNavigation';
-import { StateCard } from './StateCard';
+import { StateCard } from '../../components/StateCard';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 export function PairBandCard(): ReactNode {
   const { t } = useTranslation();
