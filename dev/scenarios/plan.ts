@@ -42,6 +42,12 @@ export const planScenarios: Scenarios = {
       pastDayCount: 41,
       profile: { ...REVERSAL_PROFILE, lifeStage: 'pregnant' },
     }),
+  'plan-after-caesarean': context =>
+    seedProfile(context, {
+      ...REVERSAL_PROFILE,
+      lifeStage: 'postpartum',
+      conditions: ['recentSurgery', 'kneeInjury'],
+    }),
   'plan-night-shift': context =>
     seedPlanHistory(context, {
       pastDayCount: 7,

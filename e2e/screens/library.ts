@@ -82,7 +82,7 @@ export const libraryStates: ScreenState[] = [
   {
     name: 'library-practice-cautions-first',
     scenario: 'library-pregnant',
-    open: app => openPractice(app, 'vrikshasana'),
+    open: app => openPractice(app, 'parvatasana'),
   },
   {
     name: 'library-practice-urgent-notice',

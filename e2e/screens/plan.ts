@@ -26,6 +26,7 @@ export const planStates: ScreenState[] = [
     'plan-underway',
     'plan-all-done',
     'plan-last-day',
+    'plan-after-caesarean',
     'plan-night-shift',
     'plan-low-recovery',
     'plan-safety-notice',

@@ -178,10 +178,10 @@ describe('the symptom filter', () => {
 it('shows the cautions before the steps in pregnancy', async () => {
   await openLibrary({ lifeStage: 'pregnant' });
 
-  await pressControl(/Tree pose/);
+  await pressControl(/Mountain pose/);
 
   const [firstText] = await screen.findAllByText(
-    /keep one hand on the wall|^Stand near a wall/,
+    /keep your feet wider|^Stand up, with/,
   );
   expect(firstText).toHaveTextContent(/^In pregnancy/);
 });

@@ -18,6 +18,7 @@ export function buildPractitionerState(
     symptoms: [],
     isMenstruating: false,
     cycleStatus: null,
+    isPremenstrual: false,
     hasSafetyNotice: false,
     needsMedicalCare: false,
     ...overrides,
@@ -34,6 +35,7 @@ export const practitionerStateArbitrary: fc.Arbitrary<PractitionerState> =
     symptoms: fc.subarray([...SYMPTOMS]),
     isMenstruating: fc.boolean(),
     cycleStatus: fc.constantFrom(null, 'luteal', 'late'),
+    isPremenstrual: fc.boolean(),
     hasSafetyNotice: fc.boolean(),
     needsMedicalCare: fc.constant(false),
   });

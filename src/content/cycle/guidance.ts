@@ -85,8 +85,8 @@ export const CYCLE_GUIDANCE: Record<GuidanceTopic, Guidance> = {
         hi: 'सुबह की ठंडक में कसरत करें, और पूरी तरह थकने से पहले रुक जाएँ।',
       },
       kapha: {
-        en: 'Move every morning, and skip the daytime nap.',
-        hi: 'हर सुबह शरीर को चलाएँ, और दिन में सोने से बचें।',
+        en: 'Move a little every day, and nap only after a short night.',
+        hi: 'रोज़ थोड़ा चलें-फिरें, और दिन में तभी सोएँ जब रात की नींद पूरी न हुई हो।',
       },
     },
     practiceGoal: 'energy',

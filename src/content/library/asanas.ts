@@ -259,7 +259,7 @@ export const ASANAS = {
     meaning: { hi: 'पेड़ जैसा संतुलन', en: 'Tree pose' },
     durationMinutes: 2,
     intensity: 'moderate',
-    demands: ['kneeLoad'],
+    demands: ['kneeLoad', 'balance'],
     symptomTags: ['stress', 'moodSwings'],
     doshaTags: ['vata', 'kapha'],
     goalTags: ['calm', 'energy'],
@@ -305,8 +305,8 @@ export const ASANAS = {
     ],
     cautions: [
       {
-        hi: 'गर्भावस्था में या चक्कर आते हों, तो एक हाथ दीवार पर और पंजा ज़मीन पर रखें।',
-        en: 'In pregnancy, or if you get dizzy, keep one hand on the wall and your toes on the floor.',
+        hi: 'चक्कर आते हों, तो एक हाथ दीवार पर और पंजा ज़मीन पर रखें।',
+        en: 'If you get dizzy, keep one hand on the wall and your toes on the floor.',
       },
       {
         hi: 'ब्लड प्रेशर ज़्यादा रहता हो, तो हाथ छाती के सामने जोड़ें।',

@@ -229,7 +229,7 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
     },
     minLevel: 2,
     themes: ['strength'],
-    symptoms: ['backPain', 'hotFlashes'],
+    symptoms: ['lowEnergy'],
     doshas: ['pitta', 'kapha'],
   },
   {
@@ -770,6 +770,7 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
     },
     timing: { afterWakingMin: 600 },
     phases: ['luteal'],
+    isPremenstrual: true,
     symptoms: ['moodSwings', 'lowEnergy'],
   },
   {
@@ -780,6 +781,7 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
       en: 'Salt adds to the puffy feeling before a period. Leave out chips, papad and instant noodles today, and drink water as usual.',
     },
     phases: ['luteal'],
+    isPremenstrual: true,
     symptoms: ['bloating', 'headache'],
   },
   {
@@ -838,7 +840,6 @@ export const NUTRITION_TASKS: readonly HabitTemplate[] = [
     },
     lifeStages: ['perimenopause', 'menopause'],
     themes: ['strength', 'nourishment'],
-    symptoms: ['backPain'],
   },
   {
     id: 'coolDrink',

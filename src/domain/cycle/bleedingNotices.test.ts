@@ -60,6 +60,21 @@ describe('detectBleedingNotices', () => {
   );
 
   it.each([
+    ['medium', []],
+    ['heavy', ['heavyFlow']],
+  ] as const)(
+    'on the day after a heavy-flow notice, %s flow leaves %j',
+    (flow, expected) => {
+      const logs = [
+        { ...buildCycleLog('2027-03-01', 'heavy'), hasHeavyFlowWarning: true },
+        buildCycleLog('2027-03-02', flow),
+      ];
+
+      expect(listKinds(logs, 'menstruating', '2027-03-02')).toEqual(expected);
+    },
+  );
+
+  it.each([
     ['menstruating', '2027-03-08', []],
     ['menstruating', '2027-03-09', ['longPeriod']],
     ['postpartum', '2027-03-20', []],

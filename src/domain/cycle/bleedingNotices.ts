@@ -56,8 +56,9 @@ export function detectBleedingNotices(
   const heavyLog = logs
     .filter(log => log.flow === 'heavy' && log.hasHeavyFlowWarning)
     .at(-1);
+  const hasFlowEased = logs.at(-1)?.flow !== 'heavy';
   const notices = [
-    ...listIfActive('heavyFlow', heavyLog?.date, today),
+    ...(hasFlowEased ? [] : listIfActive('heavyFlow', heavyLog?.date, today)),
     ...listIfActive(
       BLEEDING_KIND_BY_STAGE[lifeStage],
       bleedingLog?.date,

@@ -228,6 +228,7 @@ describe('across a pregnancy', () => {
 describe('pattern', () => {
   it.each([
     [[28, 30, 27], null],
+    [[28, 38], 'irregular'],
     [[24, 41, 33], 'irregular'],
     [[58, 62, 60], 'long'],
     [[44, 62, 75], 'long'],

@@ -185,8 +185,7 @@ function findPattern(
     return 'long';
   }
   const isIrregular =
-    lengths.length >= MIN_CYCLES_FOR_VARIATION
-      ? Math.max(...lengths) - Math.min(...lengths) > MAX_USUAL_VARIATION_DAYS
-      : profile.isIrregular;
+    Math.max(...lengths) - Math.min(...lengths) > MAX_USUAL_VARIATION_DAYS ||
+    (profile.isIrregular && lengths.length < MIN_CYCLES_FOR_VARIATION);
   return isIrregular ? 'irregular' : null;
 }

@@ -1,4 +1,4 @@
-import type { IsoDate } from '../dates';
+import { countDaysBetween, type IsoDate } from '../dates';
 import { hasMenstrualCycles, type Symptom } from '../profile/types';
 import { analyzeCycles, findCurrentCycle } from './analyzeCycles';
 import { findStageOn } from './lifeStages';
@@ -16,6 +16,8 @@ import type {
 
 /** Symptoms logged on today and the two days before still count as current. */
 export const RECENT_LOG_DAYS = 3;
+
+const PREMENSTRUAL_DAYS = 6;
 
 /** The phase as she sees it: `between` has no ovulation to divide it, and `late` is past the due range. */
 export type CycleStatus = CyclePhase | 'between' | 'late';
@@ -36,6 +38,7 @@ export interface CycleState {
 
 export interface CycleSummary extends CycleState {
   isMenstruating: boolean;
+  isPremenstrual: boolean;
   recentSymptoms: Symptom[];
 }
 
@@ -77,6 +80,10 @@ export function summarizeCycle(
   return {
     ...state,
     isMenstruating: hasFlowToday || state.status === 'menstruation',
+    isPremenstrual:
+      state.nextPeriod !== null &&
+      countDaysBetween(today, state.nextPeriod.expectedDate) <=
+        PREMENSTRUAL_DAYS,
     recentSymptoms: [...new Set(recentLogs.flatMap(log => log.symptoms))],
   };
 }

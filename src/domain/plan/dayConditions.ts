@@ -43,15 +43,15 @@ function getMaxLevel({
   practitioner,
   gentleReason,
 }: UserConditions): TaskLevel {
-  const { lifeStage, conditions, isMenstruating, cycleStatus, ageYears } =
-    practitioner;
+  const { lifeStage, conditions, cycleStatus, ageYears } = practitioner;
   if (gentleReason || conditions.includes('recentSurgery')) {
     return 1;
   }
   const isLimited =
     lifeStage === 'pregnant' ||
     lifeStage === 'postpartum' ||
-    isMenstruating ||
+    practitioner.isMenstruating ||
+    practitioner.isPremenstrual ||
     cycleStatus === 'late' ||
     ageYears < ADULT_AGE_YEARS ||
     ageYears >= MIN_OLDER_AGE_YEARS;

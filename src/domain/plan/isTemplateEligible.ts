@@ -68,6 +68,7 @@ export function isTemplateEligible(
     ) &&
     isAllowed(template.diets, day.diet) &&
     isAllowed(template.phases, day.phase) &&
+    (!template.isPremenstrual || day.practitioner.isPremenstrual) &&
     isAllowed(template.seasons, day.season) &&
     (category !== 'nutrition' || fitsDiet(template, day)) &&
     fitsRoutine(template, day.routine) &&

@@ -3,6 +3,7 @@ import { buildProfile } from '../../../test/builders/buildProfile';
 import {
   countRestlessNights,
   selectNextPlanType,
+  shouldRepeatPlan,
   shouldSuggestSwitch,
 } from './planSuggestion';
 
@@ -56,5 +57,16 @@ it.each([
         nightCount,
       ),
     ).toBe(expectedType);
+  },
+);
+
+it.each([
+  ['reversal42', 20, true],
+  ['reversal42', 21, false],
+  ['enhancement21', 0, false],
+] as const)(
+  'repeats %s after %i active days: %s',
+  (type, activeDayCount, expected) => {
+    expect(shouldRepeatPlan(type, activeDayCount)).toBe(expected);
   },
 );

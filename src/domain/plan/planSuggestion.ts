@@ -2,7 +2,7 @@ import { countDaysBetween } from '../dates';
 import type { Profile } from '../profile/types';
 import type { DailyVitals } from '../vitals/types';
 import { selectPlanType } from './selectPlanType';
-import type { Plan, PlanType } from './types';
+import { PLAN_LENGTH_DAYS, type Plan, type PlanType } from './types';
 
 export const SLEEP_REVIEW_DAYS = 7;
 const MIN_RESTLESS_NIGHTS = 4;
@@ -44,4 +44,12 @@ export function selectNextPlanType(
   return completedType === 'reversal42'
     ? 'enhancement21'
     : selectPlanType(profile);
+}
+
+/** A Reversal Plan followed on fewer than half its days is worth another try. */
+export function shouldRepeatPlan(
+  type: PlanType,
+  activeDayCount: number,
+): boolean {
+  return type === 'reversal42' && activeDayCount < PLAN_LENGTH_DAYS[type] / 2;
 }

@@ -143,3 +143,32 @@ it('assigns a cross-legged pose on a chair after a knee injury', () => {
 
   expect(new Set(reasons)).toEqual(new Set(['chair']));
 });
+
+it.each([true, false])(
+  'assigns a premenstrual meal only when her period is near: %s',
+  isPremenstrual => {
+    const practitioner = buildPractitionerState({ isPremenstrual });
+
+    const ids = listTemplateIds(
+      selectFirstDay({ phase: 'luteal', practitioner }),
+      'nutrition',
+    );
+
+    expect(ids.includes('lutealSnack')).toBe(isPremenstrual);
+  },
+);
+
+it('keeps the meal that she has seen when her day changes', () => {
+  const shownTasks = selectFirstDay({});
+
+  const tasks = selectTasks(
+    buildPlan(),
+    '2027-01-11',
+    buildUserConditions({ phase: 'menstruation' }),
+    shownTasks,
+  );
+
+  expect(listTemplateIds(tasks, 'nutrition')).toEqual(
+    listTemplateIds(shownTasks, 'nutrition'),
+  );
+});

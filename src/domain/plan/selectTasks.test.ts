@@ -156,6 +156,7 @@ describe('progression', () => {
   it.each<[string, Partial<PractitionerState>, number]>([
     ['in pregnancy', { lifeStage: 'pregnant' }, 2],
     ['while a period is late', { cycleStatus: 'late' }, 2],
+    ['before a period', { isPremenstrual: true }, 2],
     ['under 18', { ageYears: 15 }, 2],
     ['after surgery', { conditions: ['recentSurgery'] }, 1],
   ])('limits the level %s', (_, overrides, expectedLevel) => {

@@ -13,6 +13,7 @@ import { listTemplateMatches } from './listTemplateMatches';
 import type { PlanSpan } from './planCalendar';
 import { resolveTiming } from './routine';
 import { listDoneTasks } from './summarizeTasks';
+import type { TaskTemplate } from './taskTemplate';
 import {
   PLAN_LENGTH_DAYS,
   TASK_CATEGORIES,
@@ -46,6 +47,23 @@ function countUnusedDays(
   );
 }
 
+/** The meal already shown on `date` stays while it is eligible, because she may have planned it. */
+function listCandidates(
+  category: TaskCategory,
+  date: IsoDate,
+  day: DayConditions,
+  history: readonly Task[],
+): TaskTemplate[] {
+  const templates = TASK_CATALOGUE[category].filter(template =>
+    isTemplateEligible(template, category, day),
+  );
+  const shownMeal = history.find(
+    task => task.date === date && task.category === 'nutrition',
+  );
+  const keptTemplate = templates.find(({ id }) => id === shownMeal?.templateId);
+  return keptTemplate ? [keptTemplate] : templates;
+}
+
 /**
  * A weighted rotation: priority is the squared unused days times the weight, so
  * a fitting task returns sooner without crowding out the rest, and yesterday's
@@ -58,8 +76,7 @@ function selectTask(
   history: readonly Task[],
 ): Task {
   const unusedDays = countUnusedDays(history, category, date);
-  const { template, matches } = TASK_CATALOGUE[category]
-    .filter(candidate => isTemplateEligible(candidate, category, day))
+  const { template, matches } = listCandidates(category, date, day, history)
     .map(candidate => {
       const candidateMatches = listTemplateMatches(candidate, day);
       const weight =

@@ -32,6 +32,7 @@ interface TemplateRules {
   lifeStages?: readonly LifeStage[];
   diets?: readonly Diet[];
   phases?: readonly CyclePhase[];
+  isPremenstrual?: boolean;
   seasons?: readonly Season[];
   sleepsDuring?: 'night' | 'day';
   needsDaylight?: boolean;

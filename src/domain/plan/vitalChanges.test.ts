@@ -2,7 +2,7 @@ import type { ObservedDay } from '../baseline/types';
 import type { CyclePhase } from '../cycle/types';
 import { listDates } from '../dates';
 import type { DailyVitals } from '../vitals/types';
-import { listVitalChanges } from './vitalChanges';
+import { isChangeMeaningful, listVitalChanges } from './vitalChanges';
 
 function buildWeek(
   vitals: Partial<DailyVitals>,
@@ -66,3 +66,15 @@ it('reports nothing from three final days', () => {
     ),
   ).toEqual([]);
 });
+
+it.each([
+  ['rhr', 'pregnant', false],
+  ['hrv', 'postpartum', false],
+  ['sleepMin', 'pregnant', true],
+  ['rhr', 'menopause', true],
+] as const)(
+  'a change of %s in stage %s is meaningful: %s',
+  (key, lifeStage, expected) => {
+    expect(isChangeMeaningful({ key }, lifeStage)).toBe(expected);
+  },
+);

@@ -5,12 +5,14 @@ import {
   MIN_BASELINE_VALUES,
 } from '../baseline/computeBaseline';
 import type { ObservedDay } from '../baseline/types';
+import type { LifeStage } from '../profile/types';
 import { computeMean } from '../statistics';
 
 const COMPARED_KEYS = ['sleepMin', 'sleepEfficiency', 'rhr', 'hrv'] as const;
 type ComparedKey = (typeof COMPARED_KEYS)[number];
 
-const PHASE_DEPENDENT_KEYS: readonly ComparedKey[] = ['rhr', 'hrv'];
+/** These move with her cycle phase and with pregnancy. */
+const HEART_KEYS: readonly ComparedKey[] = ['rhr', 'hrv'];
 const MAX_LUTEAL_DAY_DIFFERENCE = 2;
 
 export interface VitalChange {
@@ -33,7 +35,7 @@ function isComparable(
   finalDays: readonly ObservedDay[],
 ): boolean {
   return (
-    !PHASE_DEPENDENT_KEYS.includes(key) ||
+    !HEART_KEYS.includes(key) ||
     computeShiftedBaseline(key, baselineDays) !== null ||
     Math.abs(countLutealDays(baselineDays) - countLutealDays(finalDays)) <=
       MAX_LUTEAL_DAY_DIFFERENCE
@@ -77,4 +79,15 @@ export function listVitalChanges(
   return COMPARED_KEYS.map(key =>
     compareVital(key, baselineDays, finalDays),
   ).filter(change => change !== null);
+}
+
+/** In pregnancy and after birth the heart figures drift by themselves, whatever the plan did. */
+export function isChangeMeaningful(
+  { key }: Pick<VitalChange, 'key'>,
+  lifeStage: LifeStage,
+): boolean {
+  return (
+    !HEART_KEYS.includes(key) ||
+    (lifeStage !== 'pregnant' && lifeStage !== 'postpartum')
+  );
 }

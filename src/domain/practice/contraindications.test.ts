@@ -40,7 +40,14 @@ describe('isPracticeSafe', () => {
     [
       'pregnancy',
       { lifeStage: 'pregnant' },
-      [...FORCEFUL, ...LYING, ...DEEP_BENDS, 'nadiShodhana', 'suryaBhedana'],
+      [
+        ...FORCEFUL,
+        ...LYING,
+        ...DEEP_BENDS,
+        'vrikshasana',
+        'nadiShodhana',
+        'suryaBhedana',
+      ],
     ],
     [
       'postpartum',

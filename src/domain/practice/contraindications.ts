@@ -61,6 +61,7 @@ const DEMAND_CONTRAINDICATIONS: Record<
   backbend: ['pregnant', 'recentSurgery', 'backInjury'],
   deepBend: ['pregnant', 'postpartum', 'recentSurgery', 'backInjury'],
   abdominalPressure: ['pregnant', 'postpartum', 'recentSurgery', 'backInjury'],
+  balance: ['pregnant'],
   inversion: ['menstruation', 'highBloodPressure'],
   // A chair makes it safe with a knee injury; see `needsChair`.
   crossLegged: [],

@@ -97,6 +97,7 @@ export type PracticeDemand =
   | 'backbend'
   | 'deepBend'
   | 'abdominalPressure'
+  | 'balance'
   | 'inversion'
   | 'groinStretch'
   | 'crossLegged'
@@ -173,6 +174,8 @@ export interface PractitionerState {
   isMenstruating: boolean;
   /** Null without a current cycle. While it is `late`, she may be pregnant. */
   cycleStatus: CycleStatus | null;
+  /** True in the last days before her predicted period. */
+  isPremenstrual: boolean;
   hasSafetyNotice: boolean;
   /** True while a safety notice rules out all exercise. */
   needsMedicalCare: boolean;

@@ -10,7 +10,7 @@ export const cycle = {
   estimateNote:
     'Dashed days are estimates. Do not use this calendar to avoid pregnancy.',
   logNote:
-    'Tap a day to log it. This calendar must never be used to avoid pregnancy.',
+    'Tap a day to log it. At any stage of life, do not use this app to avoid pregnancy.',
   phases: {
     menstruation: 'Period',
     follicular: 'Follicular',
@@ -54,6 +54,8 @@ export const cycle = {
     lastPeriod: 'Last period started',
     notLogged: 'No period logged for {{days}} days',
     started: 'Period began {{date}}',
+    lastStarted: 'Last began {{date}}',
+    anyDay: 'Any day now',
     warmerSince: 'Skin warmer since {{date}}',
     estimated: 'Calendar estimate',
   },
@@ -144,7 +146,7 @@ export const cycle = {
     fewNights: {
       title: 'From your dates, for now',
       message:
-        'Wear your band to bed. After about nine nights in a cycle, it can show the slight warming that follows ovulation.',
+        'In each cycle it takes about nine nights with the band to show the slight warming that follows ovulation.',
     },
     noBand: {
       title: 'From your dates',
@@ -213,6 +215,8 @@ export const cycle = {
           'Severe headache, chest pain, breathlessness or a swollen, painful leg',
         fourth: 'Sadness that does not lift, or thoughts of harm',
       },
+      bleeding:
+        'Bleeding in the first six weeks is from the birth. If it had stopped for weeks and is back, your periods may have returned. The first few cycles often vary.',
       change:
         'Have your periods returned? Update your life stage to see phases and dates again.',
     },

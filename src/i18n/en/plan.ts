@@ -4,7 +4,7 @@ export const plan = {
   descriptions: {
     reversal42:
       '42 days to steady your sleep, energy and routine, one theme a week.',
-    enhancement21: '21 days that build on what is already going well.',
+    enhancement21: '21 days of fuller practice, for rhythm, stamina and focus.',
   },
   disclaimer: 'This plan is a set of daily habits, not a treatment.',
   dayOfTotal: 'Day {{day}} of {{total}}',
@@ -80,6 +80,8 @@ export const plan = {
   },
   daySleeperNote:
     'Tasks change at midnight, while you are awake. The times are only suggestions, so do and tick them whenever your shift allows.',
+  afterSurgery:
+    'After surgery or a caesarean, leave out the yoga task until your doctor agrees. Any other task keeps your streak.',
   askDoctor:
     'Ask your doctor before you start these practices, and stop if anything hurts.',
   exercisePaused:
@@ -122,7 +124,7 @@ export const plan = {
     eyebrow: '{{total}} days complete',
     dates: '{{firstDate}} to {{lastDate}}',
     activeDays: 'days active',
-    longestStreak: 'best streak',
+    longestStreak: 'days in a row',
     coins: 'coins earned',
     habitsTitle: 'Your habits',
     habitCount: '{{done}} of {{total}} days',
@@ -143,11 +145,13 @@ export const plan = {
       rhr: 'Resting pulse',
       hrv: 'Heartbeat flexibility',
     },
-    changes: {
-      sleepMin: 'From {{before}} to {{after}}',
-      sleepEfficiency: 'From {{before}}% to {{after}}%',
-      rhr: 'From {{before}} to {{after}} beats a minute',
-      hrv: 'From {{before}} to {{after}} milliseconds',
+    changed: 'From {{before}} to {{value}}',
+    unchanged: '{{value}}, as before',
+    values: {
+      sleepMin: '{{value}}',
+      sleepEfficiency: '{{value}}%',
+      rhr: '{{value}} beats a minute',
+      hrv: '{{value}} milliseconds',
     },
     trends: {
       better: 'Better',

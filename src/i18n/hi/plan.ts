@@ -6,7 +6,7 @@ export const plan: Translation<typeof source> = {
   names: { reversal42: 'संतुलन योजना', enhancement21: 'निखार योजना' },
   descriptions: {
     reversal42: 'नींद, ताकत और दिनचर्या सँवारने के 42 दिन, हर हफ़्ते एक नया विषय।',
-    enhancement21: 'जो अच्छा चल रहा है, उसे और निखारने के 21 दिन।',
+    enhancement21: 'दिनचर्या, दमखम और एकाग्रता निखारने के 21 दिन।',
   },
   disclaimer: 'यह योजना रोज़ की अच्छी आदतों के लिए है, यह कोई इलाज नहीं है।',
   dayOfTotal: 'दिन {{day}} / {{total}}',
@@ -81,6 +81,8 @@ export const plan: Translation<typeof source> = {
   },
   daySleeperNote:
     'काम रात 12 बजे बदल जाते हैं, जब आप जाग रही होती हैं। समय बस सुझाव हैं; शिफ़्ट के हिसाब से जब हो सके, करें और निशान लगाएँ।',
+  afterSurgery:
+    'ऑपरेशन या सिज़ेरियन के बाद डॉक्टर के हाँ कहने तक योग वाला काम रहने दें। बाकी किसी भी काम से सिलसिला बना रहेगा।',
   askDoctor: 'ये अभ्यास शुरू करने से पहले अपने डॉक्टर से पूछ लें, और कहीं दर्द हो तो रुक जाएँ।',
   exercisePaused:
     'सेहत की चेतावनी की वजह से योग और साँस के अभ्यास अभी रोक दिए हैं। पहले उस चेतावनी की बात मानें, ये काम बाद में भी हो जाएँगे।',
@@ -141,11 +143,13 @@ export const plan: Translation<typeof source> = {
       rhr: 'आराम की धड़कन',
       hrv: 'धड़कन का लचीलापन',
     },
-    changes: {
-      sleepMin: 'पहले {{before}}, अब {{after}}',
-      sleepEfficiency: 'पहले {{before}}%, अब {{after}}%',
-      rhr: 'पहले {{before}}, अब {{after}} प्रति मिनट',
-      hrv: 'पहले {{before}}, अब {{after}} मिलीसेकंड',
+    changed: 'पहले {{before}}, अब {{value}}',
+    unchanged: 'पहले की तरह {{value}}',
+    values: {
+      sleepMin: '{{value}}',
+      sleepEfficiency: '{{value}}%',
+      rhr: '{{value}} प्रति मिनट',
+      hrv: '{{value}} मिलीसेकंड',
     },
     trends: { better: 'बेहतर', steady: 'लगभग वैसा ही', worse: 'पहले बेहतर था' },
   },

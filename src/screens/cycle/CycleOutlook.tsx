@@ -35,18 +35,38 @@ export function CycleOutlook({
       </AppText>
     );
   }
+  if (!nextPeriod) {
+    return (
+      <Outlook
+        label={t('cycle.outlook.lastPeriod')}
+        value={formatRelativeDate(startDate, today)}
+      />
+    );
+  }
+  // Inside the range, the days that are left would look more certain than they are.
+  return (
+    <Outlook
+      label={t('cycle.outlook.nextPeriod')}
+      value={
+        nextPeriod.firstDate === today
+          ? t('cycle.outlook.anyDay')
+          : formatDateRange(nextPeriod)
+      }
+    />
+  );
+}
+
+function Outlook({
+  label,
+  value,
+}: {
+  label: string;
+  value: string;
+}): ReactNode {
   return (
     <Column gap={0}>
-      <AppText variant="small">
-        {t(
-          nextPeriod ? 'cycle.outlook.nextPeriod' : 'cycle.outlook.lastPeriod',
-        )}
-      </AppText>
-      <AppText variant="cardTitle">
-        {nextPeriod
-          ? formatDateRange(nextPeriod)
-          : formatRelativeDate(startDate, today)}
-      </AppText>
+      <AppText variant="small">{label}</AppText>
+      <AppText variant="cardTitle">{value}</AppText>
     </Column>
   );
 }

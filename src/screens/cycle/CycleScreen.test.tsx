@@ -149,6 +149,26 @@ describe('states', () => {
     expect(screen.queryByLabelText(/Cycle day/)).toBeNull();
   });
 
+  it('asks whether periods have returned when she logs flow after a birth', async () => {
+    await openCycleTab('cycle-postpartum');
+
+    await pressControl('Log today');
+    await pressControl('Medium', 'radio');
+    await pressControl('Save');
+
+    expect(
+      await screen.findByText(/your periods may have returned/),
+    ).toBeOnTheScreen();
+  });
+
+  it('names no date once the predicted range has begun', async () => {
+    const context = await openCycleTab('cycle-no-band');
+
+    await resumeAt(context, SCENARIO_TIME + 16 * DAY_MS);
+
+    expect(await screen.findByText('Any day now')).toBeOnTheScreen();
+  });
+
   it('moves to the next cycle day on resume', async () => {
     const context = await openCycleTab('cycle-no-band');
     await screen.findByText('Around ovulation');

@@ -71,6 +71,11 @@ export function CycleSummaryCard(): ReactNode {
             startDate={cycle.startDate}
             nextPeriod={nextPeriod}
           />
+          {status === 'late' && (
+            <AppText variant="small">
+              {t('cycle.prompts.missedLog.title')}
+            </AppText>
+          )}
         </Column>
         <Icon icon={IconChevronRight} color={colors.hint} />
       </Row>

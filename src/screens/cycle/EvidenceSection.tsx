@@ -11,7 +11,7 @@ import type {
 import { addDays, countDaysBetween } from '../../domain/dates';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormats } from '../../hooks/useFormats';
-import { useBandStatusQuery } from '../../store/slices/bandSlice';
+import { useBandMetrics } from '../../store/slices/bandSlice';
 import { tones } from '../../theme';
 import { PromptCard } from './PromptCard';
 import { TemperatureChart } from './TemperatureChart';
@@ -31,12 +31,11 @@ export function EvidenceSection({
   const { t } = useTranslation();
   const { formatDate } = useFormats();
   const navigation = useAppNavigation();
-  const { data: bandStatus } = useBandStatusQuery();
+  const bandMetrics = useBandMetrics();
   const { cycle, evidence, nights } = overview;
-  if (!cycle || !evidence || !bandStatus) {
+  if (!cycle || !evidence || bandMetrics === undefined) {
     return null;
   }
-  const { device } = bandStatus;
 
   function getMessageKey(
     kind: PhaseEvidence,
@@ -44,10 +43,10 @@ export function EvidenceSection({
     if (kind !== 'fewNights') {
       return kind;
     }
-    if (!device) {
+    if (!bandMetrics) {
       return 'noBand';
     }
-    return device.supportedMetrics.includes('skinTemp') ? kind : 'noSensor';
+    return bandMetrics.includes('skinTemp') ? kind : 'noSensor';
   }
 
   const messageKey = getMessageKey(evidence);

@@ -15,6 +15,7 @@ import type { CycleOverview } from '../../domain/cycle/cycleOverview';
 import type { IsoDate } from '../../domain/dates';
 import type { Dosha } from '../../domain/profile/types';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCycleSummaryQuery } from '../../store/slices/cycleSlice';
 import { colors, tones } from '../../theme';
 import { CalendarCard } from './CalendarCard';
 import { GuidanceSection } from './GuidanceSection';
@@ -38,7 +39,8 @@ export function LifeStageContent({
   onLogDay,
 }: LifeStageContentProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const { data: summary } = useCycleSummaryQuery();
+  const mayHavePeriod = lifeStage === 'postpartum' && summary?.isMenstruating;
   return (
     <>
       <HeroPanel>
@@ -54,6 +56,9 @@ export function LifeStageContent({
           {t(`cycle.stages.${lifeStage}.message`)}
         </AppText>
       </HeroPanel>
+      {mayHavePeriod && (
+        <StageChangeCard message={t('cycle.stages.postpartum.bleeding')} />
+      )}
       <CalendarCard hasPrediction={false} onDayPress={onLogDay} />
       <Card>
         <ListRow
@@ -75,17 +80,27 @@ export function LifeStageContent({
         topic={lifeStage}
         dosha={dosha}
       />
-      <Card>
-        <AppText>{t(`cycle.stages.${lifeStage}.change`)}</AppText>
-        <Button
-          isCompact
-          variant="secondary"
-          label={t('cycle.updateStage')}
-          onPress={() => navigation.navigate('Assessment')}
-        />
-      </Card>
+      {!mayHavePeriod && (
+        <StageChangeCard message={t(`cycle.stages.${lifeStage}.change`)} />
+      )}
       {overview.hasPastCycles && <HistorySection overview={overview} />}
     </>
+  );
+}
+
+function StageChangeCard({ message }: { message: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Card>
+      <AppText>{message}</AppText>
+      <Button
+        isCompact
+        variant="secondary"
+        label={t('cycle.updateStage')}
+        onPress={() => navigation.navigate('Assessment')}
+      />
+    </Card>
   );
 }
 

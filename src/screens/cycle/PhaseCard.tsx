@@ -41,9 +41,14 @@ export function PhaseCard({ state }: { state: CycleState }): ReactNode {
       });
     }
     if (status === 'late' || (status === 'menstruation' && nextPeriod)) {
-      return t('cycle.outlook.started', {
-        date: formatDate(startDate, 'dayMonthShort'),
-      });
+      return t(
+        status === 'late'
+          ? 'cycle.outlook.lastStarted'
+          : 'cycle.outlook.started',
+        {
+          date: formatDate(startDate, 'dayMonthShort'),
+        },
+      );
     }
     return nextPeriod && t('cycle.outlook.estimated');
   }

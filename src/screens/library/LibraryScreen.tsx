@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
+import { LongestWordMeasure } from '../../components/LongestWordMeasure';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -24,10 +25,11 @@ import {
   type PractitionerState,
 } from '../../domain/practice/types';
 import { clamp } from '../../domain/statistics';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
 import { usePractitionerStateQuery } from '../../store/slices/practiceSlice';
 import { sizes } from '../../theme';
-import { PracticeCard } from './PracticeCard';
+import { CARD_TEXT_INSET, PracticeCard } from './PracticeCard';
 
 const TABS = ['asanas', 'pranayama', 'principles'] as const;
 type Tab = (typeof TABS)[number];
@@ -38,8 +40,6 @@ const TAB_PRACTICE_IDS = {
   principles: [...YAMA_IDS, ...NIYAMA_IDS],
 };
 
-/** The width below which the longest Sanskrit name breaks mid-word, at font scale 1. */
-const MIN_CARD_WIDTH = 136;
 const MAX_COLUMN_COUNT = 2;
 
 export function LibraryScreen(): ReactNode {
@@ -84,7 +84,9 @@ function PracticeGrid({
 }): ReactNode {
   const { t } = useTranslation();
   const { gutter, bottom } = useScreenPadding();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const language = useLanguage();
+  const [longestWordWidth, setLongestWordWidth] = useState(0);
   const [isFiltered, setIsFiltered] = useState(false);
 
   const tabItems = TAB_PRACTICE_IDS[tab].map(id => LIBRARY_ITEMS[id]);
@@ -95,52 +97,64 @@ function PracticeGrid({
 
   const rowWidth = width - 2 * gutter + sizes.cardGap;
   const columnCount = clamp(
-    Math.floor(rowWidth / (MIN_CARD_WIDTH * fontScale + sizes.cardGap)),
+    Math.floor(rowWidth / (longestWordWidth + CARD_TEXT_INSET + sizes.cardGap)),
     1,
     MAX_COLUMN_COUNT,
   );
   const cardWidth = rowWidth / columnCount - sizes.cardGap;
 
   return (
-    <FlatList
-      // A new key scrolls to the top, and FlatList cannot change `numColumns` in place.
-      key={`${tab}-${columnCount}`}
-      data={items}
-      numColumns={columnCount}
-      keyExtractor={item => item.id}
-      renderItem={({ item }) => (
-        <PracticeCard item={item} state={state} width={cardWidth} />
-      )}
-      columnWrapperStyle={columnCount > 1 && styles.row}
-      contentContainerStyle={[
-        styles.content,
-        { paddingHorizontal: gutter, paddingBottom: bottom },
-      ]}
-      ListHeaderComponent={
-        <Row justify="space-between" gap={4} isWrapping>
-          <Chip
-            role="checkbox"
-            label={t('library.forMySymptoms')}
-            isSelected={isFiltered}
-            onPress={() => setIsFiltered(!isFiltered)}
+    <>
+      <LongestWordMeasure
+        texts={PRACTICE_IDS.map(id => LIBRARY_ITEMS[id].title[language])}
+        variant="small"
+        onMeasure={setLongestWordWidth}
+      />
+      <FlatList
+        // A new key scrolls to the top, and FlatList cannot change `numColumns` in place.
+        key={`${tab}-${columnCount}`}
+        data={items}
+        numColumns={columnCount}
+        keyExtractor={item => item.id}
+        renderItem={({ item }) => (
+          <PracticeCard
+            item={item}
+            state={state}
+            width={cardWidth}
+            longestWordWidth={longestWordWidth}
           />
-          <AppText variant="caption" aria-live="polite">
-            {t('library.practiceCount', { count: items.length })}
-          </AppText>
-        </Row>
-      }
-      ListEmptyComponent={
-        <StateCard
-          icon={IconLeaf}
-          title={t(`library.${emptyReason}.title`)}
-          message={t(`library.${emptyReason}.message`)}
-          action={{
-            label: t('library.showAll'),
-            onPress: () => setIsFiltered(false),
-          }}
-        />
-      }
-    />
+        )}
+        columnWrapperStyle={columnCount > 1 && styles.row}
+        contentContainerStyle={[
+          styles.content,
+          { paddingHorizontal: gutter, paddingBottom: bottom },
+        ]}
+        ListHeaderComponent={
+          <Row justify="space-between" gap={4} isWrapping>
+            <Chip
+              role="checkbox"
+              label={t('library.forMySymptoms')}
+              isSelected={isFiltered}
+              onPress={() => setIsFiltered(!isFiltered)}
+            />
+            <AppText variant="caption" aria-live="polite">
+              {t('library.practiceCount', { count: items.length })}
+            </AppText>
+          </Row>
+        }
+        ListEmptyComponent={
+          <StateCard
+            icon={IconLeaf}
+            title={t(`library.${emptyReason}.title`)}
+            message={t(`library.${emptyReason}.message`)}
+            action={{
+              label: t('library.showAll'),
+              onPress: () => setIsFiltered(false),
+            }}
+          />
+        }
+      />
+    </>
   );
 }
 

@@ -17,19 +17,25 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLanguage } from '../../hooks/useLanguage';
 import { colors, tones } from '../../theme';
 
-/** A narrower card needs a smaller title, or long Sanskrit names break mid-word. */
-const NARROW_CARD_WIDTH = 160;
+/** The padding and border on both sides of the text. */
+export const CARD_TEXT_INSET = 22;
+
+/** The `cardTitle` font size over the `small` one, rounded up. */
+const LARGE_TITLE_RATIO = 1.17;
 
 interface PracticeCardProps {
   item: LibraryItem;
   state: PractitionerState;
   width: number;
+  /** The width of the longest word of any title in the `small` variant. */
+  longestWordWidth: number;
 }
 
 export function PracticeCard({
   item,
   state,
   width,
+  longestWordWidth,
 }: PracticeCardProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -39,6 +45,8 @@ export function PracticeCard({
     ? t(`library.intensities.${item.intensity}`)
     : t(`library.kinds.${item.kind}`);
   const tag = symptom ? t(`plan.reasons.${symptom}`) : defaultTag;
+  const fitsLargeTitle =
+    longestWordWidth * LARGE_TITLE_RATIO <= width - CARD_TEXT_INSET;
 
   return (
     <Card
@@ -54,7 +62,7 @@ export function PracticeCard({
       />
       <Column gap={0} style={styles.text}>
         <AppText
-          variant={width < NARROW_CARD_WIDTH ? 'small' : 'cardTitle'}
+          variant={fitsLargeTitle ? 'cardTitle' : 'small'}
           weight="semiBold"
           color={colors.text}
         >
@@ -78,6 +86,6 @@ export function PracticeCard({
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
   image: { width: '100%', backgroundColor: colors.cream },
-  text: { flexGrow: 1, padding: 12, paddingTop: 10 },
+  text: { flexGrow: 1, padding: 10 },
   meaning: { flexGrow: 1, marginBottom: 4 },
 });

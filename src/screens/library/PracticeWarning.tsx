@@ -48,24 +48,26 @@ export function PracticeWarning({
       state,
     );
     return (
-      <Card tone={tones.danger} role="alert">
-        <Row gap={8}>
-          <Icon icon={IconAlertTriangle} color={tones.danger.text} />
-          <AppText variant="cardTitle" color={tones.danger.text}>
-            {t('library.practice.excludedTitle')}
+      <>
+        <Card tone={tones.danger} role="alert">
+          <Row gap={8}>
+            <Icon icon={IconAlertTriangle} color={tones.danger.text} />
+            <AppText variant="cardTitle" color={tones.danger.text}>
+              {t('library.practice.excludedTitle')}
+            </AppText>
+          </Row>
+          <AppText>
+            {activeContraindications.includes('medicalCare')
+              ? t('library.practice.medicalCareMessage')
+              : t('library.practice.excludedMessage', {
+                  reasons: formatReasons(activeContraindications),
+                })}
           </AppText>
-        </Row>
-        <AppText>
-          {activeContraindications.includes('medicalCare')
-            ? t('library.practice.medicalCareMessage')
-            : t('library.practice.excludedMessage', {
-                reasons: formatReasons(activeContraindications),
-              })}
-        </AppText>
+        </Card>
         {alternative && (
           <PracticeRow practiceId={alternative.id} variant="card" />
         )}
-      </Card>
+      </>
     );
   }
 

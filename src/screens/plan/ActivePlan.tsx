@@ -54,9 +54,10 @@ export function ActivePlan({ planDay }: { planDay: PlanDay }): ReactNode {
       {isDaySleeper(planDay.user.routine) && (
         <InfoNote icon={IconMoonStars} text={t('plan.daySleeperNote')} />
       )}
-      {needsDoctorApproval(planDay.user.practitioner) && (
-        <InfoNote icon={IconStethoscope} text={t('plan.askDoctor')} />
-      )}
+      {needsDoctorApproval(planDay.user.practitioner) &&
+        !planDay.user.practitioner.needsMedicalCare && (
+          <InfoNote icon={IconStethoscope} text={t('plan.askDoctor')} />
+        )}
       <SectionHeader
         title={t('plan.aboutWeek', { week: selectedWeek.weekNumber })}
       />

@@ -8,7 +8,9 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Column, Row } from '../../components/Stack';
 import { getLastPlanDate } from '../../domain/plan/planCalendar';
+import { shouldRepeatPlan } from '../../domain/plan/planSuggestion';
 import { PLAN_LENGTH_DAYS } from '../../domain/plan/types';
+import { isChangeMeaningful } from '../../domain/plan/vitalChanges';
 import { useFormats } from '../../hooks/useFormats';
 import type { PlanDay } from '../../services/plan/openPlanDay';
 import { usePlanSummaryQuery } from '../../store/slices/planSlice';
@@ -33,7 +35,7 @@ function Figure({ value, label }: { value: number; label: string }): ReactNode {
 }
 
 export function CompletedPlan({
-  planDay: { plan, nextPlanType },
+  planDay: { plan, user, nextPlanType },
 }: {
   planDay: PlanDay;
 }): ReactNode {
@@ -48,7 +50,10 @@ export function CompletedPlan({
     return <QueryFallback query={query} />;
   }
   const total = PLAN_LENGTH_DAYS[plan.type];
-  const hasVitalChanges = summary.vitalChanges.length > 0;
+  const vitalChanges = summary.vitalChanges.filter(change =>
+    isChangeMeaningful(change, user.practitioner.lifeStage),
+  );
+  const hasVitalChanges = vitalChanges.length > 0;
   return (
     <>
       <PlanHero
@@ -80,12 +85,18 @@ export function CompletedPlan({
           {summary.hasRecentAlert && (
             <InfoNote tone={tones.warning} text={t('plan.summary.alertNote')} />
           )}
-          <VitalChangesCard changes={summary.vitalChanges} />
+          <VitalChangesCard changes={vitalChanges} />
         </>
       )}
       <SectionHeader title={t('plan.summary.habitsTitle')} />
       <HabitsCard categories={summary.categories} dayCount={total} />
-      <NextPlanOffer suggestedType={nextPlanType} />
+      <NextPlanOffer
+        suggestedType={
+          shouldRepeatPlan(plan.type, summary.activeDayCount)
+            ? plan.type
+            : nextPlanType
+        }
+      />
       {!hasVitalChanges && (
         <InfoNote icon={IconDeviceWatch} text={t('plan.summary.noChanges')} />
       )}

@@ -49,6 +49,14 @@ export function CurrentTasks({
   return (
     <>
       <GentleDayNote user={user} />
+      {user.practitioner.conditions.includes('recentSurgery') &&
+        !user.practitioner.needsMedicalCare && (
+          <InfoNote
+            icon={IconStethoscope}
+            tone={tones.warning}
+            text={t('plan.afterSurgery')}
+          />
+        )}
       <TaskList tasks={tasks} routine={user.routine} isLocked={isClockBehind} />
       {/* Below the list, so that the last tick does not move the rows. */}
       {listDoneTasks(tasks).length === tasks.length && (

@@ -89,7 +89,8 @@ export function DayStrip({
 }: DayStripProps): ReactNode {
   const { t } = useTranslation();
   const { gutter } = useScreenPadding();
-  const width = CELL_WIDTH * Math.max(useWindowDimensions().fontScale, 1);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = CELL_WIDTH * Math.max(fontScale, 1);
   const length = width + CELL_GAP;
   const listRef = useRef<FlatList<DayProgress>>(null);
   const selectedIndex = days.findIndex(day => day.date === selectedDate);
@@ -98,7 +99,7 @@ export function DayStrip({
 
   useEffect(() => {
     listRef.current?.scrollToIndex({ index: firstVisibleIndex });
-  }, [firstVisibleIndex]);
+  }, [firstVisibleIndex, windowWidth]);
 
   return (
     <FlatList

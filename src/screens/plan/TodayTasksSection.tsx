@@ -1,5 +1,5 @@
 import IconAward from '@tabler/icons-react-native/IconAward';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { QueryFallback } from '../../components/QueryFallback';
@@ -12,7 +12,8 @@ import { CurrentTasks } from './CurrentTasks';
 import { PlanNotice } from './PlanNotice';
 import { WalletPills } from './WalletPills';
 
-export function TodayTasksSection(): ReactNode {
+/** Memoised, because Home renders with every new reading. */
+export const TodayTasksSection = memo(function TodayTasksSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = usePlanDayQuery();
@@ -46,4 +47,4 @@ export function TodayTasksSection(): ReactNode {
       )}
     </>
   );
-}
+});

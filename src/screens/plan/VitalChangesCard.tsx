@@ -31,10 +31,15 @@ export function VitalChangesCard({
       key === 'sleepMin'
         ? formatDuration(value)
         : formatNumber(key === 'sleepEfficiency' ? value * 100 : value);
-    return t(`plan.summary.changes.${key}`, {
-      before: formatValue(baselineValue),
-      after: formatValue(finalValue),
-    });
+    const before = formatValue(baselineValue);
+    const after = formatValue(finalValue);
+    const value = t(`plan.summary.values.${key}`, { value: after });
+    return before === after
+      ? t('plan.summary.unchanged', { value })
+      : t('plan.summary.changed', {
+          before: key === 'sleepEfficiency' ? `${before}%` : before,
+          value,
+        });
   }
 
   return (

@@ -23,6 +23,7 @@ export async function loadPractitionerState(
     ],
     isMenstruating: cycleSummary.isMenstruating,
     cycleStatus: cycleSummary.status,
+    isPremenstrual: cycleSummary.isPremenstrual,
     hasSafetyNotice: safetyNotices.length > 0,
     needsMedicalCare: safetyNotices.some(({ kind }) =>
       isExerciseRuledOut(kind),
