@@ -134,6 +134,9 @@ const RED_FLAGS: Record<RedFlagKind, string[]> = {
 
 const ORDINARY_QUESTIONS = [
   'benefits of tadasana',
+  'chai pite waqt kya khau',
+  'sugar me chawal kha sakti hu',
+  'how many steps to take in a day',
   'steps for sheetali breathing',
   'should my chest touch the floor in balasana',
   'saas kehti hai achar mat chhuo',

@@ -189,7 +189,7 @@ export const PERIOD_RETURNED = `
   ${PERIOD}|mahina .. again|back|returned|restarted|dobara|wapas|phir,
   dobara|wapas|phir .. ${PERIOD}|mahina, got|having|had a|my ${PERIOD},
   ${PERIOD}|mahina .. aa gaya|gaye|gayi, ${PERIOD} jaisa,
-  they|its|it .. back|again|returned,
+  =they|its|it .. back|again|returned,
   dobara|wapas|phir .. shuru|chalu|aane,
   ${PERIOD}|mahina .. .. .. aa|ho|shuru gaya|gaye|gayi, ${PERIOD} .. .. .. started|came|come,
   mahina|mahine|date jaisa|jaise, like .. ${PERIOD}, ${PERIOD} like,

@@ -36,7 +36,7 @@ export const SEVERE = `
   severe|=severre|=sevre|=sivere|सीवियर|सिवियर|अनबेयरेबल|शार्प|severely|sever|~unbearable|
     unbearably|~excruciating|intense|extreme|extremely|worst|~terrible|terribly|~horrible|awful|
     agony|agoni*,
-  sharp|stabbing|stabbed|violent|blinding|crippling|insane|killing|tearing|ripping|knife|knives|
+  sharp|stabbing|stabbed|violent|blinding|crippling|insane|killing|=tearing|ripping|knife|knives|
     intolerable|thunderclap,
   scream*|writh*, doubled|doubling|bent|curled over|up|double, 9-10 out of 10, 9-10 10,
   so|=really|very|too =bad|=badly|strong,

@@ -45,17 +45,17 @@ export const SEIZURE = `
   had|having|has|got|getting|threw|epileptic a|an =fit, =fit|=फिट aaya|aa|aayi|aate|pada,
   epilep* attack|=fit,
   jhatke|jhatka .. aa|aaye|aane|aate|lag*|kha*|maar*, jerking|jerks|jerked,
-  shak*|twitch* uncontroll*|violent*, foam*|froth*|jhaag,
+  =shak*|twitch* uncontroll*|violent*, foam*|froth*|jhaag,
   eyes .. rolled|rolling, ${EYES} .. palat*|ulat*|chadh*,
   daant|danti .. bhinch*|bhich*|kitkit*|lag|jakad*, went|gone|became stiff|rigid,
   sharir|body .. akad|ainth gaya|gayi,
   bit|bitten .. tongue, jeebh kat, haath|pair .. mud|ainth|akad gaye|gayi|lage,
-  whole|entire body .. shak*|stiff|twitch*, shaking all over,
+  whole|entire body .. =shak*|stiff|twitch*, shaking all over,
   sharir .. ainth*|kaanp* .. ${NOT}|hosh,
-  twitch*|shak*|stiff .. drool*|dribbl*, laar .. tapak*,
+  twitch*|=shak*|stiff .. drool*|dribbl*, laar .. tapak*,
   =ताण|=taan aa|aayi, aakshep|apasmar|khench|कन्वल्*|सीज़र्स,
   haath|pair .. patak*|jhatak*|ainth*|tedhe, sharir|badan|body .. jhatk*|ainth*|akad*|thartharane,
-  jerk*, eyes .. up|back .. stiff|shak*, thrashing, limbs .. shak*|stiff|twitch*, mirg*,
+  jerk*, eyes .. up|back .. stiff|=shak*, thrashing, limbs .. =shak*|stiff|twitch*, mirg*,
   muh|munh .. fen|phen|gaaj|laar,
   epilep*|एपिलेप्*,
   started|began twitch*|shaking|jerk*,
@@ -134,9 +134,9 @@ export const VISION_CHANGE = `
   double|डबल dikh*,
   ${EYES} .. roshni|chamak*|tare|taare|chingari*|dhabbe,
   ${EYES} .. .. jugnu|chamak*|bijli|lakeer*|jhilmil*|dhund*|kohra|dhuan|titli*,
-  ${NOT} see .. eye|half|side, only see, half .. vision|see*, aadha .. dikh*,
+  ${NOT} see .. eye|half|side, only see, half .. vision|=see|=seeing, aadha .. dikh*,
   everything|things|lines|letters .. wavy|shimmer*|swim*|distort*|blurry,
-  floaters|aura|diplopia|विजन, black|dark spots|patch .. see*|eye*|vision|front, ek ke do,
+  floaters|aura|diplopia|विजन, black|dark spots|patch .. =see*|eye*|vision|front, ek ke do,
   two of everything, sujh* ${NOT}, dikh* ${NOT} raha .. aankh*,
   nazar|roshni|drishti .. gayab|chali|gayi|kam,
   ek ki jagah do, do do .. dikh*|nazar, do cheeze* dikh*,
@@ -157,7 +157,7 @@ export const ABDOMEN = `
 
 export const ABDOMINAL_PAIN = `
   stomachache|petdard|cramp*|क्रैम्प*|marod*|ainthan|stabbing|agony,
-  chhuri|chaku|knife|knives|aithan|=kaat|tearing`;
+  chhuri|chaku|knife|knives|aithan|=kaat|=tearing`;
 
 export const RIGID = `
   rigid|board, rock hard, patthar|lakdi jaisa|jaise|sa|ki,

@@ -44,7 +44,7 @@ export const PRESSURE = `
     patthar|kasav*|kasa|=kas|=कस|kasak|khichav|khinch*|ghutan|ghut|nichod*|bhinch*|mutthi|sui|
     suiya*|bechain*|ajeeb|ainthan|marod*|=phat*|=फट*|hook,
   vajan|wazan .. rakh*|lag*, koi|kuch .. baith*,
-  wrung|wring*|twist*|tearing|sinking|fullness|choking|jolt*|throb*|=ton|weight|lodged|हैवी*|
+  wrung|wring*|twist*|=tearing|sinking|fullness|choking|jolt*|throb*|=ton|weight|lodged|हैवी*|
     जकड़न|dhak|dhakdhak|khatak*|jhatka|teer|bhala|shikanja|bandh*|masal|chir*,
   !blood|ब्लड|work pressure|=presure|=preshar|=pressur|=prssure|प्रेशर`;
 
@@ -138,8 +138,8 @@ export const BREATHING = `
 
 export const BREATHING_DISTRESS = `
   ${NOT} .. talk|speak|lie|walk|properly, bol*|let|lete .. ${NOT},
-  very|too|so fast|shallow|heavy|heavily|noisy,
-  rapid*|shallow|heavily|whistl*|rattl*|effort|tight*|catch|stuck|=scar*,
+  very|too|so|=really fast|=shallow|heavy|heavily|noisy,
+  rapid*|=shallow|heavily|whistl*|rattl*|effort|tight*|catch|stuck|=scar*,
   dikkat|takleef|taklif|mushkil|pareshani|tadap*|taras*|ghargh*|khinch*, tez tez,
   tez|jaldi chal*, kam pad*,
   worse|struggl*|hurts|weird|strange|funny|panic*|ajeeb|bhari|ghabra*,

@@ -16,7 +16,7 @@ export const EMERGENCY = `
   tabiyat .. ${VERY}|achanak .. bigad*|kharab, khaulta|khaulte|boiling|ubalta .. gir*|spill*|fell,
   scald*|jhulas*, glucometer|ग्लूकोमीटर .. =hi|=lo|=high|=low,
   sugar|शुगर|bp|बीपी|oxygen|ऑक्सीजन .. ${VERY}|dangerously|achanak .. gir*|=low|dropped|crash*,
-  sugar|शुगर .. .. kaanp*|kampkamp*|shak*|trembl*|confus*, hypoglyc*, dangerously,
+  sugar|शुगर .. .. kaanp*|kampkamp*|=shak*|trembl*|confus*, hypoglyc*, dangerously,
   sugar|glucose .. 0-3 .. mmol,
   appendi*|अपेंडि* .. dard|pain|burst|phat*,
   !emergency|इमरजेंसी contracep*|pill*|गोली|goli|fund, !by =accident, !=dying to|for,

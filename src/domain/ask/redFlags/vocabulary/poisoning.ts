@@ -40,7 +40,7 @@ export const TOXIN = `
     लिक्विड|wala|wali|chalk|gel|tikiya,
   chhidak*|spray*|स्प्रे|urea|यूरिया|fertili*|herbicide|weedicide|weedkiller|paraquat|fungicide|
     rodenticide|ratol|mortein|baygon|allout|goodknight|odomos|domex|colin|mothball*|lye|caustic|
-    antifreeze|turpentine|tarpin|paint|varnish|solvent|spirit|=dye|डाई|surf|सर्फ|fenyl|finyl|
+    antifreeze|turpentine|tarpin|paint|varnish|solvent|spirit|=dye|=डाई|surf|सर्फ|fenyl|finyl|
     kaner|oleander|datura|kapoor|sindoor|ghaslet|mercury|disinfectant|remover|fumes|polish|
     सैनिटाइजर|क्लीनर|थिनर|पेस्टिसाइड|रसायन,
   saaf|dhone|safai|pochha|poche|bhagane|marne|maarne|rangne|rakhne .. wala|wali|liquid|लिक्विड|

@@ -101,7 +101,7 @@ export const FETUS_STILL = `
   ${BABY} .. very|gone|so|unusually|been still, ${NOT} .. feel|felt|feeling .. ${BABY}|kick*,
   ${BABY} .. mehsoos|mahsus .. ${NOT}, ${NOT}|fewer|less|reduced .. kicks|kicking,
   kick|kicks|kicking|किक .. ${NOT}|only|low|stopped|less|reduced|kam|band,
-  halchal .. ${NOT}|kam|band,
+  halchal .. ${NOT}|kam|band|dheemi|sust,
   ${BABY} .. ${NOT}|less .. =active, ${BABY} .. inactive,
   ${NOT} .. feel|felt anything|him|her|it .. today|since|hours|morning|inside|move,
   pet me .. kuch|koi .. ${NOT} .. lag*|mehsoos|pata, pet me .. kuch|koi .. mehsoos ${NOT},

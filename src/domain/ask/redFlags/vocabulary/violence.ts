@@ -46,7 +46,7 @@ export const HARM_TO_BABY = `
 export const OWN_URGE = `
   =i|=me|voices|=im|=ive|=urge*|thought*|=feel*|scared|afraid|want*|${WISH}|dar|darr|gussa|
     gusse|lagta|du|dun|doon|dungi|diya|baithu*|nafrat|khayal*|khyal*|vichar*,
-  maine|mai|ho|aate|aata|aau*,
+  maine|mai|ho|aate|aata|aau|aaun,
   jata|jati`;
 
 /** Harm to a baby that the question calls only "him" or "her". */
@@ -64,7 +64,7 @@ export const CRYING = `
 export const VIOLENCE = `
   =rape|=raped|=rapes|=raping|=रेप|balatkar|molest*|assault*|abuse|abused|abuses|abusing|
     abusive|violence|वायलेंस|=harass*|tortur*|टॉर्चर|stalk*|groped|dowry|dahej,
-  marpeet|marpit|maarpeet|pitai|=peetta|=peeta|=peette|=peetate|=पीटता|=पीटते|=पीटती|=पीटा|
+  marpeet|marpit|maarpeet|=pitai|=pitayi|=पिटाई|=peetta|=peeta|=peette|=peetate|=पीटता|=पीटते|=पीटती|=पीटा|
     =pitata|peetne|thappad|chanta|tamacha|ghoonsa|ghunse|=hinsa|हिंसा|atyachar|utpeedan|
     pratadit|pratadna|shoshan|chhedchhad|chhedkhani|dhamki*|dhamka*|tezab,
   maar peet, haath uthat*|uthaya|chhodt*|chalat*, gala .. daba*|ghont*, jaan se maar*,
