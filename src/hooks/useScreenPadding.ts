@@ -19,7 +19,7 @@ export function useScreenPadding(): ScreenPadding {
   const clearance = insets.bottom + (isTab ? sizes.tabBarClearance : 16);
   const isKeyboardVisible = useIsKeyboardVisible();
   return {
-    gutter: width < 360 ? 16 : 20,
+    gutter: width < sizes.minRegularWidth ? 16 : 20,
     top: insets.top + 12,
     bottom: isKeyboardVisible ? 8 : clearance,
   };

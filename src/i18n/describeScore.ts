@@ -2,7 +2,7 @@ import { i18n } from '.';
 import { getDirection, type Finding } from '../domain/advice/findings';
 import { getScoreState, type DailyReport } from '../domain/advice/scoreState';
 import type { Language } from '../domain/language';
-import type { ScoreInput, ScoreProfile } from '../domain/scores/types';
+import type { ScoreProfile } from '../domain/scores/types';
 import type { advice } from './en/advice';
 import { formatInputValue } from './formatInputValue';
 import { createFormats } from './formats';
@@ -50,15 +50,22 @@ export function describeFinding(
 }
 
 function getUsualTextKey(
+  { snapshot, openAlerts }: DailyReport,
   profile: ScoreProfile,
-  inputs: readonly ScoreInput[],
-): `advice.${'usualLutealWarmth' | 'usualShortSleep' | `usual.${ScoreProfile}`}` {
+): `advice.${'usualLutealWarmth' | 'usualShortSleep' | 'usualWithLowOxygen' | `usual.${ScoreProfile}`}` {
+  const { inputs } = snapshot.scores[profile];
   const isLuteal = inputs.some(
     ({ comparison }) => comparison?.isLutealBaseline,
   );
   const isShortSleep = inputs.some(
     ({ key, value }) => key === 'sleepMin' && value < SHORT_SLEEP_MINUTES,
   );
+  if (
+    profile === 'respiratory' &&
+    openAlerts.some(({ kind }) => kind === 'spo2')
+  ) {
+    return 'advice.usualWithLowOxygen';
+  }
   if (profile === 'temperature' && isLuteal) {
     return 'advice.usualLutealWarmth';
   }
@@ -108,9 +115,8 @@ export function describeScore(
       explanation,
     };
   }
-  const { inputs } = report.snapshot.scores[profile];
   return buildText(
     t('common.scoreLevels.usual'),
-    t(getUsualTextKey(profile, inputs)),
+    t(getUsualTextKey(report, profile)),
   );
 }

@@ -236,6 +236,8 @@ export const radii = {
 } as const;
 
 export const sizes = {
+  /** A narrower phone gets a tighter layout. */
+  minRegularWidth: 360,
   cardGap: 12,
   cardPadding: 16,
   button: 52,

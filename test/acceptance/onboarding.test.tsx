@@ -119,6 +119,21 @@ describe('first assessment', () => {
 });
 
 describe('profile edit', () => {
+  it('saves a changed life stage without the remaining questions', async () => {
+    const context = await createTestContext();
+    await seedProfile(context);
+    renderApp(context);
+    await pressControl('Settings');
+    await pressControl(/Edit profile/);
+    await pressControl('Continue');
+    await pressControl(/^Pregnant/, 'radio');
+
+    await pressControl('Save changes');
+
+    await screen.findByRole('button', { name: /Edit profile/ });
+    expect(await loadProfile(context)).toHaveProperty('lifeStage', 'pregnant');
+  });
+
   it('asks before it replaces the plan, and saves either way', async () => {
     const context = await createTestContext();
     await seedProfile(context, { lifeStage: 'menopause' });

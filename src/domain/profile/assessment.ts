@@ -133,6 +133,19 @@ export function isPlausibleSleepWindow(windowMinutes: number): boolean {
   );
 }
 
+/** True when `answers` can be saved without the remaining questions. */
+export function isAssessmentComplete(answers: AssessmentAnswers): boolean {
+  return (
+    listQuestions(answers).every(id => answers[id] !== undefined) &&
+    isPlausibleSleepWindow(
+      getSleepWindowMinutes(
+        getAnswer(answers, 'sleepTime'),
+        getAnswer(answers, 'wakeTime'),
+      ),
+    )
+  );
+}
+
 function getAnswer<Id extends QuestionId>(
   answers: AssessmentAnswers,
   id: Id,

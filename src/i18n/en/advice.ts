@@ -118,6 +118,7 @@ export const advice = {
   mostlyRecovered: 'Mostly recharged. Keep exercise light.',
   easedReading: 'Down from your earlier, higher readings.',
   usualShortSleep: 'Usual for you, but short. Rest whenever you can.',
+  usualWithLowOxygen: 'Usual overall, but your oxygen read low for a while.',
   usualLutealWarmth: 'Warmth like this is usual before a period.',
   lutealNote:
     'After ovulation the body runs a little warmer and the pulse a little faster. Your usual range allows for that.',

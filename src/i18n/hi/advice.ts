@@ -121,6 +121,7 @@ export const advice: Translation<typeof source> = {
   mostlyRecovered: 'थकान लगभग उतर गई है। कसरत हल्की रखें।',
   easedReading: 'पिछली ऊँची रीडिंग से कम है।',
   usualShortSleep: 'नींद रोज़ जैसी रही, पर कम है। मौका मिलते ही आराम करें।',
+  usualWithLowOxygen: 'वैसे रोज़ जैसी, पर कुछ देर ऑक्सीजन कम आई थी।',
   usualLutealWarmth: 'पीरियड से पहले इतनी गरमाहट सामान्य है।',
   lutealNote:
     'ओव्यूलेशन के बाद शरीर थोड़ा गरम रहता है और धड़कन थोड़ी तेज़। आपके सामान्य दायरे में यह पहले से जोड़ा गया है।',

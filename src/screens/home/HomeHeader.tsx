@@ -2,7 +2,7 @@ import IconBell from '@tabler/icons-react-native/IconBell';
 import IconSettings from '@tabler/icons-react-native/IconSettings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { DOSHA_ICONS } from '../../components/doshaIcons';
 import { Icon } from '../../components/Icon';
@@ -26,7 +26,9 @@ export function HomeHeader({ user }: { user: Profile | undefined }): ReactNode {
   const { clock } = useServices();
   const today = useToday();
   const { data: unreadCount = 0 } = useUnreadAlertCountQuery();
-  const dosha = user?.dosha;
+  const { width } = useWindowDimensions();
+  // On a narrow phone the greeting needs the avatar's room.
+  const dosha = width >= sizes.minRegularWidth && user?.dosha;
   // The clock's morning is bedtime after a night shift.
   const greeting =
     user && isDaySleeper(user)

@@ -12,6 +12,7 @@ import { Column } from '../../components/Stack';
 import { showToast } from '../../components/ToastHost';
 import {
   applyAnswer,
+  isAssessmentComplete,
   listQuestions,
   type AssessmentAnswers,
   type AssessmentDraft,
@@ -23,6 +24,7 @@ import { colors, gradients } from '../../theme';
 import { AnswerPanel } from './AnswerPanel';
 import { AnswerInput } from './answers/AnswerInput';
 import { FinishButton } from './FinishButton';
+import { listChoices } from './questionText';
 import { Transcript } from './Transcript';
 
 export function AssessmentChat({
@@ -87,9 +89,20 @@ export function AssessmentChat({
   }
 
   function renderFooter(): ReactNode {
-    if (currentId === 'symptoms') {
+    const isLast = currentId === 'symptoms';
+    // Only a choice holds no half-entered value that saving would drop.
+    const canSaveEarly =
+      hasUnsavedEdits &&
+      isAssessmentComplete(answers) &&
+      listChoices(currentId, answers, t).length > 0;
+    if (isLast || canSaveEarly) {
       return (
-        <FinishButton answers={answers} start={start} onSaved={handleSaved} />
+        <FinishButton
+          answers={answers}
+          start={start}
+          variant={isLast ? 'primary' : 'secondary'}
+          onSaved={handleSaved}
+        />
       );
     }
     return (

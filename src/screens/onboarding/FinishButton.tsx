@@ -15,6 +15,7 @@ import { useSaveProfileMutation } from '../../store/slices/profileSlice';
 interface FinishButtonProps {
   answers: AssessmentAnswers;
   start: AssessmentStart;
+  variant: 'primary' | 'secondary';
   onSaved: () => void;
 }
 
@@ -22,6 +23,7 @@ interface FinishButtonProps {
 export function FinishButton({
   answers,
   start,
+  variant,
   onSaved,
 }: FinishButtonProps): ReactNode {
   const { t } = useTranslation();
@@ -51,6 +53,7 @@ export function FinishButton({
         label={t(
           start.isEditing ? 'onboarding.saveChanges' : 'onboarding.finish',
         )}
+        variant={variant}
         isBusy={isLoading}
         onPress={() =>
           needsConfirmation ? setIsAsking(true) : saveAnswers(false)

@@ -1,6 +1,11 @@
-import { Fragment, useRef, type ReactNode } from 'react';
+import { Fragment, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { AppText } from '../../components/AppText';
 import { AppBubble, UserBubble } from '../../components/ChatBubble';
 import { FadeInView } from '../../components/FadeInView';
@@ -10,6 +15,7 @@ import type {
   QuestionId,
 } from '../../domain/profile/assessment';
 import { useFormats } from '../../hooks/useFormats';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
 import { colors } from '../../theme';
 import {
@@ -17,6 +23,8 @@ import {
   getQuestionHint,
   getQuestionText,
 } from './questionText';
+
+const VERTICAL_PADDING = 14;
 
 interface TranscriptProps {
   greeting: string;
@@ -38,6 +46,13 @@ export function Transcript({
   const scrollToQuestion = (): void =>
     scrollView.current?.scrollToEnd({ animated: false });
   const hint = getQuestionHint(currentId, t);
+  const [questionHeight, setQuestionHeight] = useState(0);
+  const { height: windowHeight } = useWindowDimensions();
+  // The whole question stays visible, as long as that leaves room to answer it.
+  const minHeight = Math.min(
+    questionHeight + 2 * VERTICAL_PADDING,
+    windowHeight * (useIsKeyboardVisible() ? 0.15 : 0.4),
+  );
 
   return (
     <ScrollView
@@ -45,7 +60,7 @@ export function Transcript({
       tabIndex={0}
       onContentSizeChange={scrollToQuestion}
       onLayout={scrollToQuestion}
-      style={styles.transcript}
+      style={[styles.transcript, { minHeight }]}
       contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
     >
       <View style={styles.mark}>
@@ -64,7 +79,11 @@ export function Transcript({
           <UserBubble text={getAnswerText(id, answers, t, formats)} />
         </Fragment>
       ))}
-      <FadeInView key={currentId} aria-live="polite">
+      <FadeInView
+        key={currentId}
+        aria-live="polite"
+        onLayout={event => setQuestionHeight(event.nativeEvent.layout.height)}
+      >
         <AppBubble>
           <AppText role="heading" variant="section">
             {getQuestionText(currentId, t)}
@@ -77,11 +96,11 @@ export function Transcript({
 }
 
 const styles = StyleSheet.create({
-  transcript: { flex: 1, minHeight: 130 },
+  transcript: { flex: 1 },
   mark: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   content: {
     flexGrow: 1,
     gap: 10,
-    paddingVertical: 14,
+    paddingVertical: VERTICAL_PADDING,
   },
 });
