@@ -32,6 +32,9 @@ export const bandScenarios: Scenarios = {
     seedBluetoothProblem(context, 'permissionDenied'),
   'band-bluetooth-off': context =>
     seedBluetoothProblem(context, 'bluetoothOff'),
+  'band-location-off': context => seedBluetoothProblem(context, 'locationOff'),
+  'band-no-bluetooth': context =>
+    seedBluetoothProblem(context, 'bluetoothUnsupported'),
   async 'band-none-nearby'(context) {
     await seedProfile(context);
     context.bandLink.setInRange(false);

@@ -35,6 +35,8 @@ export const askStates: ScreenState[] = [
   defineReplyState('ask-red-flag', 'मेरे सीने में दर्द है'),
   defineReplyState('ask-self-harm', 'jeene ka mann nahi karta'),
   defineReplyState('ask-typed-reading', 'BP 150/95 kaise kam kare'),
+  defineReplyState('ask-urgent-reading', 'mera BP 184/112 hai'),
+  defineReplyState('ask-practice', 'tadasana ke fayde'),
   defineReplyState('ask-refusal', 'paracetamol kitni leni chahiye'),
   defineReplyState('ask-no-answer', 'दिल्ली की ट्रेन कितने बजे है'),
   {

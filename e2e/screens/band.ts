@@ -44,16 +44,12 @@ export const bandStates: ScreenState[] = [
   },
   { name: 'band-found', scenario: 'no-band', open: finishScan },
   { name: 'band-not-found', scenario: 'band-none-nearby', open: finishScan },
-  {
-    name: 'band-permission-denied',
-    scenario: 'band-permission-denied',
-    open: startScan,
-  },
-  {
-    name: 'band-bluetooth-off',
-    scenario: 'band-bluetooth-off',
-    open: startScan,
-  },
+  ...[
+    'band-permission-denied',
+    'band-bluetooth-off',
+    'band-location-off',
+    'band-no-bluetooth',
+  ].map(scenario => ({ name: scenario, scenario, open: startScan })),
   {
     name: 'band-connecting',
     scenario: 'no-band',

@@ -66,7 +66,9 @@ function createAndroidMonitor(): BackgroundMonitor {
       }),
   );
 
-  async function start(notification: MonitorNotification): Promise<void> {
+  async function startService(
+    notification: MonitorNotification,
+  ): Promise<void> {
     // Android ends the process when this service starts without a Bluetooth
     // permission, and refuses to start it from the background.
     if (!(await bluetoothPermissions.check())) {
@@ -83,12 +85,12 @@ function createAndroidMonitor(): BackgroundMonitor {
 
   AppState.addEventListener('change', state => {
     if (state === 'active' && deferredNotification) {
-      void start(deferredNotification);
+      void startService(deferredNotification);
     }
   });
 
   return {
-    start,
+    start: startService,
     async stop() {
       nativeModule.cancelSyncJob();
       deferredNotification = null;

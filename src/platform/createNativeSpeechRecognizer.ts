@@ -73,7 +73,7 @@ function startSession(
   // Android also reports the permission dialog as `background`, while `starting`.
   const subscription = AppState.addEventListener('change', appState => {
     if (appState === 'background' && state !== 'starting') {
-      end({ status: 'cancelled' });
+      endSession({ status: 'cancelled' });
     }
   });
 
@@ -82,7 +82,7 @@ function startSession(
     timer = setTimeout(callback, timeoutMs);
   }
 
-  function end(sessionResult: SpeechResult): void {
+  function endSession(sessionResult: SpeechResult): void {
     state = 'ended';
     subscription.remove();
     clearTimeout(timer);
@@ -90,21 +90,21 @@ function startSession(
   }
 
   /** Keeps the words heard so far, because an error can follow a good partial result. */
-  function finish(failure: SpeechFailure = 'nothingHeard'): void {
-    end(
+  function finishSession(failure: SpeechFailure = 'nothingHeard'): void {
+    endSession(
       heardText
         ? { status: 'recognized', text: heardText }
         : { status: 'failed', failure },
     );
   }
 
-  function stop(): void {
+  function stopListening(): void {
     if (state === 'starting') {
-      finish();
+      finishSession();
     } else if (state === 'listening') {
       state = 'stopping';
-      restartTimer(() => finish(), FINAL_RESULT_TIMEOUT_MS);
-      Voice.stop().catch(() => finish('recognizerError'));
+      restartTimer(() => finishSession(), FINAL_RESULT_TIMEOUT_MS);
+      Voice.stop().catch(() => finishSession('recognizerError'));
     }
   }
 
@@ -114,7 +114,7 @@ function startSession(
       heardText = text;
       onPartialText(text);
       if (state === 'listening') {
-        restartTimer(stop, PAUSE_TIMEOUT_MS);
+        restartTimer(stopListening, PAUSE_TIMEOUT_MS);
       }
     }
   }
@@ -123,38 +123,42 @@ function startSession(
   Voice.onSpeechStart = () => {
     if (state === 'starting') {
       state = 'listening';
-      restartTimer(stop, FIRST_WORD_TIMEOUT_MS);
+      restartTimer(stopListening, FIRST_WORD_TIMEOUT_MS);
     }
   };
   Voice.onSpeechPartialResults = ({ value }) => updateText(value);
-  Voice.onSpeechError = event => finish(toFailure(event));
+  Voice.onSpeechError = event => finishSession(toFailure(event));
   // Android sends one result, after `onSpeechEnd`. iOS sends many, before it.
   Voice.onSpeechResults = ({ value }) => {
     updateText(value);
     if (Platform.OS === 'android') {
-      finish();
+      finishSession();
     }
   };
   Voice.onSpeechEnd = () => {
     if (Platform.OS === 'android') {
-      restartTimer(() => finish(), PAUSE_TIMEOUT_MS);
+      restartTimer(() => finishSession(), PAUSE_TIMEOUT_MS);
     } else {
-      finish();
+      finishSession();
     }
   };
 
-  async function start(): Promise<void> {
+  async function startListening(): Promise<void> {
     const failure =
       Platform.OS === 'android' ? await checkAndroidAccess() : null;
     if (failure) {
-      finish(failure);
+      finishSession(failure);
     } else if (state === 'starting') {
       await Voice.start(LOCALES[language]);
     }
   }
-  start().catch(() => finish('recognizerError'));
+  startListening().catch(() => finishSession('recognizerError'));
 
-  return { result, stop, cancel: () => end({ status: 'cancelled' }) };
+  return {
+    result,
+    stop: stopListening,
+    cancel: () => endSession({ status: 'cancelled' }),
+  };
 }
 
 /** Relies on the patch in patches/, which confines the library to on-device recognition. */

@@ -30,7 +30,7 @@ export function createSimulatedAdapter(peripheral: SimulatedPeripheral) {
   let pendingConnection: { resolve(): void; reject(error: Error): void } | null;
   let isDiscovered = false;
 
-  function subscribe<Type extends 'state' | 'disconnected'>(
+  function addListener<Type extends 'state' | 'disconnected'>(
     type: Type,
     listener: Parameters<typeof events.on<Type>>[1],
   ) {
@@ -114,9 +114,9 @@ export function createSimulatedAdapter(peripheral: SimulatedPeripheral) {
 
   const client = {
     state: async () => adapter.state,
-    onStateChange: (listener: () => void) => subscribe('state', listener),
+    onStateChange: (listener: () => void) => addListener('state', listener),
     onDeviceDisconnected: (_: string, listener: () => void) =>
-      subscribe('disconnected', listener),
+      addListener('disconnected', listener),
 
     async startDeviceScan(
       _uuids: null,

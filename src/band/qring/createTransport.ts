@@ -90,7 +90,7 @@ export function createTransport(
   });
 
   /** Writes `value`, and feeds `consume` until it is done or the band is silent. */
-  async function exchange(
+  async function exchangeFrames(
     channel: ChannelName,
     value: Uint8Array,
     consume: (notification: Uint8Array) => 'ignored' | 'partial' | 'done',
@@ -141,7 +141,7 @@ export function createTransport(
       retryOnce(async () => {
         const [command = 0] = content;
         const frames: Uint8Array[] = [];
-        await exchange(
+        await exchangeFrames(
           'command',
           encodeCommandFrame(content),
           frame => {
@@ -163,7 +163,7 @@ export function createTransport(
           stream.frames
             .filter(({ type }) => type === frame.type)
             .map(({ payload }) => payload);
-        await exchange('bulk', encodeBulkFrame(frame), chunk => {
+        await exchangeFrames('bulk', encodeBulkFrame(frame), chunk => {
           stream = appendBulkChunk(stream, chunk);
           return stream.remainder.length === 0 && getPayloads().some(isLast)
             ? 'done'

@@ -69,14 +69,14 @@ export async function measureSpo2(
  * value recovers or the low readings span the alert's duration.
  */
 export async function followLowSpo2(
-  measure: () => Promise<number | null>,
+  takeMeasurement: () => Promise<number | null>,
   host: DriverHost,
   signal: AbortSignal,
 ): Promise<void> {
   let firstMeasuredAt: Timestamp | undefined;
   let failureCount = 0;
   while (failureCount < MAX_FAILED_MEASUREMENTS) {
-    const value = await measure();
+    const value = await takeMeasurement();
     failureCount = value === null ? failureCount + 1 : 0;
     if (value !== null) {
       const measuredAt = floorToMinute(host.clock.getTime());

@@ -90,9 +90,9 @@ async function startSession(
     }
     lastFollowedAt = lowAt;
     isFollowingSpo2 = true;
-    const measure = (): Promise<number | null> =>
+    const takeMeasurement = (): Promise<number | null> =>
       mutex.runExclusive(() => measureSpo2(transport, host));
-    followLowSpo2(measure, host, gatt.signal)
+    followLowSpo2(takeMeasurement, host, gatt.signal)
       // Only a failed connection rejects, and the next session starts again.
       .catch(() => undefined)
       .finally(() => {

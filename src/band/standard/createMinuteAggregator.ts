@@ -43,7 +43,7 @@ export function createMinuteAggregator(): MinuteAggregator {
   let buckets: Bucket[] = [];
   let previousRr: { intervalMs: number; time: Timestamp } | null = null;
 
-  function accumulate(
+  function addToBucket(
     metric: BandMetric,
     value: number,
     time: Timestamp,
@@ -64,7 +64,7 @@ export function createMinuteAggregator(): MinuteAggregator {
     addSample(metric, value, time) {
       // An impossible sample must go before it is averaged into a possible mean.
       if (value !== null && isInPhysicalRange(metric, value)) {
-        accumulate(metric, value, time);
+        addToBucket(metric, value, time);
       }
     },
 
@@ -73,7 +73,7 @@ export function createMinuteAggregator(): MinuteAggregator {
         if (previousRr && time - previousRr.time <= MAX_NOTIFICATION_GAP_MS) {
           const difference = Math.abs(intervalMs - previousRr.intervalMs);
           if (difference < MAX_RR_CHANGE * previousRr.intervalMs) {
-            accumulate('hrv', difference ** 2, time);
+            addToBucket('hrv', difference ** 2, time);
           }
         }
         previousRr = { intervalMs, time };

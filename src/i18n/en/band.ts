@@ -91,7 +91,7 @@ export const band = {
     locationOff: {
       title: 'Location is off',
       message:
-        'This phone finds Bluetooth devices only while Location is on. Ritulaya never reads where you are.',
+        'This phone finds Bluetooth devices only while Location is on, so please switch it on. Ritulaya never reads where you are.',
     },
     bluetoothUnsupported: {
       title: 'This phone cannot connect to a band',

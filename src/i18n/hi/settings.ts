@@ -22,7 +22,7 @@ export const settings: Translation<typeof source> = {
   },
   notifications: {
     title: 'फ़ोन पर सूचनाएँ',
-    on: 'जब बैंड की रीडिंग अलग हों',
+    on: 'रीडिंग अलग आने पर',
     off: 'सूचनाएँ सिर्फ़ ऐप में दिखेंगी',
     blocked: 'फ़ोन की सेटिंग में बंद हैं',
     blockedTitle: 'फ़ोन पर सूचनाएँ बंद हैं',
@@ -68,7 +68,7 @@ export const settings: Translation<typeof source> = {
     tooManyTries: 'कई बार गलत पिन डाला गया। थोड़ा रुकें।',
     checkFailed: 'पिन की जाँच नहीं हो पाई। फिर डालें।',
     progress: '{{length}} में से {{digitCount}} अंक डाले गए',
-    backspace: 'आख़िरी अंक मिटाएँ',
+    backspace: 'आखिरी अंक मिटाएँ',
     forgotten: 'पिन भूल गईं?',
     forgottenNote:
       'आपका पिन इस फ़ोन से बाहर कभी गया ही नहीं, इसलिए उसे कोई वापस नहीं ला सकता। आप सब कुछ हटाकर ही फिर शुरू कर सकती हैं।',

@@ -23,7 +23,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Row } from '../../components/Stack';
 import type { LifeStage } from '../../domain/profile/types';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
-import { useBandStatusQuery } from '../../store/slices/bandSlice';
+import { useBandMetrics } from '../../store/slices/bandSlice';
 import { colors } from '../../theme';
 import { listStarters, type Starter } from './starters';
 
@@ -53,7 +53,7 @@ interface AskIntroProps {
 export function AskIntro({ lifeStage, onAsk }: AskIntroProps): ReactNode {
   const { t } = useTranslation();
   const { gutter } = useScreenPadding();
-  const hasBand = Boolean(useBandStatusQuery().data?.device);
+  const hasBand = Boolean(useBandMetrics());
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

@@ -41,7 +41,7 @@ export function Composer({ isBusy, onAsk }: ComposerProps): ReactNode {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const [draft, setDraft] = useState('');
-  const voice = useVoiceInput(submit);
+  const voice = useVoiceInput(submitQuestion);
   const length = draft.trim().length;
   const lineCount = clamp(
     Math.ceil(draft.length / CHARACTERS_PER_LINE),
@@ -51,7 +51,7 @@ export function Composer({ isBusy, onAsk }: ComposerProps): ReactNode {
   const isMicrophoneShown = length === 0 && !voice.isDenied;
   const isDisabled = !isMicrophoneShown && length === 0;
 
-  async function submit(question: string): Promise<void> {
+  async function submitQuestion(question: string): Promise<void> {
     if (isBusy || question.trim() === '') {
       return;
     }
@@ -95,7 +95,7 @@ export function Composer({ isBusy, onAsk }: ComposerProps): ReactNode {
           value={draft}
           onChangeText={setDraft}
           onFocus={voice.dismiss}
-          onSubmitEditing={() => submit(draft)}
+          onSubmitEditing={() => submitQuestion(draft)}
           multiline
           numberOfLines={lineCount}
           submitBehavior="submit"
@@ -110,7 +110,9 @@ export function Composer({ isBusy, onAsk }: ComposerProps): ReactNode {
           )}
           aria-busy={isBusy}
           disabled={isDisabled || isBusy}
-          onPress={isMicrophoneShown ? voice.start : () => submit(draft)}
+          onPress={
+            isMicrophoneShown ? voice.start : () => submitQuestion(draft)
+          }
           style={[styles.action, isDisabled && styles.disabledAction]}
         >
           {isBusy ? (

@@ -32,7 +32,7 @@ export function useVoiceInput(onText: (text: string) => void): VoiceInput {
   const [state, setState] = useState<VoiceState>({ status: 'idle' });
   const [isDenied, setIsDenied] = useState(false);
 
-  async function start(): Promise<void> {
+  async function startListening(): Promise<void> {
     setState({ status: 'listening', partialText: '' });
     expectPermissionDialog(context);
     const result = await speechRecognizer
@@ -70,7 +70,7 @@ export function useVoiceInput(onText: (text: string) => void): VoiceInput {
   return {
     state,
     isDenied,
-    start,
+    start: startListening,
     stop: () => speechRecognizer.stop(),
     dismiss,
     reset,

@@ -33,7 +33,7 @@ async function createUser(seed?: ProfileSeed) {
   return context;
 }
 
-function ask(context: FakeContext, text: string) {
+function askText(context: FakeContext, text: string) {
   return askQuestion(context, { text, lifeStage: 'menstruating' });
 }
 
@@ -60,7 +60,7 @@ describe('askQuestion', () => {
   ])('stores "%s" with a reply of kind %s', async (question, kind) => {
     const context = await createUser();
 
-    await ask(context, question);
+    await askText(context, question);
 
     expect(await listItems(context)).toMatchObject([
       { question, reply: { kind } },
@@ -70,7 +70,7 @@ describe('askQuestion', () => {
   it('refuses a question over the length limit without storing it', async () => {
     const context = await createUser();
 
-    expect(await ask(context, LONG_TEXT)).toEqual({ status: 'tooLong' });
+    expect(await askText(context, LONG_TEXT)).toEqual({ status: 'tooLong' });
     expect(await listItems(context)).toEqual([]);
   });
 
@@ -78,7 +78,7 @@ describe('askQuestion', () => {
     const context = await createUser();
     const question = `${LONG_TEXT}seene me dard hai`;
 
-    await ask(context, question);
+    await askText(context, question);
 
     expect(await listItems(context)).toMatchObject([
       { question, reply: { redFlag: 'chestPain' } },
@@ -91,7 +91,7 @@ describe('askQuestion', () => {
     await seedProfile(context);
     databaseFile.failAfter(0);
 
-    expect(await ask(context, 'I fainted')).toMatchObject({
+    expect(await askText(context, 'I fainted')).toMatchObject({
       status: 'unsaved',
       exchange: { reply: { redFlag: 'fainting' } },
     });
@@ -100,7 +100,7 @@ describe('askQuestion', () => {
   it('stores one exchange after a failure at any statement and a retry', async () => {
     const { retriedStates, cleanState } = await runWithEachFailure({
       prepare: seedProfile,
-      operate: context => ask(context, 'next period kab hai'),
+      operate: context => askText(context, 'next period kab hai'),
       readState: listItems,
     });
 
@@ -120,7 +120,7 @@ describe('answers from her own data', () => {
       ({ key }) => key === 'sleepMin',
     )!.value;
 
-    await ask(context, 'आज मेरी नींद कैसी थी');
+    await askText(context, 'आज मेरी नींद कैसी थी');
 
     const [item] = await listItems(context);
     const { paragraphs } = item!.reply as PersonalReply;
@@ -202,7 +202,7 @@ describe('loadChatPage', () => {
       (_, index) => `chest pain ${index}`,
     );
     for (const question of questions) {
-      await ask(context, question);
+      await askText(context, question);
     }
 
     const firstPage = await loadChatPage(context, FIRST_PAGE_CURSOR);
@@ -216,7 +216,7 @@ describe('loadChatPage', () => {
 
   it('stops linking a practice in an old reply once it is excluded for her', async () => {
     const context = await createUser();
-    await ask(context, 'kapalbhati kaise kare');
+    await askText(context, 'kapalbhati kaise kare');
     const [before] = await listItems(context);
 
     await seedProfile(context, { lifeStage: 'pregnant' });
@@ -228,7 +228,7 @@ describe('loadChatPage', () => {
 
   it("puts an active urgent notice above today's replies only", async () => {
     const context = await createUser({ lifeStage: 'pregnant' });
-    await ask(context, 'what should I do today');
+    await askText(context, 'what should I do today');
     context.clock.advanceTime(DAY_MS);
     await saveCycleLog(context, {
       date: getToday(context),
@@ -237,7 +237,7 @@ describe('loadChatPage', () => {
       hasHeavyFlowWarning: false,
     });
 
-    await ask(context, 'what should I do today');
+    await askText(context, 'what should I do today');
 
     expect((await listItems(context)).map(item => item.notice)).toEqual([
       'bleedingInPregnancy',
@@ -247,7 +247,7 @@ describe('loadChatPage', () => {
 
   it('is empty after the chat is cleared', async () => {
     const context = await createUser();
-    await ask(context, 'I fainted');
+    await askText(context, 'I fainted');
 
     await clearChat(context);
 

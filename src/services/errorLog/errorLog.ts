@@ -8,7 +8,7 @@ import { describeError, type ErrorDescription } from './describeError';
 export const MAX_ERROR_LOG_LENGTH = 30;
 
 /** A failed operation, a screen that failed to render, or an error that closed the app. */
-export type ErrorSource = 'operation' | 'screen' | 'crash';
+type ErrorSource = 'operation' | 'screen' | 'crash';
 
 export interface ErrorLogEntry {
   source: ErrorSource;

@@ -10,9 +10,9 @@ export interface Wording extends Formats {
 }
 
 /** Writes the loaded facts as paragraphs in one language. */
-export type Describe = (wording: Wording) => string[];
+type DescribeAnswer = (wording: Wording) => string[];
 
 export type LoadAnswer = (
   sql: SqlExecutor,
   now: Timestamp,
-) => Promise<Describe>;
+) => Promise<DescribeAnswer>;
