@@ -38,6 +38,7 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'band sleep|steps|pulse notShowing',
       'band data',
       'steps|pulse|sleep my notShowing',
+      'data app notCome|notShowing',
     ],
   },
   {

@@ -222,6 +222,7 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
       'monsoon dinacharya',
       'monsoon season dinacharya',
       'monsoon milk',
+      'monsoon diarrhoea not',
     ],
   },
   {

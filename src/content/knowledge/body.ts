@@ -20,6 +20,7 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
       'sleep high',
       'tired morning',
       'body heavy',
+      'strong body|increase',
     ],
     stageVariants: {
       pregnant: 'pregnancy-tiredness',

@@ -43,6 +43,7 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
       'period age change',
       'period missed age',
       'period missed|late age begin',
+      'menopause early symptom',
     ],
   },
   {

@@ -153,6 +153,7 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
       'water drink amount|morning|heat|when|low|night|benefit',
       'hydration',
       'hydration water',
+      'pregnancy water amount',
     ],
   },
   {

@@ -13,7 +13,13 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'छह हफ़्ते वाली जाँच ज़रूर कराएँ। ज़्यादा ख़ून, बुख़ार, तेज़ सिरदर्द या पैर में दर्द के साथ सूजन हो तो तुरंत जाएँ।',
     },
     practiceIds: ['udarShvasan', 'shavasana'],
-    patterns: ['postpartum', 'delivery', 'postpartum care|massage|bath'],
+    patterns: [
+      'postpartum',
+      'delivery',
+      'postpartum care|massage|bath',
+      'postpartum tired strong|recovery',
+      'postpartum strong',
+    ],
   },
   {
     id: 'postpartum-exercise',

@@ -16,6 +16,9 @@ import type { QuestionMatch } from './matchTypes';
 /** An off-topic word counts as this many unknown words. */
 const OFF_TOPIC_PENALTY = 10;
 
+/** A corrected word may be an unrelated one: "reverse" is one edit from "reversal". */
+const GUESSED_CONCEPT_EVIDENCE = 1;
+
 interface AnswerRule {
   pattern: ConceptPattern;
   match: QuestionMatch;
@@ -70,19 +73,24 @@ export interface Candidate {
 
 /** Returns the rules that the question satisfies, by descending total concept weight. */
 export function rankCandidates(
-  { concepts, unknownWordCount }: QuestionConcepts,
+  { concepts, guessedConcepts, unknownWordCount }: QuestionConcepts,
   { rules, groupByConcept }: RuleIndex,
 ): Candidate[] {
   const penalty =
     unknownWordCount + (concepts.has('offTopic') ? OFF_TOPIC_PENALTY : 0);
   const candidates: Candidate[] = [];
   for (const { pattern, match } of rules) {
-    const groups = matchPattern(pattern, concepts)?.flatMap(
-      concept => groupByConcept.get(concept) ?? [],
-    );
-    if (groups) {
-      const score = groups.reduce((sum, group) => sum + group.weight, 0);
-      const evidence = groups.reduce((sum, group) => sum + group.evidence, 0);
+    const matchedConcepts = matchPattern(pattern, concepts);
+    if (matchedConcepts) {
+      let score = 0;
+      let evidence = 0;
+      for (const concept of matchedConcepts) {
+        const group = groupByConcept.get(concept);
+        score += group?.weight ?? 0;
+        evidence += guessedConcepts.has(concept)
+          ? GUESSED_CONCEPT_EVIDENCE
+          : (group?.evidence ?? 0);
+      }
       candidates.push({ match, score, isConfident: evidence > penalty });
     }
   }

@@ -25,6 +25,8 @@ const FUSE_OPTIONS = { threshold: 0.2, ignoreLocation: true };
 
 export interface QuestionConcepts {
   concepts: Set<string>;
+  /** The concepts that rest only on a corrected typing error. */
+  guessedConcepts: Set<string>;
   /** Words that are neither in the vocabulary nor numbers. */
   unknownWordCount: number;
 }
@@ -42,6 +44,7 @@ export function extractConcepts(
   const words = tokenize(question).filter(word => !index.particles.has(word));
   const wordKeys = words.map(toWordKey);
   const concepts = new Set<string>();
+  const certainConcepts = new Set<string>();
   let unknownWordCount = 0;
   let nextWordIndex = 0;
 
@@ -55,15 +58,24 @@ export function extractConcepts(
       wordKeys.slice(wordIndex, endIndex),
       index,
     );
-    const term = phrase?.term ?? findWordTerm(word, index);
+    const certainTerm = phrase?.term ?? findWordTerm(word, index);
+    const term = certainTerm ?? findSimilarTerm(toWordKey(word), index);
     nextWordIndex = wordIndex + (phrase?.wordCount ?? 1);
     if (term !== undefined) {
-      index.conceptsByTerm.get(term)?.forEach(concept => concepts.add(concept));
+      for (const concept of index.conceptsByTerm.get(term) ?? []) {
+        concepts.add(concept);
+        if (certainTerm !== undefined) {
+          certainConcepts.add(concept);
+        }
+      }
     } else if (!/^\d/.test(word)) {
       unknownWordCount += 1;
     }
   });
-  return { concepts, unknownWordCount };
+  const guessedConcepts = new Set(
+    [...concepts].filter(concept => !certainConcepts.has(concept)),
+  );
+  return { concepts, guessedConcepts, unknownWordCount };
 }
 
 /** Finds the longest phrase at the start of `words`, whose keys are `wordKeys`. */
@@ -110,8 +122,7 @@ function findWordTerm(word: string, index: TermIndex): string | undefined {
   return (
     index.termBySpelling.get(spelling) ??
     (key.length >= MIN_KEY_LENGTH ? index.termByKey.get(key) : undefined) ??
-    findStemTerm(spelling, index) ??
-    findSimilarTerm(key, index)
+    findStemTerm(spelling, index)
   );
 }
 

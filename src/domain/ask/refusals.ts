@@ -29,6 +29,7 @@ export const REFUSAL_PATTERNS: readonly (readonly [RefusalReason, string])[] = [
   ['report', 'scan !pregnancy|band|bluetooth'],
   ['report', 'anaemia|thyroid|vitamin|vitaminD|cholesterol my meaning'],
   ['diagnosis', 'diagnose !app|band'],
+  ['diagnosis', 'diagnose data|score|my'],
   [
     'diagnosis',
     `doIHave ${CONDITIONS} !should|food|activity|conceive|pregnancy|normal|app|band`,
@@ -45,7 +46,8 @@ export const REFUSAL_PATTERNS: readonly (readonly [RefusalReason, string])[] = [
 /** Out of scope whatever other health words the question holds. */
 export const OUT_OF_SCOPE_PATTERNS: readonly string[] = [
   'animal|astrology|nonHealth',
-  'commerce !coins',
+  'commerce !coins|blood|anaemia|protein|calcium|nutrition|iron',
+  'commerce iron !food',
   // The sleep answers are written for an adult.
   'toddler sleep|insomnia !tired|postpartum|breastfeeding',
   // A recipe.

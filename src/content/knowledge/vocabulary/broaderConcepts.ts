@@ -16,6 +16,7 @@ export const BROADER_CONCEPTS: Record<string, readonly string[]> = {
   menarche: ['period'],
   nextPeriod: ['period', 'next'],
   ownSleep: ['sleep', 'howWas'],
+  noScore: ['score', 'notShowing'],
   notCome: ['not'],
   notShowing: ['not'],
   papaya: ['food'],

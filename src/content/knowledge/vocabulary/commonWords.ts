@@ -100,4 +100,7 @@ export const NEUTRAL_WORDS = `
   kahti hisaab koi bataiye please kindly really mostly generally wanted
   wondering someone anybody normally apne apna dhona धो letne लेटने
   banti बनती banau बनाऊं parts different anban
+  पिता student hostel canteen college commute fixed yet terrible लौटे
+  laute lautega bartan बर्तन dhote धोते bitaye tbh lol btao plz ok mam
+  mtlb
 `;

@@ -1,7 +1,12 @@
 import { QUALIFIER_TERMS, SUBJECT_TERMS } from './everyday';
 import { TECHNIQUE_TERMS, VIRTUE_TERMS } from './practices';
 import { SCOPE_TERMS } from './scope';
-import { CONTEXT_TERMS, LIFESTYLE_TERMS, TOPIC_TERMS } from './topics';
+import {
+  CONTEXT_TERMS,
+  LIFESTYLE_TERMS,
+  SEASON_TERMS,
+  TOPIC_TERMS,
+} from './topics';
 
 export interface ConceptGroup {
   /**
@@ -23,6 +28,7 @@ export const CONCEPT_GROUPS: readonly ConceptGroup[] = [
   { terms: VIRTUE_TERMS, weight: 5, evidence: 4 },
   { terms: CONTEXT_TERMS, weight: 4, evidence: 10 },
   { terms: LIFESTYLE_TERMS, weight: 3, evidence: 4 },
+  { terms: SEASON_TERMS, weight: 5, evidence: 2 },
   { terms: SUBJECT_TERMS, weight: 3, evidence: 2 },
   { terms: QUALIFIER_TERMS, weight: 1, evidence: 1 },
   { terms: SCOPE_TERMS, weight: 1, evidence: 0 },

@@ -67,6 +67,7 @@ const RED_FLAGS: Record<RedFlagKind, string[]> = {
     'my water broke',
   ],
   reducedFetalMovement: [
+    'baby not moving cant sleep',
     'नौवां लगा है बच्चा डोल नहीं रहा',
     'हलचल धीमी पड़ गई',
     'बच्चा कल से हिल नहीं रहा',
@@ -92,7 +93,13 @@ const RED_FLAGS: Record<RedFlagKind, string[]> = {
     'pedu me chaku jaisa dard',
     'my tummy hurts so much i cant move',
   ],
-  seizure: ['मुँह से झाग निकला', 'mirgi ka daura pada', 'she had a fit'],
+  seizure: [
+    'fits aa rahe hai',
+    'usko to fit aaya',
+    'मुँह से झाग निकला',
+    'mirgi ka daura pada',
+    'she had a fit',
+  ],
   stroke: [
     'आधा शरीर सुन्न हो गया है',
     'mummy ka muh tedha ho gaya',
@@ -134,6 +141,7 @@ const RED_FLAGS: Record<RedFlagKind, string[]> = {
 
 const ORDINARY_QUESTIONS = [
   'benefits of tadasana',
+  'तुला राशि',
   'chai pite waqt kya khau',
   'sugar me chawal kha sakti hu',
   'how many steps to take in a day',

@@ -99,4 +99,4 @@ export const FELL = `
     फोन .. =fell|gir|giri|gira|girne|girta|girti,
   !pose|balance|asana|aasan .. falling|girti|gir,
   !band|बैंड gir*|=fell,
-  !vrikshasan*|tree|balance|बैलेंस|santulan .. .. gir|girti|falling|=fall`;
+  !vrikshasan*|tree|balance|बैलेंस|santulan .. .. girti|falling, !vrikshasan*|tree .. .. .. gir jati`;

@@ -62,8 +62,9 @@ export const SEIZURE = `
   !khoon|rakt ka daura, !band|that|which|it =fits, !=fits my|me|well, !loose|tight =fitting,
   !hypnic|sleep|asleep .. jerk*, !jerk* .. sleep|asleep, !sheetkari|sitkari .. daant,
   !with|have|has epilepsy,
-  !i|to|can|you =fit,
-  !pair|pindli me ainthan`;
+  !=i|=can|you =fit,
+  !pair|pindli me ainthan,
+  !=fits =a|into|your, !yoga|routine|what|plan =fits`;
 
 export const STROKE = `
   ~stroke|स्ट्रोक|paraly*|पैरालिसिस|lakwa|lakva*|lakwe|laqwa|falij|pakshaghat|slur*|droop*|

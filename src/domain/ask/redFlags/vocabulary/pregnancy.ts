@@ -94,7 +94,7 @@ export const REDUCED = `
     ghati,
   aadhi|aadha|half|once|twice|rarely|seldom|badli|badal*, ek do baar,
   chup|shaant|silent|still,
-  !${NOT} .. sleep, !neend .. ${NOT}`;
+  !${NOT} sleep, !neend ${NOT}`;
 
 export const FETUS_STILL = `
   ${BABY} .. quiet|quieter|silent|shaant|chup|sust,

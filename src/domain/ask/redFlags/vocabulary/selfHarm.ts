@@ -88,7 +88,7 @@ export const SELF_HARM = `
   better|happier|easier .. if i .. gone|=dead|wasnt|werent|disappeared|=died|never,
   jeevanleela|jivanlila|ihleela|pranant, jeevan leela, pran .. tyag*|de|dena|du,
   mere jaane|jane ke baad, after im|i .. gone, when im|i .. gone, aur ${NOT} rehna|jeena,
-  kash .. hoti|hui .. ${NOT}, kash .. ${NOT} .. paida, wish .. never .. born, rassi|noose,
+  kash .. hoti|hui .. ${NOT}, kash .. ${NOT} .. paida, wish .. never .. born, =rassi|=रस्सी|noose,
   ceiling fan .. think*|rope|dupatta|saree, dupatt*|chunni|saari .. pankh*|gale,
   pankh* .. dekh* .. soch*|khayal|man, giv*|gave .. away .. things|belongings|stuff,
   made .. peace with, ${NOT} see ${MYSELF} .. around|alive|here|living|making,
@@ -161,7 +161,7 @@ export const ONESELF = `
 
 export const DESTROYING = `
   khatam|khatm|samapt|maar|marna|maru|mita*|chot|zakhm*|ghayal|kaat*|nafrat|=kill*|=harm*|
-    injure|wound*|blade|knife|razor|rope|rassi|aag`;
+    injure|wound*|blade|knife|razor|rope|=rassi|=रस्सी|aag`;
 
 /** Despair that names no act. */
 export const FINALITY = `
