@@ -167,6 +167,15 @@ describe('a safety notice on Home', () => {
     expect(screen.queryByText('Call 112')).toBeNull();
   });
 
+  it('opens again from its note', async () => {
+    await renderNotice();
+    await pressControl('I have seen a doctor');
+
+    await pressControl(/Follow what your doctor/);
+
+    expect(screen.getByText('Call 112')).toBeOnTheScreen();
+  });
+
   it('returns in full for a new dangerous reading', async () => {
     const context = await renderNotice();
     await pressControl('I have seen a doctor');

@@ -672,7 +672,7 @@ export const STEADY_ADVICE: Record<Audience, readonly Advice[]> = {
     },
     {
       title: {
-        en: 'Compare notes',
+        en: 'Talk to a friend',
         hi: 'किसी सहेली से बात करें',
       },
       goal: 'calm',

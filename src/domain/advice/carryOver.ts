@@ -8,7 +8,10 @@ import { mapProfiles } from '../scores/scoreDay';
 import type { DailySnapshot, ScoreInput } from '../scores/types';
 import { hasBandScore } from './scoreState';
 
-/** True between midnight and her usual `wakeTime`, while the date has no sleep to score. */
+/**
+ * True between midnight and her usual `wakeTime`, while the date has no finished
+ * sleep. The pulse of a sleep's first hour would score as raised.
+ */
 export function isAwaitingSleep(
   snapshot: DailySnapshot,
   wakeTime: ClockTime,
@@ -16,7 +19,7 @@ export function isAwaitingSleep(
 ): boolean {
   return (
     snapshot.baseline.isReady &&
-    !hasBandScore(snapshot) &&
+    (snapshot.isSleepPending || !hasBandScore(snapshot)) &&
     getMinuteOfDay(now) < parseClockTime(wakeTime)
   );
 }

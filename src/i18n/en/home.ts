@@ -23,7 +23,7 @@ export const home = {
   },
   dailyAdvice: 'One thing for today',
   carriedOver:
-    'These scores are from your last sleep. New ones appear after you next wake up.',
+    'These scores are from your last full sleep. New ones appear about an hour after you wake.',
   waitingForSleep:
     'Today’s scores appear once you have slept with the band on and it has sent its readings.',
   noBand: {
@@ -45,8 +45,11 @@ export const home = {
     message: '{{kind}} was {{value}} on {{date}}, and needed attention.',
   },
   doctorSeen: 'I have seen a doctor',
-  doctorSeenNote:
-    'Follow what your doctor advised. If anything gets worse, get help at once or call 112.',
+  doctorSeenNote: {
+    title: 'Follow what your doctor advised',
+    message:
+      'If anything gets worse, get help at once. Tap to read the notice again.',
+  },
   detail: {
     outOf: 'of 100',
     usualRange: 'Your usual: {{low}} to {{high}}',

@@ -1,8 +1,9 @@
 import IconStethoscope from '@tabler/icons-react-native/IconStethoscope';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { InfoNote } from '../../components/InfoNote';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
 import { SafetyNoticeCard } from '../../components/SafetyNoticeCard';
 import { SaveError } from '../../components/SaveError';
 import { Row } from '../../components/Stack';
@@ -24,8 +25,18 @@ export function HomeNotice({ notice }: { notice: SafetyNotice }): ReactNode {
   const today = useToday();
   const { currentData: isAcknowledged } = useIsNoticeAcknowledgedQuery(notice);
   const [acknowledgeNotice, { error }] = useAcknowledgeNoticeMutation();
-  if (isAcknowledged) {
-    return <InfoNote icon={IconStethoscope} text={t('home.doctorSeenNote')} />;
+  const [isReopened, setIsReopened] = useState(false);
+  if (isAcknowledged && !isReopened) {
+    return (
+      <Card onPress={() => setIsReopened(true)}>
+        <ListRow
+          icon={IconStethoscope}
+          title={t('home.doctorSeenNote.title')}
+          subtitle={t('home.doctorSeenNote.message')}
+          hasChevron
+        />
+      </Card>
+    );
   }
 
   const { kind, date, reading } = notice;
@@ -53,7 +64,10 @@ export function HomeNotice({ notice }: { notice: SafetyNotice }): ReactNode {
           label={t('home.doctorSeen')}
           variant="text"
           isCompact
-          onPress={() => acknowledgeNotice(notice)}
+          onPress={() => {
+            setIsReopened(false);
+            void acknowledgeNotice(notice);
+          }}
         />
       </Row>
     </SafetyNoticeCard>
