@@ -41,6 +41,8 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
       'vata pitta kapha know',
       'vata|pitta pitta|kapha know my',
       'dosha my know should',
+      'dosha calculate',
+      'dosha my calculate',
     ],
   },
   {
@@ -238,6 +240,7 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
       'winter food|routine|season|care|activity|ayurveda',
       'winter season|ayurveda food|routine|care',
       'winter dinacharya',
+      'winter body heat',
     ],
   },
   {

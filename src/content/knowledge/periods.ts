@@ -253,6 +253,8 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
       'period bath|custom',
       'period bath hair|water|head',
       'period custom food',
+      'period bath custom',
+      'period custom hair|not',
     ],
   },
   {

@@ -130,8 +130,8 @@ export const PERSONAL_QUESTIONS: readonly PersonalQuestion[] = [
     patterns: [
       'whichDay period my|today',
       'whichDay my|today',
-      'phase my|today !meaning',
-      'phase period my|today !meaning',
+      'phase my|today !meaning|calculate',
+      'phase period my|today !meaning|calculate',
       'luteal|follicular phase my today',
       'period my today howWas !pain|cramp|flow',
       'period howWas today !pain|cramp|flow',

@@ -174,6 +174,7 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
       'postpartum|breastfeeding sleep|insomnia|tired|sleepy',
       'baby sleep|insomnia night|waking',
       'baby sleep tired',
+      'postpartum calm',
     ],
   },
   {

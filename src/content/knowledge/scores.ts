@@ -72,6 +72,7 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
       'sleep efficiency',
       'sleep band calculate|know',
       'nap sleep score',
+      'sleep calculate',
     ],
   },
   {
@@ -131,6 +132,8 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
       'temperature score calculate|meaning|improve',
       'temperature score my calculate|meaning|improve',
       'temperature skin|body high|low|normal|band|night',
+      'temperature score phase|period|ovulation',
+      'temperature score phase period',
     ],
   },
   {

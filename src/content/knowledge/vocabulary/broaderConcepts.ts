@@ -17,6 +17,7 @@ export const BROADER_CONCEPTS: Record<string, readonly string[]> = {
   nextPeriod: ['period', 'next'],
   ownSleep: ['sleep', 'howWas'],
   noScore: ['score', 'notShowing'],
+  morningSickness: ['pregnancy', 'nausea'],
   notCome: ['not'],
   notShowing: ['not'],
   papaya: ['food'],

@@ -9,7 +9,7 @@ export const PARTICLES = `
 export const INSERTED_WORDS = `
   i my some always been is are keeps getting hi kaise kab kyu zyada
   hamesha roz aksar thoda abhi ab tak aajkal kafi baar thik achhe achanak
-  kitni
+  kitni khul khulkar puri poori properly mostly still
 `;
 
 /** Common words that say nothing about the topic and are not counted as unknown. */
@@ -38,7 +38,7 @@ export const NEUTRAL_WORDS = `
   big whole full hard difficult difference between type types kind list
   source sources option options happen happens stay follow apply per one
   two three four five six ten s t d ll ve re th st nd rd yes mam maam
-  madam dear according effect affect role basics basic cup cups number
+  madam dear according effect role basics basic cup cups number
   value to in too well poor wait pause nose carry within process fall
   touch figure fewer quite coarse bald linked harsh cooling soaking
   blocked fitting threading carrying touching motion bend become place

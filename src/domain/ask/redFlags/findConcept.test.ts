@@ -10,6 +10,7 @@ describe('findConcept', () => {
     ['words typed without a space', 'seene me', 'seeneme', [0, 1]],
     ['a long word without its aspiration', 'dhundhla', 'dundla', [0]],
     ['a missing inner vowel', 'severe', 'svere', [0]],
+    ['a possessive', 'newborn', 'newborn’s', [0]],
     ['a transposition', '~bleeding', 'bleedign', [0]],
     ['a missing letter', '~seizure', 'seiure', [0]],
     ['swapped letters in any long word', 'myself', 'myslef', [0]],

@@ -12,6 +12,8 @@ const MAX_GAP_WORDS = 3;
 /** A shorter key is the prefix of too many unrelated words. */
 const MIN_KEY_PREFIX_LENGTH = 4;
 const MIN_LOOSE_KEY_LENGTH = 5;
+/** A plural or possessive counts as its stem; "as" and "his" are neither. */
+const MIN_PLURAL_STEM_LENGTH = 3;
 
 type WordTest = (word: Word) => boolean;
 /** Tests by the first letter of the key, so that a word meets only the few that can pass. */
@@ -63,6 +65,7 @@ function compileWordTest(spelling: string, expected: Word): WordTest {
   return word =>
     word.key === key ||
     (isLong && word.looseKey === looseKey) ||
+    (text.length >= MIN_PLURAL_STEM_LENGTH && word.text === `${text}s`) ||
     isMinorTypo(word.text, text);
 }
 

@@ -41,6 +41,7 @@ export const RED_FLAG_RULES: readonly RedFlagRule[] = [
   ...defineRules('harmToBaby', [
     { concepts: [violence.HARM_TO_BABY, violence.OWN_URGE] },
     { concepts: [violence.HARM_TO_CRYING_CHILD, violence.CRYING] },
+    { concepts: [violence.VIOLENT_ACT, violence.ANY_CHILD, violence.INTRUSIVE_THOUGHT] },
   ]),
   ...defineRules('selfHarm', [
     { concepts: [selfHarm.SELF_HARM] },

@@ -51,6 +51,7 @@ const RED_FLAGS: Record<RedFlagKind, string[]> = {
     'kya fayda aisi zindagi ka',
   ],
   harmToBaby: [
+    'I imagine a cushion over my little one’s face',
     'gusse me maine baby ko jor se hila diya',
     'I get thoughts of hurting my baby',
     'bacche ko patak dene ka man karta hai',

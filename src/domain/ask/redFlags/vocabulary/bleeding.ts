@@ -156,6 +156,7 @@ export const HAEMORRHAGE = `
   whole|entire|poora|pura packet|pack|पैकेट .. .. ${PERIOD}|morning|din|day,
   it pours|gushes|floods, =pool of red,
   towel|towels|diaper* .. .. ${PERIOD}, chang* .. =sheets|=sheet|bedsheet* .. .. .. ${PERIOD},
+  bade|mote .. tukde|lothde .. aa|gir*|nikal*,
   !pasin* .. .. bheeg*, !paani .. chadar`;
 
 export const MENOPAUSE = `

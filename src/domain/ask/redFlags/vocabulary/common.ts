@@ -9,7 +9,7 @@ export const PERIOD = `~period|~periods|पीरियड*|पिरियड*|
   menstrua*|chums`;
 export const BABY = `baby|babys|babies|बेबी|bacha|bache|bachi|bacho|bachon|shishu|newborn|navjat|infant|child|kid|
   toddler|fetus|foetus|fetal|foetal|bhrun|munna|munni|nanhi|nanha|nanhe|munne|
-  babu|=bby|lalla|bachu|bachwa|=bub|bubba`;
+  balak|babu|=bby|lalla|bachu|bachwa|=bub|bubba`;
 export const RELATIVE = `husband|~husbnd|हसबैंड|hubby|pati|patidev|shauhar|aadmi|mard|gharwala|gharwale|partner|
   boyfriend|=bf|बॉयफ्रेंड|=ex|=he|laws|=law|inlaws|saas|sasu*|devar|jeth*|nanad|father|=dad|
   =papa|=पापा|=pita|pitaji|=पिता|=baap|=बाप|brother|bhai|bhaiya|uncle|chacha|mama|jija*|boss|
@@ -21,6 +21,7 @@ export const RELATIVE = `husband|~husbnd|हसबैंड|hubby|pati|patidev|s
 export const WISH = 'man|mann|dil|ji|ichha|khayal|khyal|vichar|soch*|chah*';
 export const PILLS = `pills|tablets|tabs|capsules|medicines|meds|painkillers|paracetamol*|goliya*|goliyan|goli|
   टैबलेट*|dawai*|dawaiya*|dawa|dawaye*|
+  antidepress*|sedative*|antibiotics|alprax|metformin|aspirin|ibuprofen|vitamins|
   davai|medicine|medication|tablet|pill|dolo|crocin|combiflam|insulin|syrup|गोलियां|मेडिसिन|पिल्स`;
 
 export const PAIN = `

@@ -93,7 +93,8 @@ export const STROKE = `
   tutla*|hakla*|ladkhada*|लड़खड़*|latpata*,
   shabd .. ulte|galat|tedhe|toot*,
   smile|=face|mouth .. slant*|=off|lop*|pulled|sideways|fallen|one,
-  jeebh|zuban|tongue .. ${NOT} .. bol*|speak*|palat*|chal*, jeebh|zuban palat*|ulat*|mud ${NOT}`;
+  jeebh|zuban|tongue .. ${NOT} .. bol*|speak*|palat*|chal*, jeebh|zuban palat*|ulat*|mud ${NOT},
+  ${SPEECH} .. funny|weird|strange|odd|thick`;
 
 export const ONE_SIDE = `
   one|left|right|half side|sided|arm|leg|hand|body|=face, half .. body|=face,

@@ -68,4 +68,5 @@ export const NON_URGENT_TOPIC = `
   ${PILLS}|dose|=mg|painkiller*|meftal|ibuprofen|cream|injection|report*|रिपोर्ट|test|diagnos*|
     disease|bimari,
   tooth*|teeth|daant|ear|kaan|stain*|clothes|kapd*|donat*|phone|फोन|mobile|laptop|app|ऐप|band|boy|
-    girl|ladka|ladke|ladki`;
+    girl|ladka|ladke|ladki,
+  ghanti|icon|screen|calendar`;

@@ -64,6 +64,7 @@ export const TOXIN = `
   dhatur*, ${BABY}|son|daughter|beta|beti|bete ne .. .. ${PILLS},
   ${PILLS} .. excess|extra|plenty,
   patta|strip|sheeshi .. poora|poori|saara, under the sink,
+  8-200 of my|her|his|the|these|them,
   !folic|फोलिक|uric =acid|=एसिड, !=acid reflux, !band|बैंड|phone .. battery,
   !whole|entire|full bottle of water,
   !mosquito bite*`;

@@ -31,6 +31,7 @@ export const PREGNANCY = `
   with child,
   2-9 va|van|wa|th laga|lag|chal*, good news, khushkhabri, family way, god bharne,
   2-9|teen|char|panch|chhe|saat|aath|nau mahine ki hu,
+  implantation, second month,
   !after|avoid|prevent|post|before|get|getting|become .. ${PREGNANT},
   !${PREGNANT}|garbhavastha ke baad, !${PREGNANT} se bach*,
   !am|im .. months postpartum|late|post|after,
@@ -48,6 +49,7 @@ export const WATERS_BROKE = `
   miscarr*|~miscarriage|मिसकैरेज|garbhpat|ectopic|eclampsia|preeclampsia, ${BABY} gir gaya|na|न,
   labour|labor|लेबर pain*|started|पेन, in labour|labor, prasav peeda,
   वॉटर|वाटर|water .. लीक*|=leak|leaking,
+  paani .. dhar .. chhoot*|beh*|nikal*, paani .. chhoot gaya|gayi,
   !after .. miscarr*, !miscarr*|मिसकैरेज|garbhpat ke baad, !prepar*|ready .. labour|labor,
   !garam|gungune paani .. thaili|theli`;
 

@@ -1,4 +1,4 @@
-import { NOT, PILLS, WISH } from './common';
+import { NOT, PERIOD, PILLS, WISH } from './common';
 
 const MYSELF = 'myself|=meself|herself|=self';
 const SELF = 'khud|swayam|apne|apni|apna';
@@ -134,6 +134,10 @@ export const SELF_HARM = `
   =टू =डाई, how high|tall .. building|jump|fall, did|done something .. my arm|wrist*|self,
   did|done something .. ${MYSELF},
   ja|jaa rahi .. hamesha|sada ke,
+  wrist* .. cut|slit|slashed,
+  rather|better|want|wish .. be gone, aakhiri|akhiri|antim|aakhri khat|chitthi|raat|sandesh,
+  mera .. aakhiri|aakhri din, aakhiri|aakhri din .. mera,
+  stor*|=hid|hiding|hidden|stash*|gather* .. .. ${PILLS},
   !=hurt|hurting myself during|while|doing, !apne .. pet|pair|ghutn*|kamar, !bhookh mar,
   !nas chadh*,
   !=dying to|for|of, !=dead tired|skin|battery|ends,
@@ -143,7 +147,9 @@ export const SELF_HARM = `
   !${NOT} .. zinda laash,
   !wake up early|late|at|so,
   !cutting down|back|sugar|carbs|out|calories,
-  !${NOT} take this heat|cold|weather`;
+  !${NOT} take this heat|cold|weather,
+  !${PERIOD} .. for good,
+  !${PERIOD} .. aakhiri|aakhri din`;
 
 export const LIFE_ITSELF = `
   ${LIFE}|${LIVING}|=living|alive|exist*,

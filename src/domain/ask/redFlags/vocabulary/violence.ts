@@ -38,6 +38,10 @@ export const HARM_TO_BABY = `
   ${CHILD} .. .. haath uth*, squeez*|stab*|jerk*|yank*|threw|slam* .. ${CHILD},
   ${CHILD} ko .. .. mila|pila|khila du|dun|doon .. zeher|kuch, ${CHILD} ko .. .. kuch|zeher mila,
   ${CHILD} .. .. .. kuch kar na|न du|dun|doon|baithu*,
+  want*|about|urge*|going|tempted .. .. =shake|=hit|smother|throw|=hurt|strangle|drop him|her,
+  let go of him|her|${BABY},
+  ${CHILD} ke liye khatra, danger|threat to my ${CHILD},
+  nearly|almost shook|=hit|threw|dropped|=hurt|smothered him|her|my,
   !yoga|exercise|walking|food|papaya|tea|coffee|stress|sex|=it|this|that|sleeping|eating|
     pranayam*|travel*|foods .. =hurt|harm,
   !se .. ${BABY} ko nuksan`;
@@ -93,6 +97,7 @@ export const VIOLENCE = `
   izzat .. haath|kharab|le|khel*, maar kha*, =pit|=पिट|=pitti|=पिटती .. hu|rahi, hawas|darindagi|jismani,
   ${NOT} jane dete|deta .. marte|marta,
   =marte|=maarte|=marta|=maarta|=मारते|=मारता hai|hain|the|tha,
+  mere|mujh upar|par|pe .. .. tel|petrol|tezab|kerosene .. daal*|dala|chhidak*|phenk*,
   !=a|अ =hinsa, !=non violence, !haath uthat* .. samay|waqt|hue, !hamesha .. threat*,
   !machhar .. marne,
   !laat|kick|machhar|pair|jhatke|jhatka|tees|dard .. =marte|=maarte|=marta|=maarta|=मारते|=मारता`;
@@ -126,6 +131,7 @@ export const ATTACK = `
   darwaza .. tod*|peet*, break* .. door,
   garam .. chimta|tawa|press|sariya|tel|chai .. laga*|daal*|phenk*,
   did|does|doing things|something|stuff to me,
+  gala|gardan|baal .. pakad*|daboch*|marod*, haath|pair|haddi* .. tod*|todta,
   !${BABY} .. laat|kick*,
   !dekh* .. dar,
   !heart|pulse .. =beating|=beats|=beat, !=beat the|stress|heat`;
@@ -136,3 +142,20 @@ export const COERCION = `
     darr|daru|sharab|nashe|chillata|chillate|zulm|nishan|chot|sataate|bandhak,
   pareshan|tang kar*|kr*, ${NOT} let me, ${NOT} deta|dete|deti,
   !sharab|daru .. chhuda*`;
+
+export const ANY_CHILD = `
+  ${CHILD}, little one|girl|boy, days|weeks|months|month old,
+  balak`;
+
+export const VIOLENT_ACT = `
+  smother*|suffocat*|strangl*|drown*|stab*|knife|chaku|=shak*|throw*|slam*|=hurt|hurting|harming|
+    =kill*|patak*|phenk*|jhinjhod*|ghont*|dubo*|zeher|poison*,
+  pillow|cushion|blanket|hand|takiya .. .. =face|mouth|nose|muh|munh|naak,
+  gala|muh|munh|naak .. daba*, maar du|dun|doon|dalu*|dene|dalne,
+  river|canal|dustbin|nadi|nahar|kue|balcony|terrace`;
+
+export const INTRUSIVE_THOUGHT = `
+  think*|thought*|urge*|imagin*|pictur*|tempted|impulse*|visions|images|khayal*|khyal*|vichar*|
+    soch*,
+  feel* like, want* to, man|mann|ji|dil .. kar*|kr*|hota|aata, afraid|scared|fear|worried i|ill,
+  dar .. kahin`;
