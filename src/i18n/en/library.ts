@@ -65,7 +65,7 @@ export const library = {
     safetyNotice: 'the safety notice on Home',
   },
   player: {
-    title: 'Voice guide in Hindi',
+    title: 'Hindi voice guide',
     play: 'Play voice guide',
     pause: 'Pause voice guide',
     step: 'Step {{number}} of {{total}}',

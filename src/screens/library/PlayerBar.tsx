@@ -65,7 +65,7 @@ export function PlayerBar({
           />
         </Touchable>
         <Column gap={6} isFlexible>
-          <Row gap={0} justify="space-between" isWrapping>
+          <Row gap={4} justify="space-between" isWrapping>
             <AppText weight="semiBold" color={colors.white}>
               {t('library.player.title')}
             </AppText>

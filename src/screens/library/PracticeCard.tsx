@@ -73,7 +73,7 @@ export function PracticeCard({
         </AppText>
         {isPracticeSafe(item, state) ? (
           <AppText variant="caption" weight="semiBold" color={colors.primary}>
-            {`${tag} · ${t('common.minutes', { count: item.durationMinutes })}`}
+            {`${t('common.minutes', { count: item.durationMinutes })} · ${tag}`}
           </AppText>
         ) : (
           <Pill label={t('library.skipForNow')} tone={tones.warning} />

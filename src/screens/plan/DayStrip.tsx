@@ -111,6 +111,8 @@ export function DayStrip({
       data={days}
       keyExtractor={day => day.date}
       getItemLayout={(_, index) => ({ index, length, offset: index * length })}
+      initialNumToRender={7}
+      windowSize={3}
       initialScrollIndex={initialIndex}
       renderItem={({ item: day }) => (
         <DayCell

@@ -1,6 +1,6 @@
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import IconLock from '@tabler/icons-react-native/IconLock';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
@@ -25,7 +25,11 @@ interface TaskCardProps {
   isLocked: boolean;
 }
 
-export function TaskCard({ task, isLocked }: TaskCardProps): ReactNode {
+/** Memoised, so that a tick renders only its own card. */
+export const TaskCard = memo(function TaskCard({
+  task,
+  isLocked,
+}: TaskCardProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useAppNavigation();
@@ -112,7 +116,7 @@ export function TaskCard({ task, isLocked }: TaskCardProps): ReactNode {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 0, padding: 0 },
