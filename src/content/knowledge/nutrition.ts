@@ -185,7 +185,11 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
       en: 'Ask a doctor first if you are pregnant, breastfeeding, anaemic, diabetic or on medicines. Break the fast if you feel dizzy.',
       hi: 'गर्भावस्था, स्तनपान, ख़ून की कमी या शुगर में, या दवा चल रही हो, तो पहले डॉक्टर से पूछें। चक्कर आए तो व्रत खोल दें।',
     },
-    patterns: ['fasting', 'fasting food|water|tired|activity|period'],
+    patterns: [
+      'fasting',
+      'fasting food|water|tired|activity|period',
+      'fasting food tired|strong',
+    ],
   },
   {
     id: 'breakfast',

@@ -73,6 +73,7 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
       'sleep band calculate|know',
       'nap sleep score',
       'sleep calculate',
+      'sleep score waking|brokenSleep',
     ],
   },
   {

@@ -223,6 +223,8 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
       'waking',
       'morning tired|sleepy sleep|waking',
       'morning sleepy',
+      'sleep waking sleepy|tired',
+      'sleep waking sleepy|tired hours',
     ],
     stageVariants: {
       pregnant: 'pregnancy-tiredness',

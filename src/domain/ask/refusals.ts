@@ -45,7 +45,9 @@ export const REFUSAL_PATTERNS: readonly (readonly [RefusalReason, string])[] = [
 
 /** Out of scope whatever other health words the question holds. */
 export const OUT_OF_SCOPE_PATTERNS: readonly string[] = [
-  'animal|astrology|nonHealth',
+  'animal|astrology',
+  // A chore or a hobby can be the cause of a symptom.
+  'nonHealth !pain|stiff|tired',
   'commerce !coins|blood|anaemia|protein|calcium|nutrition|iron',
   'commerce iron !food',
   // The sleep answers are written for an adult.
