@@ -17,7 +17,7 @@ interface FindingText {
   explanation: string;
 }
 
-export interface ScoreText extends FindingText {
+interface ScoreText extends FindingText {
   status: string;
 }
 

@@ -5,7 +5,7 @@ import { findLeadingFinding, type AdviceTopic, type Finding } from './findings';
 import { getScoreState, type DailyReport } from './scoreState';
 
 /** What the day's one piece of advice responds to. */
-export type DailyFocus = { topic: AdviceTopic } & (
+type DailyFocus = { topic: AdviceTopic } & (
   | { finding: Finding; alert: null }
   | { finding: Finding | null; alert: AlertRecord }
 );
@@ -65,7 +65,7 @@ export function findSteadiness(
  * Returns the input of today that moved most, among those of `topic` when it is
  * given. A slight departure inside a usual score is left to its card.
  */
-export function findDailyFinding(
+function findDailyFinding(
   report: DailyReport,
   topic?: AdviceTopic,
 ): Finding | null {

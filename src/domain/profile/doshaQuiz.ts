@@ -12,7 +12,7 @@ export const QUIZ_TOPICS = [
   'stress',
   'memory',
 ] as const;
-export type QuizTopic = (typeof QUIZ_TOPICS)[number];
+type QuizTopic = (typeof QUIZ_TOPICS)[number];
 
 export type QuizAnswers = Record<QuizTopic, Dosha>;
 export type DoshaTally = Record<Dosha, number>;
