@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   // A label of several words breaks into two lines before the row does.
-  wrapping: { flexBasis: 100, flexGrow: 4, maxWidth: 148 },
+  wrapping: { flexBasis: 104, flexGrow: 2 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 });
