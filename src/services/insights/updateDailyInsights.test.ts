@@ -1,4 +1,5 @@
 import type { FakeContext } from '../../../dev/fakes/createFakeContext';
+import { pairFakeBand } from '../../../dev/fakes/pairFakeBand';
 import { seedProfile } from '../../../dev/scenarios/seedProfile';
 import {
   buildSleepSession,
@@ -24,6 +25,7 @@ import {
   loadAlertPage,
   markAlertsSeen,
 } from '../alerts/alertList';
+import { syncBand } from '../band/syncBand';
 import { getToday } from '../context';
 import { updateDailyInsights } from './updateDailyInsights';
 
@@ -61,6 +63,23 @@ describe('a night in progress', () => {
     await storeBatch(context, {
       sleepSessions: [buildSleepSession('03-15 02:20', '03-15 06:20')],
     });
+
+    expect(await listAlertDates(context)).toEqual([]);
+  });
+
+  it('raises nothing for a night that was last synced while she slept', async () => {
+    const context = await createProfileContext('03-14 12:00');
+    await pairFakeBand(context, context.bandLink, {
+      historyDays: 10,
+      isNoiseless: true,
+      pairingDay: { sleepMin: 300 },
+    });
+    context.clock.setTime(parseIndiaTime('03-15 02:00'));
+    await syncBand(context);
+    await storeBatch(context, { sleepSessions: [FIRST_SESSION] });
+
+    context.clock.setTime(parseIndiaTime('03-15 09:00'));
+    await updateDailyInsights(context);
 
     expect(await listAlertDates(context)).toEqual([]);
   });

@@ -1,3 +1,4 @@
+import { findPairedBand } from '../../database/bandRepository';
 import {
   claimPendingNotifications,
   insertAlerts,
@@ -79,7 +80,11 @@ async function evaluateStaleDays(
     addDays(firstDate, -HISTORY_DAYS),
     today,
   );
-  const pendingDate = days.find(day => isNightPending(day, now))?.date ?? null;
+  // A night that looked short at the last sync may have gone on since.
+  const lastSyncAt = (await findPairedBand(sql))?.lastSyncAt ?? now;
+  const knownUntil = Math.min(now, lastSyncAt);
+  const pendingDate =
+    days.find(day => isNightPending(day, knownUntil))?.date ?? null;
   const settledDays = days.filter(
     day => pendingDate === null || day.date < pendingDate,
   );
