@@ -23,7 +23,7 @@ export const ask: Translation<typeof source> = {
     nausea: 'गर्भावस्था में उल्टी आए तो क्या करूँ?',
     postpartumExercise: 'डिलीवरी के बाद व्यायाम कब शुरू करूँ?',
     breastfeeding: 'स्तनपान के दिनों में क्या खाऊँ?',
-    hotFlashes: 'हॉट फ़्लैश में क्या करूँ?',
+    hotFlashes: 'अचानक गर्मी लगे तो क्या करूँ?',
     menopause: 'मेनोपॉज़ में क्या होता है?',
     bones: 'हड्डियाँ मज़बूत कैसे रखूँ?',
   },
