@@ -64,7 +64,7 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'What the band measures', hi: 'बैंड क्या-क्या नापता है' },
     answer: {
       en: 'Depending on the model, it records pulse, heartbeat flexibility, blood oxygen, skin temperature, sleep and steps. These are estimates, good for noticing changes from your own usual. The band is not a medical device and cannot find an illness or a pregnancy.',
-      hi: 'मॉडल के हिसाब से बैंड धड़कन, धड़कन का लचीलापन, ऑक्सीजन, त्वचा का तापमान, नींद और क़दम नापता है। ये अंदाज़े हैं, जो आपके सामान्य से बदलाव पकड़ने के लिए अच्छे हैं। बैंड कोई मेडिकल उपकरण नहीं है, और न बीमारी बता सकता है, न गर्भ।',
+      hi: 'मॉडल के हिसाब से बैंड धड़कन, धड़कन का लचीलापन, ऑक्सीजन, त्वचा का तापमान, नींद और कदम नापता है। ये अंदाज़े हैं, जो आपके सामान्य से बदलाव पकड़ने के लिए अच्छे हैं। बैंड कोई मेडिकल उपकरण नहीं है, और न बीमारी बता सकता है, न गर्भ।',
     },
     patterns: [
       'band',
@@ -87,10 +87,10 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
   },
   {
     id: 'manual-readings',
-    title: { en: 'Entering your own readings', hi: 'अपनी रीडिंग ख़ुद दर्ज करना' },
+    title: { en: 'Entering your own readings', hi: 'अपनी रीडिंग खुद दर्ज करना' },
     answer: {
       en: 'Tap “Add a reading” on Home. You can enter blood pressure, sugar, VO2 max, resting pulse, oxygen and breathing rate, see earlier entries and delete a wrong one. If a value needs attention, the app tells you as you save it.',
-      hi: 'होम पर “रीडिंग जोड़ें” दबाएँ। आप बीपी, शुगर, वीओ2 मैक्स, धड़कन, ऑक्सीजन और साँस की गति दर्ज कर सकती हैं, पुरानी रीडिंग देख सकती हैं और ग़लत रीडिंग हटा सकती हैं। किसी रीडिंग पर ध्यान देना ज़रूरी हो तो ऐप उसी समय बता देता है।',
+      hi: 'होम पर “रीडिंग जोड़ें” दबाएँ। आप बीपी, शुगर, वीओ2 मैक्स, धड़कन, ऑक्सीजन और साँस की गति दर्ज कर सकती हैं, पुरानी रीडिंग देख सकती हैं और गलत रीडिंग हटा सकती हैं। किसी रीडिंग पर ध्यान देना ज़रूरी हो तो ऐप उसी समय बता देता है।',
     },
     patterns: [
       'log bloodPressure|bloodSugar|oxygen|pulse|vo2max|measure',
@@ -102,7 +102,7 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Logging your period', hi: 'पीरियड कैसे दर्ज करें' },
     answer: {
       en: 'Open the Cycle tab, pick the date, and choose your flow and any symptoms. You can add, change or delete past days, and the predictions follow. Spotting does not start a new cycle. The more periods you log, the better the estimate.',
-      hi: 'चक्र वाले टैब में तारीख़ चुनें, फिर बहाव और लक्षण चुनें। पिछले दिनों की जानकारी भी जोड़, बदल या हटा सकती हैं, अनुमान उसी हिसाब से बदल जाएगा। हल्के धब्बों से नया चक्र शुरू नहीं माना जाता। जितने ज़्यादा पीरियड दर्ज होंगे, अनुमान उतना अच्छा होगा।',
+      hi: 'चक्र वाले टैब में तारीख चुनें, फिर बहाव और लक्षण चुनें। पिछले दिनों की जानकारी भी जोड़, बदल या हटा सकती हैं, अनुमान उसी हिसाब से बदल जाएगा। हल्के धब्बों से नया चक्र शुरू नहीं माना जाता। जितने ज़्यादा पीरियड दर्ज होंगे, अनुमान उतना अच्छा होगा।',
     },
     patterns: [
       'log period|symptom|flow',
@@ -140,7 +140,7 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
     },
     answer: {
       en: 'The 42-day Reversal Plan is for poor sleep, low energy or irregular periods; otherwise you get the 21-day Enhancement Plan. Both are daily habits, not treatment: small tasks in yoga, pranayama, food, breathing and sleep. After a missed day, just carry on. At the end you are offered a new plan.',
-      hi: 'ख़राब नींद, कम ऊर्जा या अनियमित पीरियड में 42 दिन की संतुलन योजना मिलती है, नहीं तो 21 दिन की निखार योजना। दोनों रोज़ की आदतें हैं, इलाज नहीं। इनमें योग, प्राणायाम, खाने, साँस और नींद के छोटे-छोटे काम होते हैं। कोई दिन छूट जाए तो आगे बढ़ती रहें। योजना पूरी होने पर नई शुरू कर सकती हैं।',
+      hi: 'खराब नींद, कम ऊर्जा या अनियमित पीरियड में 42 दिन की संतुलन योजना मिलती है, नहीं तो 21 दिन की निखार योजना। दोनों रोज़ की आदतें हैं, इलाज नहीं। इनमें योग, प्राणायाम, खाने, साँस और नींद के छोटे-छोटे काम होते हैं। कोई दिन छूट जाए तो आगे बढ़ती रहें। योजना पूरी होने पर नई शुरू कर सकती हैं।',
     },
     patterns: [
       'wellnessPlan',

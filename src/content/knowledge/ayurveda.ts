@@ -15,7 +15,7 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'The three doshas and prakriti', hi: 'तीन दोष और प्रकृति' },
     answer: {
       en: 'Ayurveda describes three doshas. Vata is light and quick, pitta is warm and sharp, and kapha is steady and calm. Everyone has all three, and your own mix is your prakriti; often one or two lead. It is a traditional way to choose habits that suit you, not a medical test.',
-      hi: 'आयुर्वेद में तीन दोष बताए गए हैं। वात हल्का और चंचल है, पित्त गरम और तेज़, और कफ स्थिर और शांत। हर किसी में तीनों होते हैं, और इनका आपका अपना मेल आपकी प्रकृति है। अक्सर एक या दो दोष प्रमुख होते हैं। यह अपने लायक़ आदतें चुनने का पारंपरिक तरीक़ा है, कोई डॉक्टरी जाँच नहीं।',
+      hi: 'आयुर्वेद में तीन दोष बताए गए हैं। वात हल्का और चंचल है, पित्त गरम और तेज़, और कफ स्थिर और शांत। हर किसी में तीनों होते हैं, और इनका आपका अपना मेल आपकी प्रकृति है। अक्सर एक या दो दोष प्रमुख होते हैं। यह अपने लायक आदतें चुनने का पारंपरिक तरीका है, कोई डॉक्टरी जाँच नहीं।',
     },
     patterns: [
       'dosha',
@@ -107,7 +107,7 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Food for pitta', hi: 'पित्त प्रकृति का खाना' },
     answer: {
       en: 'Tradition favours mild, cooling food for pitta: rice, moong dal, lauki, cucumber, coconut, coriander and sweet fruit. Go easy on chilli, pickle, fried food and strong tea or coffee. Eat on time, since long gaps sharpen both acidity and temper.',
-      hi: 'परंपरा में पित्त के लिए सादा और ठंडी तासीर का खाना अच्छा माना गया है: चावल, मूँग दाल, लौकी, खीरा, नारियल, धनिया और मीठे फल। मिर्च, अचार, तला हुआ और कड़क चाय-कॉफ़ी कम लें। समय पर खाएँ, क्योंकि देर तक भूखे रहने से जलन और ग़ुस्सा दोनों बढ़ते हैं।',
+      hi: 'परंपरा में पित्त के लिए सादा और ठंडी तासीर का खाना अच्छा माना गया है: चावल, मूँग दाल, लौकी, खीरा, नारियल, धनिया और मीठे फल। मिर्च, अचार, तला हुआ और कड़क चाय-कॉफ़ी कम लें। समय पर खाएँ, क्योंकि देर तक भूखे रहने से जलन और गुस्सा दोनों बढ़ते हैं।',
     },
     patterns: ['pitta food', 'pitta dosha food', 'pitta sattvic', 'pitta milk'],
   },
@@ -116,7 +116,7 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Food for kapha', hi: 'कफ प्रकृति का खाना' },
     answer: {
       en: 'Tradition favours warm, light, well-spiced food for kapha: jowar, bajra, barley, dals and plenty of vegetables. Go easy on sweets, fried food and cold drinks, and keep dinner early. In pregnancy or while breastfeeding, do not cut down how much you eat.',
-      hi: 'परंपरा में कफ के लिए गरम, हल्का और मसालों वाला खाना अच्छा माना गया है: ज्वार, बाजरा, जौ, दालें और ख़ूब सब्ज़ियाँ। मीठा, तला और ठंडे पेय कम लें और रात का खाना जल्दी खाएँ। गर्भावस्था या स्तनपान में खाने की मात्रा न घटाएँ।',
+      hi: 'परंपरा में कफ के लिए गरम, हल्का और मसालों वाला खाना अच्छा माना गया है: ज्वार, बाजरा, जौ, दालें और खूब सब्ज़ियाँ। मीठा, तला और ठंडे पेय कम लें और रात का खाना जल्दी खाएँ। गर्भावस्था या स्तनपान में खाने की मात्रा न घटाएँ।',
     },
     patterns: ['kapha food', 'kapha dosha food', 'kapha milk'],
   },
@@ -125,7 +125,7 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Eating the Ayurvedic way', hi: 'आयुर्वेद के अनुसार खाना' },
     answer: {
       en: 'Ayurveda values fresh, simple, seasonal food, eaten calmly when you are hungry, with all six tastes across the day. Vata is said to suit warm and moist food, pitta mild and cooling, and kapha light and spiced. Rules about food pairs are tradition; go by what agrees with you.',
-      hi: 'आयुर्वेद में ताज़ा, सादा और मौसमी खाना, भूख लगने पर शांति से खाना और दिन भर में छहों रस लेना अच्छा माना गया है। वात के लिए गरम और तर, पित्त के लिए सादा और ठंडा, और कफ के लिए हल्का व मसालों वाला खाना बताया जाता है। विरुद्ध आहार के नियम परंपरा हैं, आप देखें कि आपको क्या माफ़िक़ आता है।',
+      hi: 'आयुर्वेद में ताज़ा, सादा और मौसमी खाना, भूख लगने पर शांति से खाना और दिन भर में छहों रस लेना अच्छा माना गया है। वात के लिए गरम और तर, पित्त के लिए सादा और ठंडा, और कफ के लिए हल्का व मसालों वाला खाना बताया जाता है। विरुद्ध आहार के नियम परंपरा हैं, आप देखें कि आपको क्या माफ़िक आता है।',
     },
     patterns: [
       'ayurveda|dosha food',
@@ -158,7 +158,7 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Abhyanga: oil massage', hi: 'अभ्यंग: तेल मालिश' },
     answer: {
       en: 'Abhyanga is a gentle self-massage before a bath. Warm a little sesame oil, or coconut oil in summer, and use long strokes on the limbs and circles on the joints. Take care on wet floors. Skip it with fever or broken skin. In pregnancy ask your doctor, and never press the belly.',
-      hi: 'नहाने से पहले ख़ुद हल्की तेल मालिश करने को अभ्यंग कहते हैं। तिल का तेल, या गर्मी में नारियल तेल, हल्का गुनगुना करें। हाथ-पैरों पर लंबाई में और जोड़ों पर गोल-गोल मलें। फिसलन से बचें। बुख़ार या कटी त्वचा पर न करें। गर्भावस्था में डॉक्टर से पूछें और पेट कभी न दबाएँ।',
+      hi: 'नहाने से पहले खुद हल्की तेल मालिश करने को अभ्यंग कहते हैं। तिल का तेल, या गर्मी में नारियल तेल, हल्का गुनगुना करें। हाथ-पैरों पर लंबाई में और जोड़ों पर गोल-गोल मलें। फिसलन से बचें। बुखार या कटी त्वचा पर न करें। गर्भावस्था में डॉक्टर से पूछें और पेट कभी न दबाएँ।',
     },
     patterns: ['massage', 'massage ayurveda|body|benefit|bath', 'massage food'],
   },
@@ -184,7 +184,7 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Staying well in summer', hi: 'गर्मियों में देखभाल' },
     answer: {
       en: 'Drink before you feel thirsty: water, lemon water, buttermilk or coconut water. Eat light meals with cucumber, melon and lauki. Wear loose cotton, exercise early and stay out of the sun from noon to four, above all in pregnancy.',
-      hi: 'प्यास लगने से पहले ही पानी, नींबू पानी, छाछ या नारियल पानी पीती रहें। खीरा, तरबूज़ और लौकी के साथ हल्का खाना खाएँ। ढीले सूती कपड़े पहनें, व्यायाम सुबह करें और बारह से चार बजे तक धूप से बचें, ख़ासकर गर्भावस्था में।',
+      hi: 'प्यास लगने से पहले ही पानी, नींबू पानी, छाछ या नारियल पानी पीती रहें। खीरा, तरबूज़ और लौकी के साथ हल्का खाना खाएँ। ढीले सूती कपड़े पहनें, व्यायाम सुबह करें और बारह से चार बजे तक धूप से बचें, खासकर गर्भावस्था में।',
     },
     doctorAdvice: {
       en: 'Confusion, fainting or very hot skin in the heat is an emergency: cool the body and call 112.',
@@ -214,7 +214,7 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'See a doctor early for any fever in this season.',
-      hi: 'इस मौसम में बुख़ार हो तो जल्दी डॉक्टर को दिखाएँ।',
+      hi: 'इस मौसम में बुखार हो तो जल्दी डॉक्टर को दिखाएँ।',
     },
     practiceIds: ['tadasana'],
     patterns: [
@@ -248,7 +248,7 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Detox and panchakarma', hi: 'डिटॉक्स और पंचकर्म' },
     answer: {
       en: 'Your liver and kidneys clean the body all day, so detox drinks and cleanses are not needed. Simple food, water and sleep are enough. Panchakarma is an intensive treatment for a qualified doctor to supervise. Never try it at home, in pregnancy or while breastfeeding.',
-      hi: 'लिवर और किडनी दिन भर शरीर की सफ़ाई करते हैं, इसलिए डिटॉक्स ड्रिंक या सफ़ाई के नुस्ख़ों की ज़रूरत नहीं। सादा खाना, पानी और नींद काफ़ी हैं। पंचकर्म एक गहन उपचार है जो योग्य वैद्य की देखरेख में ही होता है। इसे घर पर, गर्भावस्था में या स्तनपान के दौरान कभी न करें।',
+      hi: 'लिवर और किडनी दिन भर शरीर की सफ़ाई करते हैं, इसलिए डिटॉक्स ड्रिंक या सफ़ाई के नुस्खों की ज़रूरत नहीं। सादा खाना, पानी और नींद काफ़ी हैं। पंचकर्म एक गहन उपचार है जो योग्य वैद्य की देखरेख में ही होता है। इसे घर पर, गर्भावस्था में या स्तनपान के दौरान कभी न करें।',
     },
     patterns: ['detox', 'detox ayurveda|food|water'],
   },

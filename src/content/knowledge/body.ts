@@ -6,7 +6,7 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Tiredness and low energy', hi: 'थकान और कमज़ोरी' },
     answer: {
       en: 'Short sleep, skipped meals, too little water and doing everything for everyone are the usual causes. Eat breakfast with some protein, include iron-rich food and take a ten-minute walk in daylight. Gentle movement often gives more energy than it takes.',
-      hi: 'कम नींद, खाना छोड़ना, कम पानी और सबका सारा काम ख़ुद करना इसकी आम वजहें हैं। प्रोटीन वाला नाश्ता करें, आयरन वाली चीज़ें खाएँ और दिन की रोशनी में दस मिनट टहलें। हल्का चलना-फिरना अक्सर थकाने की जगह फुर्ती देता है।',
+      hi: 'कम नींद, खाना छोड़ना, कम पानी और सबका सारा काम खुद करना इसकी आम वजहें हैं। प्रोटीन वाला नाश्ता करें, आयरन वाली चीज़ें खाएँ और दिन की रोशनी में दस मिनट टहलें। हल्का चलना-फिरना अक्सर थकाने की जगह फुर्ती देता है।',
     },
     doctorAdvice: {
       en: 'If it lasts over two weeks, ask a doctor about haemoglobin, thyroid, sugar and vitamin tests.',
@@ -76,7 +76,7 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'See a doctor if it lasts two weeks or runs down a leg, and at once with fever, numbness or loss of bladder control.',
-      hi: 'दर्द दो हफ़्ते रहे या पैर में उतरे तो डॉक्टर को दिखाएँ। बुख़ार या सुन्नपन हो, या पेशाब पर क़ाबू न रहे, तो तुरंत जाएँ।',
+      hi: 'दर्द दो हफ़्ते रहे या पैर में उतरे तो डॉक्टर को दिखाएँ। बुखार या सुन्नपन हो, या पेशाब पर काबू न रहे, तो तुरंत जाएँ।',
     },
     practiceIds: ['marjariasana', 'bhujangasana', 'tadasana'],
     patterns: [
@@ -96,7 +96,7 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
     id: 'neck-shoulders',
     title: {
       en: 'Neck, shoulders and posture',
-      hi: 'गर्दन, कंधे और बैठने का तरीक़ा',
+      hi: 'गर्दन, कंधे और बैठने का तरीका',
     },
     answer: {
       en: 'Long hours bent over a phone, desk or stove tighten the neck, shoulders and chest. Raise the screen to eye level and get up every half hour. Roll your shoulders back, turn your head slowly from side to side and stretch your arms overhead to open the chest.',
@@ -161,7 +161,7 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Feeling light-headed', hi: 'हल्के चक्कर आना' },
     answer: {
       en: 'Standing up fast, heat, missed meals, too little water and low haemoglobin can all make you light-headed. Sit or lie down at once, drink water and eat something. Get up in stages, and do not drive or try balancing poses until it passes.',
-      hi: 'झटके से उठने, गर्मी, खाना छूटने, कम पानी या ख़ून की कमी से चक्कर आ सकते हैं। तुरंत बैठ या लेट जाएँ, पानी पिएँ और कुछ खाएँ। धीरे-धीरे उठें, और ठीक होने तक गाड़ी न चलाएँ, न संतुलन वाले आसन करें।',
+      hi: 'झटके से उठने, गर्मी, खाना छूटने, कम पानी या खून की कमी से चक्कर आ सकते हैं। तुरंत बैठ या लेट जाएँ, पानी पिएँ और कुछ खाएँ। धीरे-धीरे उठें, और ठीक होने तक गाड़ी न चलाएँ, न संतुलन वाले आसन करें।',
     },
     doctorAdvice: {
       en: 'See a doctor if it repeats. Call 112 for fainting, chest pain, slurred speech or weakness on one side.',
@@ -175,7 +175,7 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Hair fall and hair care', hi: 'बालों का झड़ना और देखभाल' },
     answer: {
       en: 'Losing 50 to 100 hairs a day is normal. More often falls about three months after a birth, fever or stress, and grows back. Eat enough protein and iron, wash regularly, comb gently and avoid tight styles. Oiling softens hair but cannot fix a cause inside the body.',
-      hi: 'रोज़ 50 से 100 बाल गिरना सामान्य है। डिलीवरी, बुख़ार या तनाव के लगभग तीन महीने बाद बाल ज़्यादा झड़ते हैं और फिर उग आते हैं। प्रोटीन और आयरन पूरा लें, बाल नियमित धोएँ, हल्के हाथ से कंघी करें और कसकर न बाँधें। तेल से बाल मुलायम होते हैं, पर अंदर की वजह दूर नहीं होती।',
+      hi: 'रोज़ 50 से 100 बाल गिरना सामान्य है। डिलीवरी, बुखार या तनाव के लगभग तीन महीने बाद बाल ज़्यादा झड़ते हैं और फिर उग आते हैं। प्रोटीन और आयरन पूरा लें, बाल नियमित धोएँ, हल्के हाथ से कंघी करें और कसकर न बाँधें। तेल से बाल मुलायम होते हैं, पर अंदर की वजह दूर नहीं होती।',
     },
     doctorAdvice: {
       en: 'See a doctor for bald patches, a widening parting, stubborn dandruff or hair fall with tiredness.',
@@ -193,7 +193,7 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Unwanted facial hair', hi: 'चेहरे पर अनचाहे बाल' },
     answer: {
       en: 'Some facial hair is normal and runs in families. Threading, waxing or shaving does not make it thicker. Coarse new hair on the chin or chest can be linked to hormones, as in PCOS or after menopause.',
-      hi: 'चेहरे पर थोड़े बाल सामान्य हैं और अक्सर ख़ानदानी होते हैं। थ्रेडिंग, वैक्स या शेव से ये मोटे नहीं होते। ठुड्डी या छाती पर नए, मोटे बाल हार्मोन से जुड़े हो सकते हैं, जैसे पीसीओएस में या मेनोपॉज़ के बाद।',
+      hi: 'चेहरे पर थोड़े बाल सामान्य हैं और अक्सर खानदानी होते हैं। थ्रेडिंग, वैक्स या शेव से ये मोटे नहीं होते। ठुड्डी या छाती पर नए, मोटे बाल हार्मोन से जुड़े हो सकते हैं, जैसे पीसीओएस में या मेनोपॉज़ के बाद।',
     },
     doctorAdvice: {
       en: 'See a doctor if it grows quickly or comes with irregular periods.',
@@ -265,7 +265,7 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'Only a blood test can tell. Never stop prescribed medicine, and tell your doctor early if you are pregnant.',
-      hi: 'इसका पता ख़ून की जाँच से ही चलता है। चल रही दवा ख़ुद बंद न करें, और गर्भ ठहरे तो डॉक्टर को जल्दी बताएँ।',
+      hi: 'इसका पता खून की जाँच से ही चलता है। चल रही दवा खुद बंद न करें, और गर्भ ठहरे तो डॉक्टर को जल्दी बताएँ।',
     },
     practiceIds: ['ujjayi'],
     patterns: [
@@ -302,7 +302,7 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'See a doctor if the upper number stays below 90 or you feel dizzy, above all in pregnancy or on medicines.',
-      hi: 'ऊपर का बीपी 90 से कम बना रहे या चक्कर आएँ, तो डॉक्टर को दिखाएँ, ख़ासकर गर्भावस्था में या दवा चल रही हो तब।',
+      hi: 'ऊपर का बीपी 90 से कम बना रहे या चक्कर आएँ, तो डॉक्टर को दिखाएँ, खासकर गर्भावस्था में या दवा चल रही हो तब।',
     },
     patterns: [
       'lowBloodPressure',
@@ -314,11 +314,11 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Keeping blood sugar steady', hi: 'शुगर का ध्यान' },
     answer: {
       en: 'A fasting value of about 70 to 99 is usual; limits are lower in pregnancy. Eat on time, pair rice or roti with dal and vegetables, choose whole fruit over juice and walk for ten minutes after meals. Habits support treatment and do not replace it.',
-      hi: 'ख़ाली पेट शुगर लगभग 70 से 99 सामान्य मानी जाती है, गर्भावस्था में सीमा इससे कम है। समय पर खाएँ, चावल-रोटी के साथ दाल-सब्ज़ी लें, जूस की जगह पूरा फल खाएँ और खाने के बाद दस मिनट टहलें। ये आदतें इलाज का साथ देती हैं, उसकी जगह नहीं लेतीं।',
+      hi: 'खाली पेट शुगर लगभग 70 से 99 सामान्य मानी जाती है, गर्भावस्था में सीमा इससे कम है। समय पर खाएँ, चावल-रोटी के साथ दाल-सब्ज़ी लें, जूस की जगह पूरा फल खाएँ और खाने के बाद दस मिनट टहलें। ये आदतें इलाज का साथ देती हैं, उसकी जगह नहीं लेतीं।',
     },
     doctorAdvice: {
       en: 'See a doctor for fasting values of 100 or more, or much thirst. At 70 or below, take something sweet at once and recheck in 15 minutes. If it stays low, get care now.',
-      hi: 'ख़ाली पेट शुगर 100 या ऊपर आए, या बहुत प्यास लगे, तो डॉक्टर को दिखाएँ। 70 या कम हो तो तुरंत कुछ मीठा लें और 15 मिनट बाद फिर नापें। तब भी कम रहे तो तुरंत अस्पताल जाएँ।',
+      hi: 'खाली पेट शुगर 100 या ऊपर आए, या बहुत प्यास लगे, तो डॉक्टर को दिखाएँ। 70 या कम हो तो तुरंत कुछ मीठा लें और 15 मिनट बाद फिर नापें। तब भी कम रहे तो तुरंत अस्पताल जाएँ।',
     },
     practiceIds: ['tadasana'],
     patterns: [
@@ -334,7 +334,7 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Keeping your heart healthy', hi: 'दिल की सेहत' },
     answer: {
       en: 'Walk briskly for half an hour on most days, sleep enough and avoid tobacco. Eat more vegetables, dals and whole grains, and less salt, fried food and reused oil. Risk rises after menopause, so know your blood pressure, sugar and cholesterol.',
-      hi: 'ज़्यादातर दिन आधा घंटा तेज़ चलें, पूरी नींद लें और तंबाकू से बचें। सब्ज़ी, दाल और साबुत अनाज ज़्यादा खाएँ, और नमक, तला हुआ व बार-बार गरम किया तेल कम। मेनोपॉज़ के बाद ख़तरा बढ़ता है, इसलिए बीपी, शुगर और कोलेस्ट्रॉल जँचवाती रहें।',
+      hi: 'ज़्यादातर दिन आधा घंटा तेज़ चलें, पूरी नींद लें और तंबाकू से बचें। सब्ज़ी, दाल और साबुत अनाज ज़्यादा खाएँ, और नमक, तला हुआ व बार-बार गरम किया तेल कम। मेनोपॉज़ के बाद खतरा बढ़ता है, इसलिए बीपी, शुगर और कोलेस्ट्रॉल जँचवाती रहें।',
     },
     doctorAdvice: {
       en: 'With a heart condition or in pregnancy, ask a doctor before exercising. For chest pain or breathlessness, call 112.',
@@ -355,11 +355,11 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Colds and coughs', hi: 'सर्दी-ज़ुकाम और खाँसी' },
     answer: {
       en: 'A cold usually clears in a week to ten days. Rest, drink warm fluids and gargle with warm salt water. Cover coughs and wash your hands. Leave forceful or cooling pranayama until you are well. Take no medicine or kadha on your own, above all in pregnancy.',
-      hi: 'ज़ुकाम अक्सर हफ़्ते-दस दिन में ठीक हो जाता है। आराम करें, गरम चीज़ें पिएँ और नमक के गुनगुने पानी से गरारे करें। खाँसते समय मुँह ढकें और हाथ धोती रहें। ठीक होने तक तेज़ या ठंडक देने वाले प्राणायाम न करें। अपने मन से दवा या काढ़ा न लें, ख़ासकर गर्भावस्था में।',
+      hi: 'ज़ुकाम अक्सर हफ़्ते-दस दिन में ठीक हो जाता है। आराम करें, गरम चीज़ें पिएँ और नमक के गुनगुने पानी से गरारे करें। खाँसते समय मुँह ढकें और हाथ धोती रहें। ठीक होने तक तेज़ या ठंडक देने वाले प्राणायाम न करें। अपने मन से दवा या काढ़ा न लें, खासकर गर्भावस्था में।',
     },
     doctorAdvice: {
       en: 'See a doctor for a cough of two weeks or a fever of three days, and at once if breathing is hard.',
-      hi: 'खाँसी दो हफ़्ते या बुख़ार तीन दिन रहे तो डॉक्टर को दिखाएँ। साँस लेने में तकलीफ़ हो तो तुरंत जाएँ।',
+      hi: 'खाँसी दो हफ़्ते या बुखार तीन दिन रहे तो डॉक्टर को दिखाएँ। साँस लेने में तकलीफ़ हो तो तुरंत जाएँ।',
     },
     practiceIds: ['bhramari'],
     patterns: [
@@ -371,23 +371,23 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
   },
   {
     id: 'fever',
-    title: { en: 'Looking after yourself in a fever', hi: 'बुख़ार में देखभाल' },
+    title: { en: 'Looking after yourself in a fever', hi: 'बुखार में देखभाल' },
     answer: {
       en: 'Rest, drink plenty and eat light food. Skip exercise until you are well. Measure with a thermometer, since the band reads only skin temperature and cannot tell you whether you have a fever or what is causing it.',
-      hi: 'आराम करें, ख़ूब पानी पिएँ और हल्का खाना खाएँ। ठीक होने तक व्यायाम न करें। बुख़ार थर्मामीटर से नापें। बैंड सिर्फ़ त्वचा का तापमान लेता है, वह न बुख़ार बता सकता है, न उसकी वजह।',
+      hi: 'आराम करें, खूब पानी पिएँ और हल्का खाना खाएँ। ठीक होने तक व्यायाम न करें। बुखार थर्मामीटर से नापें। बैंड सिर्फ़ त्वचा का तापमान लेता है, वह न बुखार बता सकता है, न उसकी वजह।',
     },
     doctorAdvice: {
       en: 'See a doctor if it lasts over two days, and the same day if it is high, comes with a rash or stiff neck, or you are pregnant or newly delivered.',
-      hi: 'बुख़ार दो दिन से ज़्यादा रहे तो डॉक्टर को दिखाएँ। तेज़ हो, दाने या गर्दन में अकड़न हो, आप गर्भवती हों या हाल में डिलीवरी हुई हो, तो उसी दिन जाएँ।',
+      hi: 'बुखार दो दिन से ज़्यादा रहे तो डॉक्टर को दिखाएँ। तेज़ हो, दाने या गर्दन में अकड़न हो, आप गर्भवती हों या हाल में डिलीवरी हुई हो, तो उसी दिन जाएँ।',
     },
     patterns: ['fever', 'fever food|activity|cold|cough|pregnancy'],
   },
   {
     id: 'immunity',
-    title: { en: 'Staying well', hi: 'रोगों से लड़ने की ताक़त' },
+    title: { en: 'Staying well', hi: 'रोगों से लड़ने की ताकत' },
     answer: {
       en: 'No single food or tonic boosts immunity. Your defences work best with enough sleep, a varied plate with protein and seasonal fruit, daily movement and less stress. Clean water, hand washing and vaccines do the rest.',
-      hi: 'कोई एक चीज़ या टॉनिक रोगों से लड़ने की ताक़त नहीं बढ़ाता। पूरी नींद, प्रोटीन और मौसमी फलों वाला खाना, रोज़ चलना-फिरना और कम तनाव इसे सबसे अच्छा रखते हैं। साफ़ पानी, हाथ धोना और टीके बाक़ी बचाव करते हैं।',
+      hi: 'कोई एक चीज़ या टॉनिक रोगों से लड़ने की ताकत नहीं बढ़ाता। पूरी नींद, प्रोटीन और मौसमी फलों वाला खाना, रोज़ चलना-फिरना और कम तनाव इसे सबसे अच्छा रखते हैं। साफ़ पानी, हाथ धोना और टीके बाकी बचाव करते हैं।',
     },
     doctorAdvice: {
       en: 'See a doctor if you fall ill very often or take long to recover.',
@@ -404,7 +404,7 @@ export const BODY_ENTRIES: readonly KnowledgeEntry[] = [
     },
     answer: {
       en: 'Sitting long in one position, cold weather and tight footwear can leave hands and feet cold or tingling. Move every half hour, open and close your fists, circle your ankles and keep warm. When it happens often, low haemoglobin, low vitamin B12, the thyroid or sugar may be worth checking.',
-      hi: 'देर तक एक ही तरह बैठने, ठंड या कसे जूतों से हाथ-पैर ठंडे हो सकते हैं या उनमें झुनझुनी आ सकती है। हर आधे घंटे में हिलें-डुलें, मुट्ठी खोलें-बंद करें, टख़ने घुमाएँ और शरीर गरम रखें। ऐसा अक्सर हो तो हीमोग्लोबिन, विटामिन बी12, थायरॉइड या शुगर की जाँच काम आ सकती है।',
+      hi: 'देर तक एक ही तरह बैठने, ठंड या कसे जूतों से हाथ-पैर ठंडे हो सकते हैं या उनमें झुनझुनी आ सकती है। हर आधे घंटे में हिलें-डुलें, मुट्ठी खोलें-बंद करें, टखने घुमाएँ और शरीर गरम रखें। ऐसा अक्सर हो तो हीमोग्लोबिन, विटामिन बी12, थायरॉइड या शुगर की जाँच काम आ सकती है।',
     },
     doctorAdvice: {
       en: 'See a doctor if it keeps returning. For sudden numbness or weakness on one side, call 112.',

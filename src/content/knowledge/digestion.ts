@@ -26,11 +26,11 @@ export const DIGESTION_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Acidity and heartburn', hi: 'एसिडिटी और खट्टी डकार' },
     answer: {
       en: 'Long gaps, large late meals, fried or very spicy food and tea on an empty stomach are the usual causes. Eat smaller meals on time and stay upright for two or three hours afterwards. Raising the head of the bed and lying on your left side can help at night.',
-      hi: 'देर तक भूखे रहना, देर रात भारी खाना, तला या बहुत तीखा खाना और ख़ाली पेट चाय इसकी आम वजहें हैं। थोड़ा-थोड़ा और समय पर खाएँ, और खाने के बाद दो-तीन घंटे न लेटें। रात में सिरहाना ऊँचा रखने और बाईं करवट सोने से आराम मिल सकता है।',
+      hi: 'देर तक भूखे रहना, देर रात भारी खाना, तला या बहुत तीखा खाना और खाली पेट चाय इसकी आम वजहें हैं। थोड़ा-थोड़ा और समय पर खाएँ, और खाने के बाद दो-तीन घंटे न लेटें। रात में सिरहाना ऊँचा रखने और बाईं करवट सोने से आराम मिल सकता है।',
     },
     doctorAdvice: {
       en: 'See a doctor if it comes most days or swallowing is hard. With chest pressure, sweating or black stools, call 112.',
-      hi: 'यह लगभग रोज़ हो या निगलने में दिक़्क़त हो तो डॉक्टर को दिखाएँ। सीने में दबाव, पसीना या काला मल हो तो 112 मिलाएँ।',
+      hi: 'यह लगभग रोज़ हो या निगलने में दिक्कत हो तो डॉक्टर को दिखाएँ। सीने में दबाव, पसीना या काला मल हो तो 112 मिलाएँ।',
     },
     practiceIds: ['sheetali', 'vajrasana'],
     patterns: [
@@ -53,7 +53,7 @@ export const DIGESTION_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'See a doctor if it lasts over two weeks, or there is blood, pain or weight loss.',
-      hi: 'कब्ज़ दो हफ़्ते से ज़्यादा रहे, ख़ून आए, दर्द हो या वज़न घटे, तो डॉक्टर को दिखाएँ।',
+      hi: 'कब्ज़ दो हफ़्ते से ज़्यादा रहे, खून आए, दर्द हो या वज़न घटे, तो डॉक्टर को दिखाएँ।',
     },
     practiceIds: ['pavanamuktasana', 'udarShvasan'],
     patterns: [
@@ -89,11 +89,11 @@ export const DIGESTION_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Loose motions', hi: 'दस्त' },
     answer: {
       en: 'The main thing is to replace lost water. Sip ORS, made as the packet says, or rice water or coconut water after each motion. Keep eating light food such as khichdi and banana. Wash your hands with soap and drink boiled water.',
-      hi: 'सबसे ज़रूरी है शरीर में पानी की कमी न होने देना। हर दस्त के बाद पैकेट पर लिखे तरीक़े से बना ओआरएस, चावल का माँड़ या नारियल पानी पिएँ। खिचड़ी और केले जैसा हल्का खाना खाती रहें। हाथ साबुन से धोएँ और पानी उबालकर पिएँ।',
+      hi: 'सबसे ज़रूरी है शरीर में पानी की कमी न होने देना। हर दस्त के बाद पैकेट पर लिखे तरीके से बना ओआरएस, चावल का माँड़ या नारियल पानी पिएँ। खिचड़ी और केले जैसा हल्का खाना खाती रहें। हाथ साबुन से धोएँ और पानी उबालकर पिएँ।',
     },
     doctorAdvice: {
       en: 'See a doctor after two days, or the same day with blood, fever or little urine, or if you are pregnant.',
-      hi: 'दो दिन में आराम न हो तो डॉक्टर को दिखाएँ। ख़ून, बुख़ार हो, पेशाब कम हो या आप गर्भवती हों, तो उसी दिन जाएँ।',
+      hi: 'दो दिन में आराम न हो तो डॉक्टर को दिखाएँ। खून, बुखार हो, पेशाब कम हो या आप गर्भवती हों, तो उसी दिन जाएँ।',
     },
     patterns: ['diarrhoea', 'diarrhoea food|water|nausea'],
   },
@@ -102,7 +102,7 @@ export const DIGESTION_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Feeling sick', hi: 'जी मिचलाना' },
     answer: {
       en: 'Acidity, an empty stomach, travel, a stomach bug or early pregnancy can all make you feel sick. Sit upright in fresh air, take small sips of water and eat a little plain food. Keep away from oily food and strong smells until it passes.',
-      hi: 'एसिडिटी, ख़ाली पेट, सफ़र, पेट का इन्फ़ेक्शन या गर्भ की शुरुआत, इन सबसे जी मिचला सकता है। खुली हवा में सीधी बैठें, घूँट-घूँट पानी पिएँ और थोड़ा सादा खाना खाएँ। ठीक होने तक तले खाने और तेज़ गंध से दूर रहें।',
+      hi: 'एसिडिटी, खाली पेट, सफ़र, पेट का इन्फ़ेक्शन या गर्भ की शुरुआत, इन सबसे जी मिचला सकता है। खुली हवा में सीधी बैठें, घूँट-घूँट पानी पिएँ और थोड़ा सादा खाना खाएँ। ठीक होने तक तले खाने और तेज़ गंध से दूर रहें।',
     },
     doctorAdvice: {
       en: 'See a doctor if it lasts over two days, and the same day if you cannot keep water down.',
@@ -121,7 +121,7 @@ export const DIGESTION_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'See a doctor if it keeps returning, and at once if it is strong, comes with fever or vomiting, or you could be pregnant.',
-      hi: 'दर्द बार-बार हो तो डॉक्टर को दिखाएँ। तेज़ हो, साथ में बुख़ार या उल्टी हो, या आप गर्भवती हो सकती हों, तो तुरंत जाएँ।',
+      hi: 'दर्द बार-बार हो तो डॉक्टर को दिखाएँ। तेज़ हो, साथ में बुखार या उल्टी हो, या आप गर्भवती हो सकती हों, तो तुरंत जाएँ।',
     },
     practiceIds: ['udarShvasan'],
     patterns: ['stomach pain|cramp', 'stomach pain food'],
@@ -151,7 +151,7 @@ export const DIGESTION_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'Have any bleeding, lump or lasting pain checked by a doctor.',
-      hi: 'ख़ून आए, गाँठ हो या दर्द बना रहे, तो डॉक्टर को ज़रूर दिखाएँ।',
+      hi: 'खून आए, गाँठ हो या दर्द बना रहे, तो डॉक्टर को ज़रूर दिखाएँ।',
     },
     patterns: ['piles', 'piles constipation|food|activity'],
     stageVariants: { pregnant: 'pregnancy-digestion' },

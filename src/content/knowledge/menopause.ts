@@ -10,7 +10,7 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'See a doctor if periods stop before 40, symptoms trouble you, or there is any bleeding after menopause.',
-      hi: 'पीरियड 40 से पहले बंद हो जाए, लक्षण परेशान करें, या मेनोपॉज़ के बाद ज़रा भी ख़ून आए, तो डॉक्टर को दिखाएँ।',
+      hi: 'पीरियड 40 से पहले बंद हो जाए, लक्षण परेशान करें, या मेनोपॉज़ के बाद ज़रा भी खून आए, तो डॉक्टर को दिखाएँ।',
     },
     practiceIds: ['anulomVilom', 'vrikshasana'],
     patterns: [
@@ -30,7 +30,7 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'See a doctor for very heavy periods, ones that last over 8 days, or bleeding in between.',
-      hi: 'पीरियड बहुत ज़्यादा हो, 8 दिन से लंबा चले या बीच में ख़ून आए, तो डॉक्टर को दिखाएँ।',
+      hi: 'पीरियड बहुत ज़्यादा हो, 8 दिन से लंबा चले या बीच में खून आए, तो डॉक्टर को दिखाएँ।',
     },
     practiceIds: ['anulomVilom', 'baddhaKonasana'],
     patterns: [
@@ -58,7 +58,7 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'Treatment exists, so see a doctor if it spoils your sleep. Also go for night sweats with fever, cough or weight loss.',
-      hi: 'इससे नींद बिगड़े तो डॉक्टर से मिलें, इसका इलाज है। रात के पसीने के साथ बुख़ार, खाँसी हो या वज़न घटे, तब भी दिखाएँ।',
+      hi: 'इससे नींद बिगड़े तो डॉक्टर से मिलें, इसका इलाज है। रात के पसीने के साथ बुखार, खाँसी हो या वज़न घटे, तब भी दिखाएँ।',
     },
     practiceIds: ['sheetali', 'sheetkari', 'udarShvasan'],
     patterns: [
@@ -77,11 +77,11 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Sleep around menopause', hi: 'मेनोपॉज़ में नींद' },
     answer: {
       en: 'Changing hormones and night sweats make sleep lighter and the days more tiring. Keep the bedroom cool, wake at the same time daily and get some morning light. Have your last tea by mid-afternoon and a light, early dinner. If you wake, breathe slowly rather than check the time.',
-      hi: 'हार्मोन के बदलाव और रात के पसीने से नींद कच्ची हो जाती है और दिन में थकान रहती है। कमरा ठंडा रखें, रोज़ एक ही समय उठें और सुबह की रोशनी लें। आख़िरी चाय दोपहर तक पी लें और रात का खाना हल्का व जल्दी खाएँ। नींद खुले तो घड़ी देखने की जगह धीमी साँस लें।',
+      hi: 'हार्मोन के बदलाव और रात के पसीने से नींद कच्ची हो जाती है और दिन में थकान रहती है। कमरा ठंडा रखें, रोज़ एक ही समय उठें और सुबह की रोशनी लें। आखिरी चाय दोपहर तक पी लें और रात का खाना हल्का व जल्दी खाएँ। नींद खुले तो घड़ी देखने की जगह धीमी साँस लें।',
     },
     doctorAdvice: {
       en: 'See a doctor if poor sleep lasts a month, or you snore loudly.',
-      hi: 'महीने भर नींद ख़राब रहे या तेज़ खर्राटे आएँ, तो डॉक्टर को दिखाएँ।',
+      hi: 'महीने भर नींद खराब रहे या तेज़ खर्राटे आएँ, तो डॉक्टर को दिखाएँ।',
     },
     practiceIds: ['chandraBhedana', 'bhramari'],
     patterns: ['menopause sleep|insomnia|tired'],
@@ -94,7 +94,7 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
     },
     answer: {
       en: 'Irritability, worry and forgetfulness are common while hormones shift, more so after poor nights. They usually settle. A daily walk, time with friends, slow breathing and telling your family what you are going through all help.',
-      hi: 'हार्मोन बदलते समय चिड़चिड़ापन, घबराहट और भूलना आम है, ख़ासकर जब नींद पूरी न हो। यह अक्सर समय के साथ ठीक हो जाता है। रोज़ टहलना, सहेलियों से मिलना, धीमी साँस और घरवालों को अपनी हालत बताना मदद करता है।',
+      hi: 'हार्मोन बदलते समय चिड़चिड़ापन, घबराहट और भूलना आम है, खासकर जब नींद पूरी न हो। यह अक्सर समय के साथ ठीक हो जाता है। रोज़ टहलना, सहेलियों से मिलना, धीमी साँस और घरवालों को अपनी हालत बताना मदद करता है।',
     },
     doctorAdvice: {
       en: 'See a doctor if low mood lasts two weeks or forgetfulness affects daily life.',
@@ -114,7 +114,7 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
     },
     answer: {
       en: 'With age, muscle lessens and weight tends to settle at the waist. Have a protein such as dal, chana or soya at each meal, and calcium from curd, ragi, sesame or greens. Keep sweets, salt and fried snacks small. Walking and strength work matter as much as food.',
-      hi: 'उम्र के साथ मांसपेशियाँ घटती हैं और वज़न कमर पर जमने लगता है। हर भोजन में दाल, चना या सोया जैसा प्रोटीन लें, और कैल्शियम के लिए दही, रागी, तिल या साग। मीठा, नमक और तला हुआ कम रखें। टहलना और ताक़त वाले व्यायाम भी खाने जितने ही ज़रूरी हैं।',
+      hi: 'उम्र के साथ मांसपेशियाँ घटती हैं और वज़न कमर पर जमने लगता है। हर भोजन में दाल, चना या सोया जैसा प्रोटीन लें, और कैल्शियम के लिए दही, रागी, तिल या साग। मीठा, नमक और तला हुआ कम रखें। टहलना और ताकत वाले व्यायाम भी खाने जितने ही ज़रूरी हैं।',
     },
     practiceIds: ['virabhadrasana', 'tadasana'],
     patterns: ['menopause food|weight|weightLoss|weightGain'],
@@ -127,7 +127,7 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
     },
     answer: {
       en: 'Movement now protects bones, heart, sleep and mood. Walk briskly on most days, add strength work twice a week and practise balance near a wall. Standing poses and cooling breaths suit this stage. If your bones are thin, avoid deep forward bends and twists.',
-      hi: 'इस उम्र में व्यायाम हड्डियों, दिल, नींद और मन, सबका साथ देता है। ज़्यादातर दिन तेज़ चलें, हफ़्ते में दो बार ताक़त वाले व्यायाम करें और दीवार के पास संतुलन का अभ्यास करें। खड़े होकर किए जाने वाले आसन और ठंडक देने वाले प्राणायाम अच्छे हैं। हड्डियाँ कमज़ोर हों तो गहरा झुकने और मुड़ने से बचें।',
+      hi: 'इस उम्र में व्यायाम हड्डियों, दिल, नींद और मन, सबका साथ देता है। ज़्यादातर दिन तेज़ चलें, हफ़्ते में दो बार ताकत वाले व्यायाम करें और दीवार के पास संतुलन का अभ्यास करें। खड़े होकर किए जाने वाले आसन और ठंडक देने वाले प्राणायाम अच्छे हैं। हड्डियाँ कमज़ोर हों तो गहरा झुकने और मुड़ने से बचें।',
     },
     practiceIds: ['vrikshasana', 'virabhadrasana', 'sheetali'],
     patterns: ['menopause activity'],
@@ -137,11 +137,11 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Vaginal dryness', hi: 'योनि में सूखापन' },
     answer: {
       en: 'Lower oestrogen after menopause, and while breastfeeding, can leave the vagina dry, itchy or sore during sex. It is common and treatable. Wash with plain water only, avoid scented products, and use a water-based lubricant for comfort.',
-      hi: 'मेनोपॉज़ के बाद और स्तनपान के दौरान एस्ट्रोजन घटने से योनि में सूखापन, खुजली या संबंध में दर्द हो सकता है। यह आम है और इसका इलाज है। सिर्फ़ सादे पानी से धोएँ, ख़ुशबू वाली चीज़ों से बचें और आराम के लिए पानी से बना लुब्रिकेंट इस्तेमाल करें।',
+      hi: 'मेनोपॉज़ के बाद और स्तनपान के दौरान एस्ट्रोजन घटने से योनि में सूखापन, खुजली या संबंध में दर्द हो सकता है। यह आम है और इसका इलाज है। सिर्फ़ सादे पानी से धोएँ, खुशबू वाली चीज़ों से बचें और आराम के लिए पानी से बना लुब्रिकेंट इस्तेमाल करें।',
     },
     doctorAdvice: {
       en: 'Tell a gynaecologist without hesitation, and soon if there is any bleeding.',
-      hi: 'स्त्री रोग विशेषज्ञ को बेझिझक बताएँ। ज़रा भी ख़ून आए तो जल्दी दिखाएँ।',
+      hi: 'स्त्री रोग विशेषज्ञ को बेझिझक बताएँ। ज़रा भी खून आए तो जल्दी दिखाएँ।',
     },
     patterns: [
       'intimateArea|menopause|sex|below dry',
@@ -157,7 +157,7 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'Ask a doctor about a bone test if you had an early menopause, lost height or broke a bone in a small fall.',
-      hi: 'मेनोपॉज़ जल्दी हुआ हो, क़द घटा हो या हल्की चोट से हड्डी टूटी हो, तो डॉक्टर से हड्डियों की जाँच के बारे में पूछें।',
+      hi: 'मेनोपॉज़ जल्दी हुआ हो, कद घटा हो या हल्की चोट से हड्डी टूटी हो, तो डॉक्टर से हड्डियों की जाँच के बारे में पूछें।',
     },
     practiceIds: ['vrikshasana', 'tadasana'],
     patterns: [

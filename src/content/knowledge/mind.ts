@@ -55,7 +55,7 @@ export const MIND_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'When thoughts will not stop', hi: 'जब विचार रुकते ही नहीं' },
     answer: {
       en: 'Fighting thoughts makes them louder. Write them down, and beside each one note a small next step or "not in my hands". Give worry a fixed ten minutes in the day. At other times, bring your attention gently back to the breath or the work in front of you.',
-      hi: 'विचारों से लड़ने पर वे और बढ़ते हैं। उन्हें लिख लें, और हर एक के आगे लिखें कि अगला छोटा क़दम क्या है, या कि यह आपके हाथ में नहीं। चिंता के लिए दिन में दस मिनट तय कर दें। बाक़ी समय ध्यान को धीरे से साँस या सामने के काम पर लौटा लाएँ।',
+      hi: 'विचारों से लड़ने पर वे और बढ़ते हैं। उन्हें लिख लें, और हर एक के आगे लिखें कि अगला छोटा कदम क्या है, या कि यह आपके हाथ में नहीं। चिंता के लिए दिन में दस मिनट तय कर दें। बाकी समय ध्यान को धीरे से साँस या सामने के काम पर लौटा लाएँ।',
     },
     doctorAdvice: {
       en: 'If thoughts take over your days or nights, talk to a doctor or call Tele-MANAS on 14416.',
@@ -89,14 +89,14 @@ export const MIND_ENTRIES: readonly KnowledgeEntry[] = [
   },
   {
     id: 'anger',
-    title: { en: 'Anger and irritability', hi: 'ग़ुस्सा और चिड़चिड़ापन' },
+    title: { en: 'Anger and irritability', hi: 'गुस्सा और चिड़चिड़ापन' },
     answer: {
       en: 'A short temper often means that you are tired, hungry or carrying too much, or that a period is near. Step away, sip cool water and take ten slow breaths before you answer. Later, say calmly what you need. Notice when it happens; there is usually a pattern.',
-      hi: 'जल्दी ग़ुस्सा आना अक्सर थकान, भूख, ज़्यादा बोझ या पीरियड पास होने का संकेत है। वहाँ से थोड़ा हटें, ठंडा पानी पिएँ और जवाब देने से पहले दस धीमी साँसें लें। बाद में शांति से कहें कि आपको क्या चाहिए। देखें कि ऐसा कब होता है, अक्सर वजह समझ आ जाती है।',
+      hi: 'जल्दी गुस्सा आना अक्सर थकान, भूख, ज़्यादा बोझ या पीरियड पास होने का संकेत है। वहाँ से थोड़ा हटें, ठंडा पानी पिएँ और जवाब देने से पहले दस धीमी साँसें लें। बाद में शांति से कहें कि आपको क्या चाहिए। देखें कि ऐसा कब होता है, अक्सर वजह समझ आ जाती है।',
     },
     doctorAdvice: {
       en: 'Talk to a doctor or counsellor if anger feels out of control.',
-      hi: 'ग़ुस्सा क़ाबू से बाहर लगे, तो डॉक्टर या काउंसलर से बात करें।',
+      hi: 'गुस्सा काबू से बाहर लगे, तो डॉक्टर या काउंसलर से बात करें।',
     },
     practiceIds: ['sheetali', 'chandraBhedana'],
     patterns: ['anger', 'anger activity|calm|meditation|mind'],

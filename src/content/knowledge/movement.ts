@@ -6,7 +6,7 @@ export const MOVEMENT_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Starting yoga', hi: 'योग की शुरुआत' },
     answer: {
       en: 'You need not be flexible or young to begin. Start with ten minutes of easy poses on a firm floor, breathing through the nose. A stretch is fine; pain means stop. With practice, yoga builds strength, balance and calm. The Library has 15 asanas with steps and voice guidance.',
-      hi: 'योग शुरू करने के लिए न लचीला होना ज़रूरी है, न कम उम्र। सख़्त ज़मीन पर दरी बिछाकर दस मिनट आसान आसनों से शुरू करें और साँस नाक से लें। खिंचाव ठीक है, दर्द हो तो रुक जाएँ। अभ्यास से ताक़त, संतुलन और शांति बढ़ती है। ऐप में 15 आसन विधि और आवाज़ के साथ दिए हैं।',
+      hi: 'योग शुरू करने के लिए न लचीला होना ज़रूरी है, न कम उम्र। सख्त ज़मीन पर दरी बिछाकर दस मिनट आसान आसनों से शुरू करें और साँस नाक से लें। खिंचाव ठीक है, दर्द हो तो रुक जाएँ। अभ्यास से ताकत, संतुलन और शांति बढ़ती है। ऐप में 15 आसन विधि और आवाज़ के साथ दिए हैं।',
     },
     doctorAdvice: {
       en: 'Ask a doctor first if you are pregnant or have an injury, recent surgery or heart trouble.',
@@ -24,7 +24,7 @@ export const MOVEMENT_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'When to do yoga and pranayama', hi: 'योग और प्राणायाम कब करें' },
     answer: {
       en: 'Early morning on an empty stomach is traditional, but the best time is one that you can keep. Wait two or three hours after a meal. Do asanas first, then pranayama, then rest; 15 to 30 minutes is plenty. Keep evenings gentle. If pregnant or diabetic, have a light snack first.',
-      hi: 'परंपरा में सुबह ख़ाली पेट का समय अच्छा माना गया है, पर सबसे सही समय वही है जो आप रोज़ निभा सकें। खाने के बाद दो-तीन घंटे रुकें। पहले आसन, फिर प्राणायाम, फिर विश्राम करें। 15 से 30 मिनट काफ़ी हैं। शाम को अभ्यास हल्का रखें। गर्भावस्था या शुगर में पहले कुछ हल्का खा लें।',
+      hi: 'परंपरा में सुबह खाली पेट का समय अच्छा माना गया है, पर सबसे सही समय वही है जो आप रोज़ निभा सकें। खाने के बाद दो-तीन घंटे रुकें। पहले आसन, फिर प्राणायाम, फिर विश्राम करें। 15 से 30 मिनट काफ़ी हैं। शाम को अभ्यास हल्का रखें। गर्भावस्था या शुगर में पहले कुछ हल्का खा लें।',
     },
     practiceIds: ['anulomVilom', 'tadasana'],
     patterns: [
@@ -101,7 +101,7 @@ export const MOVEMENT_ENTRIES: readonly KnowledgeEntry[] = [
     },
     answer: {
       en: 'That practice is not in the Library, so it is best learnt from a teacher, especially in pregnancy or with an injury. Headstand, shoulder stand and plough are left out for safety. The Library has 15 asanas with full steps, including gentle stretches for the chest, shoulders, back and hips.',
-      hi: 'यह अभ्यास ऐप में नहीं है, इसलिए इसे किसी शिक्षक से सीखना अच्छा रहेगा, ख़ासकर गर्भावस्था या चोट में। शीर्षासन, सर्वांगासन और हलासन सुरक्षा के लिए नहीं रखे गए हैं। ऐप में 15 आसन पूरी विधि के साथ हैं, जिनमें छाती, कंधों, कमर और कूल्हों के हल्के खिंचाव भी हैं।',
+      hi: 'यह अभ्यास ऐप में नहीं है, इसलिए इसे किसी शिक्षक से सीखना अच्छा रहेगा, खासकर गर्भावस्था या चोट में। शीर्षासन, सर्वांगासन और हलासन सुरक्षा के लिए नहीं रखे गए हैं। ऐप में 15 आसन पूरी विधि के साथ हैं, जिनमें छाती, कंधों, कमर और कूल्हों के हल्के खिंचाव भी हैं।',
     },
     practiceIds: ['parvatasana'],
     patterns: [
@@ -131,10 +131,10 @@ export const MOVEMENT_ENTRIES: readonly KnowledgeEntry[] = [
   },
   {
     id: 'walking',
-    title: { en: 'Walking and daily steps', hi: 'टहलना और रोज़ के क़दम' },
+    title: { en: 'Walking and daily steps', hi: 'टहलना और रोज़ के कदम' },
     answer: {
       en: 'About 7,000 to 8,000 steps, or a brisk half hour, is a good daily aim, and any increase helps. Add 500 to 1,000 steps at a time. Ten minutes after each meal counts, and so does housework. Walk at a pace where you can talk but not sing.',
-      hi: 'रोज़ लगभग 7,000 से 8,000 क़दम या आधा घंटा तेज़ चलना अच्छा लक्ष्य है, और थोड़ा बढ़ाना भी फ़ायदा देता है। एक बार में 500 से 1,000 क़दम बढ़ाएँ। हर भोजन के बाद के दस मिनट और घर का काम भी गिनती में आते हैं। रफ़्तार इतनी रखें कि बात कर सकें, पर गा न सकें।',
+      hi: 'रोज़ लगभग 7,000 से 8,000 कदम या आधा घंटा तेज़ चलना अच्छा लक्ष्य है, और थोड़ा बढ़ाना भी फ़ायदा देता है। एक बार में 500 से 1,000 कदम बढ़ाएँ। हर भोजन के बाद के दस मिनट और घर का काम भी गिनती में आते हैं। रफ़्तार इतनी रखें कि बात कर सकें, पर गा न सकें।',
     },
     practiceIds: ['tadasana'],
     patterns: [
@@ -154,7 +154,7 @@ export const MOVEMENT_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'How much exercise do I need?', hi: 'कितना व्यायाम ज़रूरी है?' },
     answer: {
       en: 'Aim for about 150 minutes a week of anything that quickens your breath, such as walking, cycling or dancing, plus strength work twice a week. Start with ten minutes and build slowly. Gentle daily stretching keeps you supple, and getting up every half hour matters too.',
-      hi: 'हफ़्ते में लगभग 150 मिनट ऐसा कुछ करें जिससे साँस थोड़ी तेज़ हो, जैसे चलना, साइकिल या नाचना। साथ में दो दिन ताक़त वाले व्यायाम करें। दस मिनट से शुरू करके धीरे-धीरे बढ़ाएँ। रोज़ के हल्के खिंचाव से लचीलापन रहता है, और हर आधे घंटे में उठना भी ज़रूरी है।',
+      hi: 'हफ़्ते में लगभग 150 मिनट ऐसा कुछ करें जिससे साँस थोड़ी तेज़ हो, जैसे चलना, साइकिल या नाचना। साथ में दो दिन ताकत वाले व्यायाम करें। दस मिनट से शुरू करके धीरे-धीरे बढ़ाएँ। रोज़ के हल्के खिंचाव से लचीलापन रहता है, और हर आधे घंटे में उठना भी ज़रूरी है।',
     },
     doctorAdvice: {
       en: 'Ask a doctor first if you are pregnant or have heart trouble. Stop for chest pain or dizziness.',

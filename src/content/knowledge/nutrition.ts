@@ -3,10 +3,10 @@ import type { KnowledgeEntry } from './types';
 export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
   {
     id: 'anaemia',
-    title: { en: 'Anaemia and low haemoglobin', hi: 'ख़ून की कमी (एनीमिया)' },
+    title: { en: 'Anaemia and low haemoglobin', hi: 'खून की कमी (एनीमिया)' },
     answer: {
       en: 'Anaemia means too little haemoglobin to carry oxygen, and more than half of Indian women have it. It can bring tiredness, paleness, dizziness and hair fall. Low iron and heavy periods are common causes. Dal, chana and greens help, but only a blood test can show it; a band cannot.',
-      hi: 'एनीमिया यानी ख़ून में हीमोग्लोबिन की कमी। भारत की आधी से ज़्यादा महिलाओं को यह होती है। इसमें थकान, पीलापन, चक्कर और बाल झड़ना हो सकता है। आयरन की कमी और ज़्यादा पीरियड आम वजहें हैं। दाल, चना और साग मदद करते हैं, पर इसका पता ख़ून की जाँच से ही चलता है, बैंड से नहीं।',
+      hi: 'एनीमिया यानी खून में हीमोग्लोबिन की कमी। भारत की आधी से ज़्यादा महिलाओं को यह होती है। इसमें थकान, पीलापन, चक्कर और बाल झड़ना हो सकता है। आयरन की कमी और ज़्यादा पीरियड आम वजहें हैं। दाल, चना और साग मदद करते हैं, पर इसका पता खून की जाँच से ही चलता है, बैंड से नहीं।',
     },
     doctorAdvice: {
       en: 'Ask a doctor for a haemoglobin test. It is free at government health centres.',
@@ -50,7 +50,7 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'A balanced everyday plate', hi: 'रोज़ की संतुलित थाली' },
     answer: {
       en: 'Fill half the plate with vegetables and fruit, a quarter with roti, rice or millet, and a quarter with dal or another protein. Add a few nuts and a little oil or ghee. Choose seasonal, home-cooked food in many colours. Eat with the family, not last from what is left.',
-      hi: 'आधी थाली सब्ज़ी और फल रखें, चौथाई में रोटी, चावल या मोटा अनाज, और चौथाई में दाल या कोई और प्रोटीन। साथ में थोड़े मेवे और थोड़ा तेल या घी लें। मौसम का, घर का बना और रंग-बिरंगा खाना चुनें। सबके साथ खाएँ, आख़िर में बचा-खुचा नहीं।',
+      hi: 'आधी थाली सब्ज़ी और फल रखें, चौथाई में रोटी, चावल या मोटा अनाज, और चौथाई में दाल या कोई और प्रोटीन। साथ में थोड़े मेवे और थोड़ा तेल या घी लें। मौसम का, घर का बना और रंग-बिरंगा खाना चुनें। सबके साथ खाएँ, आखिर में बचा-खुचा नहीं।',
     },
     patterns: [
       'food',
@@ -114,7 +114,7 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'For lasting aches or weakness, ask a doctor about a test. Too much from supplements is harmful.',
-      hi: 'दर्द या कमज़ोरी बनी रहे तो डॉक्टर से जाँच के बारे में पूछें। अपने मन से ज़्यादा सप्लीमेंट लेना नुक़सान करता है।',
+      hi: 'दर्द या कमज़ोरी बनी रहे तो डॉक्टर से जाँच के बारे में पूछें। अपने मन से ज़्यादा सप्लीमेंट लेना नुकसान करता है।',
     },
     patterns: ['vitaminD', 'vitaminD food', 'sunlight'],
   },
@@ -122,7 +122,7 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
     id: 'vitamins',
     title: {
       en: 'Vitamin B12, folate and other vitamins',
-      hi: 'विटामिन बी12, फ़ोलेट और बाक़ी विटामिन',
+      hi: 'विटामिन बी12, फ़ोलेट और बाकी विटामिन',
     },
     answer: {
       en: 'A varied plate covers most vitamins. Greens and dals give folate, which matters most before and in early pregnancy. Amla, guava and lemon give vitamin C. B12 comes from milk, curd, eggs, fish and meat, so vegetarians and vegans often run low.',
@@ -161,7 +161,7 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Tea and coffee', hi: 'चाय और कॉफ़ी' },
     answer: {
       en: 'Two or three small cups a day are fine for most women; in pregnancy keep to two. Have them an hour away from meals, since they block iron, and not on an empty stomach if you get acidity. Caffeine lingers for hours, so stop by mid-afternoon. Green tea has it too.',
-      hi: 'दिन में दो-तीन छोटे कप ज़्यादातर महिलाओं के लिए ठीक हैं, गर्भावस्था में दो तक। इन्हें खाने से एक घंटा दूर रखें, क्योंकि ये आयरन सोखने नहीं देते। एसिडिटी होती हो तो ख़ाली पेट न पिएँ। कैफ़ीन का असर घंटों रहता है, इसलिए दोपहर के बाद न लें। ग्रीन टी में भी कैफ़ीन होता है।',
+      hi: 'दिन में दो-तीन छोटे कप ज़्यादातर महिलाओं के लिए ठीक हैं, गर्भावस्था में दो तक। इन्हें खाने से एक घंटा दूर रखें, क्योंकि ये आयरन सोखने नहीं देते। एसिडिटी होती हो तो खाली पेट न पिएँ। कैफ़ीन का असर घंटों रहता है, इसलिए दोपहर के बाद न लें। ग्रीन टी में भी कैफ़ीन होता है।',
     },
     patterns: [
       'tea',
@@ -183,7 +183,7 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'Ask a doctor first if you are pregnant, breastfeeding, anaemic, diabetic or on medicines. Break the fast if you feel dizzy.',
-      hi: 'गर्भावस्था, स्तनपान, ख़ून की कमी या शुगर में, या दवा चल रही हो, तो पहले डॉक्टर से पूछें। चक्कर आए तो व्रत खोल दें।',
+      hi: 'गर्भावस्था, स्तनपान, खून की कमी या शुगर में, या दवा चल रही हो, तो पहले डॉक्टर से पूछें। चक्कर आए तो व्रत खोल दें।',
     },
     patterns: [
       'fasting',
@@ -255,7 +255,7 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Milk, curd and ghee', hi: 'दूध, दही और घी' },
     answer: {
       en: 'Milk and curd give protein and calcium, and a spoon or two of ghee a day is fine for most people. Ayurveda prefers curd by day and warm milk at night; this is tradition, so go by what suits you. If milk gives you gas, try curd or buttermilk. Always boil loose milk.',
-      hi: 'दूध और दही से प्रोटीन और कैल्शियम मिलता है, और दिन में एक-दो चम्मच घी ज़्यादातर लोगों के लिए ठीक है। आयुर्वेद में दही दिन में और गुनगुना दूध रात में अच्छा माना गया है। यह परंपरा है, आप वही करें जो आपको माफ़िक़ आए। दूध से गैस हो तो दही या छाछ लें। खुला दूध हमेशा उबालें।',
+      hi: 'दूध और दही से प्रोटीन और कैल्शियम मिलता है, और दिन में एक-दो चम्मच घी ज़्यादातर लोगों के लिए ठीक है। आयुर्वेद में दही दिन में और गुनगुना दूध रात में अच्छा माना गया है। यह परंपरा है, आप वही करें जो आपको माफ़िक आए। दूध से गैस हो तो दही या छाछ लें। खुला दूध हमेशा उबालें।',
     },
     patterns: [
       'milk',
@@ -268,7 +268,7 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Everyday spices', hi: 'रसोई के मसाले' },
     answer: {
       en: 'Turmeric, ginger, jeera, ajwain and saunf add flavour, and tradition values them for digestion. The amounts used in cooking are fine. They do not cure illness, and strong brews or extracts can do harm, especially in pregnancy or alongside medicines.',
-      hi: 'हल्दी, अदरक, जीरा, अजवाइन और सौंफ स्वाद बढ़ाते हैं और परंपरा में पाचन के लिए अच्छे माने जाते हैं। खाने में पड़ने वाली मात्रा ठीक है। ये किसी बीमारी का इलाज नहीं हैं, और तेज़ काढ़े या अर्क नुक़सान कर सकते हैं, ख़ासकर गर्भावस्था में या दवाओं के साथ।',
+      hi: 'हल्दी, अदरक, जीरा, अजवाइन और सौंफ स्वाद बढ़ाते हैं और परंपरा में पाचन के लिए अच्छे माने जाते हैं। खाने में पड़ने वाली मात्रा ठीक है। ये किसी बीमारी का इलाज नहीं हैं, और तेज़ काढ़े या अर्क नुकसान कर सकते हैं, खासकर गर्भावस्था में या दवाओं के साथ।',
     },
     patterns: [
       'spice',
@@ -282,7 +282,7 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'A healthy approach to weight', hi: 'वज़न कैसे सँभालें' },
     answer: {
       en: 'No food, drink or pose melts fat from one spot, and crash diets do not last. What serves you at any size is regular meals with vegetables and protein, fewer sweet and fried things, daily walking, some strength work and enough sleep. Judge progress by your energy, not only the scale.',
-      hi: 'कोई खाना, पेय या आसन किसी एक जगह की चर्बी नहीं पिघलाता, और सख़्त डाइटिंग टिकती नहीं। वज़न जो भी हो, काम यही आता है: सब्ज़ी और प्रोटीन वाला समय पर खाना, कम मीठा-तला, रोज़ टहलना, थोड़ा ताक़त का व्यायाम और पूरी नींद। फ़र्क़ सिर्फ़ काँटे से नहीं, अपनी फुर्ती से भी आँकें।',
+      hi: 'कोई खाना, पेय या आसन किसी एक जगह की चर्बी नहीं पिघलाता, और सख्त डाइटिंग टिकती नहीं। वज़न जो भी हो, काम यही आता है: सब्ज़ी और प्रोटीन वाला समय पर खाना, कम मीठा-तला, रोज़ टहलना, थोड़ा ताकत का व्यायाम और पूरी नींद। फ़र्क सिर्फ़ काँटे से नहीं, अपनी फुर्ती से भी आँकें।',
     },
     doctorAdvice: {
       en: 'See a doctor if your weight changes without a reason, or along with your periods.',
@@ -303,10 +303,10 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
   },
   {
     id: 'underweight',
-    title: { en: 'Gaining weight and strength', hi: 'दुबलापन और ताक़त' },
+    title: { en: 'Gaining weight and strength', hi: 'दुबलापन और ताकत' },
     answer: {
       en: 'Eat three meals and two or three snacks, without long gaps. Add nourishing foods such as peanuts, nuts, banana, dal and, if you take them, milk and ghee. Light strength work builds muscle and appetite. Keep away from weight-gain powders and tonics.',
-      hi: 'तीन बार भोजन और दो-तीन बार नाश्ता लें, बीच में लंबा अंतर न रखें। मूँगफली, मेवे, केला, दाल, और लेती हों तो दूध-घी जैसी पौष्टिक चीज़ें जोड़ें। हल्के ताक़त वाले व्यायाम से मांसपेशियाँ और भूख बढ़ती है। वज़न बढ़ाने वाले पाउडर और टॉनिक से दूर रहें।',
+      hi: 'तीन बार भोजन और दो-तीन बार नाश्ता लें, बीच में लंबा अंतर न रखें। मूँगफली, मेवे, केला, दाल, और लेती हों तो दूध-घी जैसी पौष्टिक चीज़ें जोड़ें। हल्के ताकत वाले व्यायाम से मांसपेशियाँ और भूख बढ़ती है। वज़न बढ़ाने वाले पाउडर और टॉनिक से दूर रहें।',
     },
     doctorAdvice: {
       en: 'See a doctor if you are losing weight without trying, or your periods have stopped.',
@@ -324,7 +324,7 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Tobacco and alcohol', hi: 'तंबाकू और शराब' },
     answer: {
       en: 'No amount of tobacco is safe, whether smoked or chewed. Alcohol breaks up sleep and raises the night-time pulse. Both harm a baby in pregnancy. Choose a day to stop, tell someone and plan for the urges, which pass in minutes. A doctor or your health centre can help you quit.',
-      hi: 'तंबाकू की कोई भी मात्रा सुरक्षित नहीं, चाहे पिया जाए या चबाया जाए। शराब से नींद टूटती है और रात की धड़कन बढ़ती है। गर्भावस्था में दोनों बच्चे को नुक़सान करते हैं। छोड़ने का एक दिन तय करें और किसी को बताएँ। तलब कुछ मिनट में उतर जाती है। छोड़ने में डॉक्टर या स्वास्थ्य केंद्र से मदद मिल सकती है।',
+      hi: 'तंबाकू की कोई भी मात्रा सुरक्षित नहीं, चाहे पिया जाए या चबाया जाए। शराब से नींद टूटती है और रात की धड़कन बढ़ती है। गर्भावस्था में दोनों बच्चे को नुकसान करते हैं। छोड़ने का एक दिन तय करें और किसी को बताएँ। तलब कुछ मिनट में उतर जाती है। छोड़ने में डॉक्टर या स्वास्थ्य केंद्र से मदद मिल सकती है।',
     },
     doctorAdvice: {
       en: 'If you drink daily, see a doctor before you stop.',

@@ -51,7 +51,7 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Irregular periods', hi: 'अनियमित पीरियड' },
     answer: {
       en: 'Stress, short sleep, a change in weight, the thyroid and PCOS can all shift a cycle. It is also common in the first years of periods, while breastfeeding and near menopause. Steady meal and sleep times and a daily walk support a steady rhythm. Log each period so that you can show a doctor the dates.',
-      hi: 'तनाव, कम नींद, वज़न का बदलना, थायरॉइड या पीसीओएस से पीरियड आगे-पीछे हो सकते हैं। शुरुआती सालों में, स्तनपान के दौरान और मेनोपॉज़ के पास भी ऐसा होता है। खाने-सोने का समय पक्का रखें और रोज़ टहलें। हर पीरियड की तारीख़ दर्ज करें, ताकि डॉक्टर को दिखा सकें।',
+      hi: 'तनाव, कम नींद, वज़न का बदलना, थायरॉइड या पीसीओएस से पीरियड आगे-पीछे हो सकते हैं। शुरुआती सालों में, स्तनपान के दौरान और मेनोपॉज़ के पास भी ऐसा होता है। खाने-सोने का समय पक्का रखें और रोज़ टहलें। हर पीरियड की तारीख दर्ज करें, ताकि डॉक्टर को दिखा सकें।',
     },
     doctorAdvice: {
       en: 'See a doctor if cycles are often shorter than 21 days or longer than 35, or none comes for 3 months.',
@@ -73,7 +73,7 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'A late or missed period', hi: 'पीरियड देर से आना या न आना' },
     answer: {
       en: "A few days' delay is common after stress, travel, illness or poor sleep. If pregnancy is possible, take a home test once you are a week late. No food or home remedy can safely bring on a period, so please do not try one.",
-      hi: 'तनाव, सफ़र, बीमारी या कम नींद से पीरियड कुछ दिन देर से आना आम है। अगर गर्भ ठहरने की संभावना है, तो तारीख़ निकलने के एक हफ़्ते बाद घर पर टेस्ट कर लें। किसी खाने या नुस्ख़े से पीरियड सुरक्षित तरीक़े से नहीं लाया जा सकता, इसलिए ऐसा कुछ न आज़माएँ।',
+      hi: 'तनाव, सफ़र, बीमारी या कम नींद से पीरियड कुछ दिन देर से आना आम है। अगर गर्भ ठहरने की संभावना है, तो तारीख निकलने के एक हफ़्ते बाद घर पर टेस्ट कर लें। किसी खाने या नुस्खे से पीरियड सुरक्षित तरीके से नहीं लाया जा सकता, इसलिए ऐसा कुछ न आज़माएँ।',
     },
     doctorAdvice: {
       en: 'See a doctor if the test is positive or no period comes for 3 months, and at once for sharp pain on one side.',
@@ -122,11 +122,11 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
     },
     answer: {
       en: 'Period blood can be bright red, dark red, brown or nearly black. Darker blood has only taken longer to come out, so it is common on the first and last days. It is not dirty blood. A few small clots on fuller days are normal too.',
-      hi: 'पीरियड का ख़ून लाल, गहरा लाल, भूरा या काला-सा हो सकता है। जो ख़ून देर से बाहर आता है, उसका रंग गहरा हो जाता है, इसलिए पहले और आख़िरी दिनों में ऐसा दिखता है। यह गंदा ख़ून नहीं है। ज़्यादा बहाव वाले दिन कुछ छोटे थक्के आना भी सामान्य है।',
+      hi: 'पीरियड का खून लाल, गहरा लाल, भूरा या काला-सा हो सकता है। जो खून देर से बाहर आता है, उसका रंग गहरा हो जाता है, इसलिए पहले और आखिरी दिनों में ऐसा दिखता है। यह गंदा खून नहीं है। ज़्यादा बहाव वाले दिन कुछ छोटे थक्के आना भी सामान्य है।',
     },
     doctorAdvice: {
       en: 'See a doctor if clots are bigger than a coin, or there is a bad smell or fever.',
-      hi: 'थक्के सिक्के से बड़े हों, बदबू आए या बुख़ार हो, तो डॉक्टर को दिखाएँ।',
+      hi: 'थक्के सिक्के से बड़े हों, बदबू आए या बुखार हो, तो डॉक्टर को दिखाएँ।',
     },
     patterns: [
       'period colour|clot',
@@ -180,7 +180,7 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'What to eat during your period', hi: 'पीरियड में क्या खाएँ' },
     answer: {
       en: 'Warm, simple meals feel best: khichdi, dal, leafy greens, soups and seasonal fruit. Chana, ragi and dates help replace iron, and a squeeze of lemon helps you absorb it. Drink enough water and go easy on salty snacks and strong tea. Curd, pickle and sour foods do not harm a period.',
-      hi: 'इन दिनों गरम और सादा खाना अच्छा लगता है, जैसे खिचड़ी, दाल, हरी सब्ज़ी, सूप और मौसमी फल। चना, रागी और खजूर से आयरन मिलता है, साथ में नींबू लें तो और अच्छा। पानी पीती रहें, नमकीन और कड़क चाय कम लें। दही, अचार या खट्टा खाने से पीरियड को कोई नुक़सान नहीं होता।',
+      hi: 'इन दिनों गरम और सादा खाना अच्छा लगता है, जैसे खिचड़ी, दाल, हरी सब्ज़ी, सूप और मौसमी फल। चना, रागी और खजूर से आयरन मिलता है, साथ में नींबू लें तो और अच्छा। पानी पीती रहें, नमकीन और कड़क चाय कम लें। दही, अचार या खट्टा खाने से पीरियड को कोई नुकसान नहीं होता।',
     },
     practiceIds: ['vajrasana', 'udarShvasan'],
     patterns: [
@@ -198,7 +198,7 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
     },
     answer: {
       en: 'Yes, you can stay active. Walking, gentle stretches and slow breathing often ease cramps and lift the mood. On fuller days choose restful poses, and leave out forceful breathing such as kapalbhati and bhastrika. The app does this for you on the days that you log a period.',
-      hi: 'हाँ, आप इन दिनों भी योग और हल्का व्यायाम कर सकती हैं। टहलने, हल्के खिंचाव और धीमी साँस से दर्द घटता है और मन हल्का होता है। ज़्यादा बहाव वाले दिन आराम देने वाले आसन चुनें और कपालभाति, भस्त्रिका जैसे तेज़ अभ्यास छोड़ दें। पीरियड दर्ज करने पर ऐप ख़ुद इसका ध्यान रखता है।',
+      hi: 'हाँ, आप इन दिनों भी योग और हल्का व्यायाम कर सकती हैं। टहलने, हल्के खिंचाव और धीमी साँस से दर्द घटता है और मन हल्का होता है। ज़्यादा बहाव वाले दिन आराम देने वाले आसन चुनें और कपालभाति, भस्त्रिका जैसे तेज़ अभ्यास छोड़ दें। पीरियड दर्ज करने पर ऐप खुद इसका ध्यान रखता है।',
     },
     practiceIds: ['baddhaKonasana', 'balasana', 'udarShvasan'],
     patterns: ['period activity', 'period activity avoid|safe'],
@@ -212,7 +212,7 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'See a doctor for a rash that does not settle, a bad smell or fever.',
-      hi: 'रैश ठीक न हों, बदबू आए या बुख़ार हो, तो डॉक्टर को दिखाएँ।',
+      hi: 'रैश ठीक न हों, बदबू आए या बुखार हो, तो डॉक्टर को दिखाएँ।',
     },
     patterns: [
       'pad',
@@ -227,11 +227,11 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Menstrual cups and tampons', hi: 'मेंस्ट्रुअल कप और टैम्पॉन' },
     answer: {
       en: 'Both are worn inside and are safe when used with clean hands. Empty and rinse a cup at least every 8 hours, and boil it between periods. Change a tampon every 4 to 8 hours. Neither can get lost inside you. Do not use them in pregnancy or for the bleeding after a birth.',
-      hi: 'दोनों अंदर लगाए जाते हैं और साफ़ हाथों से इस्तेमाल करने पर सुरक्षित हैं। कप को ज़्यादा से ज़्यादा 8 घंटे में ख़ाली करके धोएँ और हर पीरियड के बाद उबाल लें। टैम्पॉन 4 से 8 घंटे में बदलें। ये अंदर खो नहीं सकते। गर्भावस्था में और डिलीवरी के बाद के दिनों में इन्हें न लगाएँ।',
+      hi: 'दोनों अंदर लगाए जाते हैं और साफ़ हाथों से इस्तेमाल करने पर सुरक्षित हैं। कप को ज़्यादा से ज़्यादा 8 घंटे में खाली करके धोएँ और हर पीरियड के बाद उबाल लें। टैम्पॉन 4 से 8 घंटे में बदलें। ये अंदर खो नहीं सकते। गर्भावस्था में और डिलीवरी के बाद के दिनों में इन्हें न लगाएँ।',
     },
     doctorAdvice: {
       en: 'If you get a sudden fever, rash or dizziness, take it out and see a doctor at once.',
-      hi: 'अचानक बुख़ार, दाने या चक्कर हों, तो इसे निकालकर तुरंत डॉक्टर के पास जाएँ।',
+      hi: 'अचानक बुखार, दाने या चक्कर हों, तो इसे निकालकर तुरंत डॉक्टर के पास जाएँ।',
     },
     patterns: [
       'menstrualCup',
@@ -247,7 +247,7 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
     },
     answer: {
       en: 'A period is a healthy body process, not an impurity. Bathing and washing your hair are safe, and a warm bath can ease cramps. Cooking or touching pickle spoils nothing. Whether you pray or rest on these days is your own choice.',
-      hi: 'पीरियड शरीर की एक स्वस्थ प्रक्रिया है, कोई अशुद्धि नहीं। इन दिनों नहाना और बाल धोना बिल्कुल ठीक है, गुनगुने पानी से तो दर्द में आराम भी मिलता है। रसोई में जाने या अचार छूने से कुछ ख़राब नहीं होता। पूजा करनी है या आराम, यह आपकी अपनी मर्ज़ी है।',
+      hi: 'पीरियड शरीर की एक स्वस्थ प्रक्रिया है, कोई अशुद्धि नहीं। इन दिनों नहाना और बाल धोना बिल्कुल ठीक है, गुनगुने पानी से तो दर्द में आराम भी मिलता है। रसोई में जाने या अचार छूने से कुछ खराब नहीं होता। पूजा करनी है या आराम, यह आपकी अपनी मर्ज़ी है।',
     },
     patterns: [
       'period bath|custom',

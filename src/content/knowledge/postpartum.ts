@@ -6,11 +6,11 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Recovering after childbirth', hi: 'डिलीवरी के बाद देखभाल' },
     answer: {
       en: 'The first six weeks are for rest, food and feeding your baby. Accept help, drink water freely, bathe daily and walk a little indoors. Bleeding slowly lessens over four to six weeks. A gentle oil massage is a comforting tradition, away from the belly and any stitches.',
-      hi: 'पहले छह हफ़्ते आराम, अच्छे खाने और बच्चे को दूध पिलाने के लिए हैं। मदद लें, ख़ूब पानी पिएँ, रोज़ नहाएँ और घर में थोड़ा टहलें। ख़ून आना चार से छह हफ़्ते में धीरे-धीरे कम होता है। हल्की तेल मालिश आराम देती है, बस पेट और टाँकों से दूर रहे।',
+      hi: 'पहले छह हफ़्ते आराम, अच्छे खाने और बच्चे को दूध पिलाने के लिए हैं। मदद लें, खूब पानी पिएँ, रोज़ नहाएँ और घर में थोड़ा टहलें। खून आना चार से छह हफ़्ते में धीरे-धीरे कम होता है। हल्की तेल मालिश आराम देती है, बस पेट और टाँकों से दूर रहे।',
     },
     doctorAdvice: {
       en: 'Keep your six-week check. Go at once for heavy bleeding, fever, a bad headache or a painful swollen leg.',
-      hi: 'छह हफ़्ते वाली जाँच ज़रूर कराएँ। ज़्यादा ख़ून, बुख़ार, तेज़ सिरदर्द या पैर में दर्द के साथ सूजन हो तो तुरंत जाएँ।',
+      hi: 'छह हफ़्ते वाली जाँच ज़रूर कराएँ। ज़्यादा खून, बुखार, तेज़ सिरदर्द या पैर में दर्द के साथ सूजन हो तो तुरंत जाएँ।',
     },
     practiceIds: ['udarShvasan', 'shavasana'],
     patterns: [
@@ -30,7 +30,7 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'Stop and see a doctor if bleeding increases, the scar hurts or you feel heaviness below.',
-      hi: 'ख़ून बढ़े, टाँकों में दर्द हो या नीचे भारीपन लगे, तो रुक जाएँ और डॉक्टर को दिखाएँ।',
+      hi: 'खून बढ़े, टाँकों में दर्द हो या नीचे भारीपन लगे, तो रुक जाएँ और डॉक्टर को दिखाएँ।',
     },
     practiceIds: ['udarShvasan', 'tadasana'],
     patterns: [
@@ -52,7 +52,7 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'See a doctor the same day for redness, pus, an opening wound, growing pain or fever.',
-      hi: 'टाँके लाल हों, पकें या खुलें, दर्द बढ़े या बुख़ार हो, तो उसी दिन डॉक्टर को दिखाएँ।',
+      hi: 'टाँके लाल हों, पकें या खुलें, दर्द बढ़े या बुखार हो, तो उसी दिन डॉक्टर को दिखाएँ।',
     },
     practiceIds: ['udarShvasan'],
     patterns: [
@@ -84,11 +84,11 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Breastfeeding basics', hi: 'स्तनपान की ज़रूरी बातें' },
     answer: {
       en: 'Start within an hour of birth; the first yellow milk is precious. Give only your milk for six months, with no water, honey or ghutti. Feed whenever the baby asks, 8 to 12 times a day. Hold the baby tummy to tummy, with the mouth wide over the dark area around the nipple.',
-      hi: 'जन्म के एक घंटे के अंदर दूध पिलाना शुरू करें, पहला पीला दूध बहुत क़ीमती है। छह महीने तक सिर्फ़ अपना दूध दें, पानी, शहद या घुट्टी नहीं। बच्चा जब माँगे तब पिलाएँ, दिन-रात में 8 से 12 बार। बच्चे का पेट अपने पेट से लगाकर रखें, और निप्पल के आसपास का काला हिस्सा भी उसके मुँह में हो।',
+      hi: 'जन्म के एक घंटे के अंदर दूध पिलाना शुरू करें, पहला पीला दूध बहुत कीमती है। छह महीने तक सिर्फ़ अपना दूध दें, पानी, शहद या घुट्टी नहीं। बच्चा जब माँगे तब पिलाएँ, दिन-रात में 8 से 12 बार। बच्चे का पेट अपने पेट से लगाकर रखें, और निप्पल के आसपास का काला हिस्सा भी उसके मुँह में हो।',
     },
     doctorAdvice: {
       en: 'Go to hospital at once if the baby will not feed, is very sleepy or has a fever. See a doctor the same day for fewer than six wet nappies a day after the first week.',
-      hi: 'बच्चा दूध न पिए, बहुत सुस्त हो या उसे बुख़ार हो, तो तुरंत अस्पताल जाएँ। पहले हफ़्ते के बाद वह दिन में छह बार से कम पेशाब करे, तो उसी दिन डॉक्टर को दिखाएँ।',
+      hi: 'बच्चा दूध न पिए, बहुत सुस्त हो या उसे बुखार हो, तो तुरंत अस्पताल जाएँ। पहले हफ़्ते के बाद वह दिन में छह बार से कम पेशाब करे, तो उसी दिन डॉक्टर को दिखाएँ।',
     },
     patterns: [
       'breastfeeding',
@@ -124,11 +124,11 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Soreness while breastfeeding', hi: 'दूध पिलाते समय दर्द' },
     answer: {
       en: "Sore nipples usually mean a shallow latch. Gently break the suction with a finger and try again with the baby's mouth wide open. Dab on a little of your milk and let it dry. For full, hard breasts, keep feeding often and use a cool cloth between feeds.",
-      hi: 'निप्पल में दर्द अक्सर इसलिए होता है कि बच्चा ठीक से मुँह नहीं लगा पाता। उँगली से धीरे से छुड़ाएँ और पूरा मुँह खुलने पर दोबारा लगाएँ। निप्पल पर अपना थोड़ा दूध लगाकर सूखने दें। स्तन भरे और सख़्त हों तो बार-बार पिलाती रहें और बीच में ठंडा कपड़ा रखें।',
+      hi: 'निप्पल में दर्द अक्सर इसलिए होता है कि बच्चा ठीक से मुँह नहीं लगा पाता। उँगली से धीरे से छुड़ाएँ और पूरा मुँह खुलने पर दोबारा लगाएँ। निप्पल पर अपना थोड़ा दूध लगाकर सूखने दें। स्तन भरे और सख्त हों तो बार-बार पिलाती रहें और बीच में ठंडा कपड़ा रखें।',
     },
     doctorAdvice: {
       en: 'See a doctor the same day for fever or a red, hot, painful patch. Have any lump checked that does not clear in two days.',
-      hi: 'बुख़ार हो, या स्तन का कोई हिस्सा लाल, गरम और दुखता हो, तो उसी दिन डॉक्टर को दिखाएँ। कोई गाँठ दो दिन में न जाए, तो उसे भी ज़रूर दिखाएँ।',
+      hi: 'बुखार हो, या स्तन का कोई हिस्सा लाल, गरम और दुखता हो, तो उसी दिन डॉक्टर को दिखाएँ। कोई गाँठ दो दिन में न जाए, तो उसे भी ज़रूर दिखाएँ।',
     },
     patterns: [
       'breastfeeding pain|breast|lump',
@@ -207,7 +207,7 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
     },
     answer: {
       en: 'Your body took nine months to change and may take a year or more to settle. Do not diet hard, least of all while breastfeeding. Regular meals, walks and, after your check-up, gentle strengthening are enough. A belt may feel supportive but does not shrink the belly.',
-      hi: 'शरीर को बदलने में नौ महीने लगे थे, तो सँभलने में साल भर या ज़्यादा लग सकता है। सख़्त डाइटिंग न करें, ख़ासकर दूध पिलाते हुए। समय पर खाना, टहलना और जाँच के बाद हल्के व्यायाम काफ़ी हैं। बेल्ट से सहारा मिल सकता है, पर पेट उससे कम नहीं होता।',
+      hi: 'शरीर को बदलने में नौ महीने लगे थे, तो सँभलने में साल भर या ज़्यादा लग सकता है। सख्त डाइटिंग न करें, खासकर दूध पिलाते हुए। समय पर खाना, टहलना और जाँच के बाद हल्के व्यायाम काफ़ी हैं। बेल्ट से सहारा मिल सकता है, पर पेट उससे कम नहीं होता।',
     },
     doctorAdvice: {
       en: 'See a doctor if a ridge bulges along the middle of your belly when you sit up.',
@@ -226,11 +226,11 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Back pain after delivery', hi: 'डिलीवरी के बाद कमर दर्द' },
     answer: {
       en: 'Feeding, carrying and still-loose joints strain the back. Sit with support and bring the baby up to you on a pillow. Bend your knees to lift, switch sides when carrying, and use a warm compress. Short walks help you regain strength.',
-      hi: 'दूध पिलाने, बच्चे को उठाने और जोड़ों के ढीलेपन से कमर पर ज़ोर पड़ता है। टेक लगाकर बैठें और ख़ुद झुकने की जगह बच्चे को तकिए पर ऊँचा रखें। उठाते समय घुटने मोड़ें, गोद बदलती रहें और गरम सिकाई करें। थोड़ा-थोड़ा टहलने से ताक़त लौटती है।',
+      hi: 'दूध पिलाने, बच्चे को उठाने और जोड़ों के ढीलेपन से कमर पर ज़ोर पड़ता है। टेक लगाकर बैठें और खुद झुकने की जगह बच्चे को तकिए पर ऊँचा रखें। उठाते समय घुटने मोड़ें, गोद बदलती रहें और गरम सिकाई करें। थोड़ा-थोड़ा टहलने से ताकत लौटती है।',
     },
     doctorAdvice: {
       en: 'See a doctor if it lasts beyond six weeks, and at once with fever, numbness or weak legs.',
-      hi: 'दर्द छह हफ़्ते से ज़्यादा रहे तो डॉक्टर को दिखाएँ। बुख़ार, सुन्नपन या पैरों में कमज़ोरी हो तो तुरंत जाएँ।',
+      hi: 'दर्द छह हफ़्ते से ज़्यादा रहे तो डॉक्टर को दिखाएँ। बुखार, सुन्नपन या पैरों में कमज़ोरी हो तो तुरंत जाएँ।',
     },
     practiceIds: ['marjariasana', 'tadasana'],
     patterns: [

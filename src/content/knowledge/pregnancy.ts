@@ -13,7 +13,7 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'Go to hospital at once for bleeding, leaking water, a bad headache, blurred vision, strong pain or fewer baby movements.',
-      hi: 'ख़ून या पानी आए, तेज़ सिरदर्द हो, धुँधला दिखे, तेज़ दर्द हो या बच्चे की हलचल कम लगे, तो तुरंत अस्पताल जाएँ।',
+      hi: 'खून या पानी आए, तेज़ सिरदर्द हो, धुँधला दिखे, तेज़ दर्द हो या बच्चे की हलचल कम लगे, तो तुरंत अस्पताल जाएँ।',
     },
     practiceIds: ['udarShvasan', 'sukhasana'],
     patterns: ['pregnancy', 'pregnancy care|avoid|routine|dosha'],
@@ -26,11 +26,11 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
     },
     answer: {
       en: 'A missed period, tender breasts, nausea, tiredness and passing urine more often are common early signs, but only a test can tell. Use a home kit about a week after the missed date, with the first urine of the morning. If it is negative and no period comes, repeat it in a week.',
-      hi: 'पीरियड न आना, स्तनों में भारीपन, जी मिचलाना, थकान और बार-बार पेशाब आना शुरुआती लक्षण हो सकते हैं, पर पक्का पता टेस्ट से ही चलता है। तारीख़ निकलने के लगभग एक हफ़्ते बाद सुबह के पहले पेशाब से घर पर टेस्ट करें। नेगेटिव आए और पीरियड भी न आए, तो हफ़्ते भर बाद दोबारा करें।',
+      hi: 'पीरियड न आना, स्तनों में भारीपन, जी मिचलाना, थकान और बार-बार पेशाब आना शुरुआती लक्षण हो सकते हैं, पर पक्का पता टेस्ट से ही चलता है। तारीख निकलने के लगभग एक हफ़्ते बाद सुबह के पहले पेशाब से घर पर टेस्ट करें। नेगेटिव आए और पीरियड भी न आए, तो हफ़्ते भर बाद दोबारा करें।',
     },
     doctorAdvice: {
       en: 'See a doctor soon after a positive test, and at once for pain on one side or bleeding.',
-      hi: 'टेस्ट पॉज़िटिव आए तो जल्दी डॉक्टर से मिलें। एक तरफ़ दर्द हो या ख़ून आए तो तुरंत जाएँ।',
+      hi: 'टेस्ट पॉज़िटिव आए तो जल्दी डॉक्टर से मिलें। एक तरफ़ दर्द हो या खून आए तो तुरंत जाएँ।',
     },
     patterns: [
       'pregnancyTest',
@@ -45,7 +45,7 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'What to eat in pregnancy', hi: 'गर्भावस्था में क्या खाएँ' },
     answer: {
       en: 'You need better food, not double. Each day have dal or another protein, greens, fruit, whole grains and a calcium source such as curd or ragi. From the fourth month add one small extra meal. Drink plenty of clean water, wash produce well and cook everything fully.',
-      hi: 'आपको दुगना नहीं, बेहतर खाना चाहिए। रोज़ दाल या कोई और प्रोटीन, हरी सब्ज़ी, फल, साबुत अनाज और दही या रागी जैसी कैल्शियम वाली चीज़ लें। चौथे महीने से एक छोटा भोजन और जोड़ लें। साफ़ पानी ख़ूब पिएँ, फल-सब्ज़ी अच्छी तरह धोएँ और खाना पूरा पकाकर खाएँ।',
+      hi: 'आपको दुगना नहीं, बेहतर खाना चाहिए। रोज़ दाल या कोई और प्रोटीन, हरी सब्ज़ी, फल, साबुत अनाज और दही या रागी जैसी कैल्शियम वाली चीज़ लें। चौथे महीने से एक छोटा भोजन और जोड़ लें। साफ़ पानी खूब पिएँ, फल-सब्ज़ी अच्छी तरह धोएँ और खाना पूरा पकाकर खाएँ।',
     },
     doctorAdvice: {
       en: 'Tell your doctor if you cannot eat, or crave mud, chalk or ice.',
@@ -91,7 +91,7 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Nausea in pregnancy', hi: 'गर्भावस्था में उल्टी और मतली' },
     answer: {
       en: 'Nausea is common in the first three months and usually eases by the fourth. Nibble something dry before getting up, eat a little every two or three hours, and sip water through the day. Fresh air and the smell of lemon help; oily food and an empty stomach make it worse.',
-      hi: 'पहले तीन महीनों में जी मिचलाना आम है और चौथे महीने तक अक्सर कम हो जाता है। बिस्तर से उठने से पहले कुछ सूखा खा लें, हर दो-तीन घंटे में थोड़ा-थोड़ा खाएँ और घूँट-घूँट पानी पिएँ। ताज़ी हवा और नींबू की महक से आराम मिलता है। तला खाना और ख़ाली पेट इसे बढ़ाते हैं।',
+      hi: 'पहले तीन महीनों में जी मिचलाना आम है और चौथे महीने तक अक्सर कम हो जाता है। बिस्तर से उठने से पहले कुछ सूखा खा लें, हर दो-तीन घंटे में थोड़ा-थोड़ा खाएँ और घूँट-घूँट पानी पिएँ। ताज़ी हवा और नींबू की महक से आराम मिलता है। तला खाना और खाली पेट इसे बढ़ाते हैं।',
     },
     doctorAdvice: {
       en: 'See a doctor the same day if you cannot keep water down, pass very little urine or feel dizzy.',
@@ -112,7 +112,7 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'Stop and call your doctor for pain, dizziness, bleeding or leaking water.',
-      hi: 'दर्द हो, चक्कर आए, या ख़ून या पानी आए, तो रुक जाएँ और तुरंत डॉक्टर से बात करें।',
+      hi: 'दर्द हो, चक्कर आए, या खून या पानी आए, तो रुक जाएँ और तुरंत डॉक्टर से बात करें।',
     },
     practiceIds: ['marjariasana', 'baddhaKonasana', 'udarShvasan'],
     patterns: [
@@ -129,7 +129,7 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'Go to hospital if the pain comes in waves, or with fever, bleeding or burning urine.',
-      hi: 'दर्द रुक-रुककर लहरों में आए, या साथ में बुख़ार, ख़ून या पेशाब में जलन हो, तो अस्पताल जाएँ।',
+      hi: 'दर्द रुक-रुककर लहरों में आए, या साथ में बुखार, खून या पेशाब में जलन हो, तो अस्पताल जाएँ।',
     },
     practiceIds: ['marjariasana', 'tadasana'],
     patterns: [
@@ -167,7 +167,7 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'Pain under the ribs, above all with a headache or swelling, needs a doctor at once.',
-      hi: 'पसलियों के नीचे दर्द हो, ख़ासकर सिरदर्द या सूजन के साथ, तो तुरंत डॉक्टर को दिखाएँ।',
+      hi: 'पसलियों के नीचे दर्द हो, खासकर सिरदर्द या सूजन के साथ, तो तुरंत डॉक्टर को दिखाएँ।',
     },
     practiceIds: ['sukhasana', 'udarShvasan'],
     patterns: [
@@ -183,7 +183,7 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
     },
     answer: {
       en: 'Mild swelling of both feet by evening, and calf cramps at night, are common in later months. Rest with your feet raised, circle your ankles, walk a little and keep drinking water. For a cramp, pull your toes towards you.',
-      hi: 'आख़िरी महीनों में शाम तक दोनों पैरों में हल्की सूजन और रात में पिंडली में ऐंठन आम है। पैर ऊँचे रखकर आराम करें, टख़ने घुमाएँ, थोड़ा टहलें और पानी पीती रहें। ऐंठन हो तो पंजे को अपनी ओर खींचें।',
+      hi: 'आखिरी महीनों में शाम तक दोनों पैरों में हल्की सूजन और रात में पिंडली में ऐंठन आम है। पैर ऊँचे रखकर आराम करें, टखने घुमाएँ, थोड़ा टहलें और पानी पीती रहें। ऐंठन हो तो पंजे को अपनी ओर खींचें।',
     },
     doctorAdvice: {
       en: 'Go to hospital at once for sudden swelling of the face or hands, swelling with a headache, or one painful swollen leg.',
@@ -200,7 +200,7 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'Go to hospital at once if pain is strong, one-sided, regular or lasting, or comes with bleeding, leaking or fever.',
-      hi: 'दर्द तेज़ हो, एक तरफ़ हो, बार-बार उठे या बना रहे, या साथ में ख़ून, पानी या बुख़ार हो, तो तुरंत अस्पताल जाएँ।',
+      hi: 'दर्द तेज़ हो, एक तरफ़ हो, बार-बार उठे या बना रहे, या साथ में खून, पानी या बुखार हो, तो तुरंत अस्पताल जाएँ।',
     },
     patterns: ['pregnancy cramp', 'pregnancy stomach pain|cramp'],
   },
@@ -212,7 +212,7 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
     },
     answer: {
       en: 'Tiredness is common in the first and last months, and your need for iron rises a lot. Rest, get up slowly, and eat dal, chana and greens with lemon or guava. Keep tea an hour away from meals. Food alone is rarely enough now, so follow what your doctor prescribes.',
-      hi: 'शुरू और आख़िर के महीनों में थकान आम है, और आयरन की ज़रूरत बहुत बढ़ जाती है। आराम करें, धीरे उठें, और दाल, चना, साग के साथ नींबू या अमरूद लें। चाय खाने से एक घंटा दूर रखें। इस समय सिर्फ़ खाने से कमी अक्सर पूरी नहीं होती, इसलिए डॉक्टर की बताई बात मानें।',
+      hi: 'शुरू और आखिर के महीनों में थकान आम है, और आयरन की ज़रूरत बहुत बढ़ जाती है। आराम करें, धीरे उठें, और दाल, चना, साग के साथ नींबू या अमरूद लें। चाय खाने से एक घंटा दूर रखें। इस समय सिर्फ़ खाने से कमी अक्सर पूरी नहीं होती, इसलिए डॉक्टर की बताई बात मानें।',
     },
     doctorAdvice: {
       en: 'See your doctor soon if you look pale, feel dizzy or get breathless easily.',
@@ -249,7 +249,7 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'If the upper pressure reaches 140 or the lower 90, see a doctor that day. At 160 or 110, go to hospital at once. Show your doctor soon any sugar of 92 or more fasting, or 140 or more after food.',
-      hi: 'ऊपर का बीपी 140 या नीचे का 90 हो जाए तो उसी दिन डॉक्टर को दिखाएँ। 160 या 110 हो तो तुरंत अस्पताल जाएँ। शुगर ख़ाली पेट 92 या खाने के बाद 140 तक पहुँचे, तो जल्दी डॉक्टर को बताएँ।',
+      hi: 'ऊपर का बीपी 140 या नीचे का 90 हो जाए तो उसी दिन डॉक्टर को दिखाएँ। 160 या 110 हो तो तुरंत अस्पताल जाएँ। शुगर खाली पेट 92 या खाने के बाद 140 तक पहुँचे, तो जल्दी डॉक्टर को बताएँ।',
     },
     patterns: [
       'pregnancy checkup|doctor|scan|vaccine|bloodPressure|bloodSugar|thyroid',
@@ -275,7 +275,7 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Worry and mood in pregnancy', hi: 'गर्भावस्था में चिंता और मन' },
     answer: {
       en: 'Joy, worry and tears can all come in one day, and everyday worry does not harm your baby. Share your fears with someone you trust and bring your questions to check-ups. Slow breathing without holding, a gentle walk and rest all help.',
-      hi: 'एक ही दिन में ख़ुशी, चिंता और रोना, सब आ सकता है। रोज़ की छोटी-मोटी चिंता से बच्चे को नुक़सान नहीं होता। अपने डर किसी भरोसेमंद से कहें और सवाल जाँच के समय पूछ लें। बिना रोके धीमी साँस लेना, हल्की सैर और आराम मदद करते हैं।',
+      hi: 'एक ही दिन में खुशी, चिंता और रोना, सब आ सकता है। रोज़ की छोटी-मोटी चिंता से बच्चे को नुकसान नहीं होता। अपने डर किसी भरोसेमंद से कहें और सवाल जाँच के समय पूछ लें। बिना रोके धीमी साँस लेना, हल्की सैर और आराम मदद करते हैं।',
     },
     doctorAdvice: {
       en: 'If worry or sadness lasts two weeks, tell your doctor or call Tele-MANAS free on 14416.',
@@ -295,11 +295,11 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
     },
     answer: {
       en: 'In an uncomplicated pregnancy, everyday work, stairs, short journeys and sex are usually fine. Take breaks, avoid heavy loads and long standing, and wear the seat belt below the bump. The middle months are easiest for travel. Carry water and your medical papers.',
-      hi: 'गर्भावस्था सामान्य हो तो रोज़ का काम, सीढ़ियाँ, छोटा सफ़र और संबंध आम तौर पर ठीक हैं। बीच-बीच में आराम करें, भारी वज़न और देर तक खड़े रहने से बचें, और सीट बेल्ट पेट के नीचे बाँधें। सफ़र के लिए बीच के महीने सबसे आसान हैं। पानी और जाँच के काग़ज़ साथ रखें।',
+      hi: 'गर्भावस्था सामान्य हो तो रोज़ का काम, सीढ़ियाँ, छोटा सफ़र और संबंध आम तौर पर ठीक हैं। बीच-बीच में आराम करें, भारी वज़न और देर तक खड़े रहने से बचें, और सीट बेल्ट पेट के नीचे बाँधें। सफ़र के लिए बीच के महीने सबसे आसान हैं। पानी और जाँच के कागज़ साथ रखें।',
     },
     doctorAdvice: {
       en: 'Ask your doctor first before a long trip, or if you have had bleeding, a low placenta or an early birth.',
-      hi: 'लंबे सफ़र से पहले, या कभी ख़ून आया हो, आँवल नीचे हो या पिछली डिलीवरी समय से पहले हुई हो, तो डॉक्टर से पूछ लें।',
+      hi: 'लंबे सफ़र से पहले, या कभी खून आया हो, आँवल नीचे हो या पिछली डिलीवरी समय से पहले हुई हो, तो डॉक्टर से पूछ लें।',
     },
     patterns: ['pregnancy travel|sex|housework'],
   },
@@ -321,11 +321,11 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Preparing for the birth', hi: 'डिलीवरी की तैयारी' },
     answer: {
       en: 'Choose a hospital, plan transport and pack your papers by the eighth month. Walking and slow breathing build stamina, though no food or pose can promise a normal delivery. Labour pains come regularly and grow stronger and closer together. For an ambulance call 108.',
-      hi: 'आठवें महीने तक अस्पताल और गाड़ी तय कर लें और काग़ज़ों के साथ बैग तैयार रखें। टहलने और धीमी साँस के अभ्यास से दम बढ़ता है, पर कोई खाना या आसन नॉर्मल डिलीवरी की गारंटी नहीं देता। प्रसव का दर्द नियमित आता है और तेज़ व जल्दी-जल्दी होता जाता है। एम्बुलेंस के लिए 108 मिलाएँ।',
+      hi: 'आठवें महीने तक अस्पताल और गाड़ी तय कर लें और कागज़ों के साथ बैग तैयार रखें। टहलने और धीमी साँस के अभ्यास से दम बढ़ता है, पर कोई खाना या आसन नॉर्मल डिलीवरी की गारंटी नहीं देता। प्रसव का दर्द नियमित आता है और तेज़ व जल्दी-जल्दी होता जाता है। एम्बुलेंस के लिए 108 मिलाएँ।',
     },
     doctorAdvice: {
       en: 'Go to hospital when pains are regular, and at once if your water breaks or you bleed.',
-      hi: 'दर्द नियमित आने लगे तो अस्पताल जाएँ। पानी छूटे या ख़ून आए तो तुरंत जाएँ।',
+      hi: 'दर्द नियमित आने लगे तो अस्पताल जाएँ। पानी छूटे या खून आए तो तुरंत जाएँ।',
     },
     practiceIds: ['udarShvasan', 'baddhaKonasana'],
     patterns: [
@@ -341,11 +341,11 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Recovering after a miscarriage', hi: 'गर्भपात के बाद सँभलना' },
     answer: {
       en: 'Losing a pregnancy is hard, and it is almost never caused by something you did. Rest, eat well and give your grief time. Periods usually return in 4 to 8 weeks. Most women go on to have a healthy pregnancy when they feel ready.',
-      hi: 'गर्भ गिरने का दुख बहुत गहरा होता है। इसके लिए ख़ुद को दोष न दें, यह रोज़ के कामकाज या खाने से नहीं होता। आराम करें, अच्छा खाएँ और मन को समय दें। पीरियड अक्सर 4 से 8 हफ़्ते में लौट आता है। तैयार होने पर ज़्यादातर महिलाएँ आगे स्वस्थ बच्चे को जन्म देती हैं।',
+      hi: 'गर्भ गिरने का दुख बहुत गहरा होता है। इसके लिए खुद को दोष न दें, यह रोज़ के कामकाज या खाने से नहीं होता। आराम करें, अच्छा खाएँ और मन को समय दें। पीरियड अक्सर 4 से 8 हफ़्ते में लौट आता है। तैयार होने पर ज़्यादातर महिलाएँ आगे स्वस्थ बच्चे को जन्म देती हैं।',
     },
     doctorAdvice: {
       en: 'Have a follow-up visit. Go at once for heavy bleeding, fever, strong pain or smelly discharge.',
-      hi: 'एक बार डॉक्टर को ज़रूर दिखाएँ। ज़्यादा ख़ून, बुख़ार, तेज़ दर्द या बदबूदार पानी हो तो तुरंत जाएँ।',
+      hi: 'एक बार डॉक्टर को ज़रूर दिखाएँ। ज़्यादा खून, बुखार, तेज़ दर्द या बदबूदार पानी हो तो तुरंत जाएँ।',
     },
     practiceIds: ['udarShvasan'],
     patterns: [

@@ -6,7 +6,7 @@ export const REPRODUCTIVE_HEALTH_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'What is PCOS?', hi: 'पीसीओएस क्या है?' },
     answer: {
       en: "PCOS, also called PCOD, is a common hormone condition in which eggs are not released regularly. It can bring irregular periods, acne, extra facial hair and weight gain. It is not your fault, and it can be managed well with movement, balanced meals, sleep and a doctor's care.",
-      hi: 'पीसीओएस, जिसे पीसीओडी भी कहते हैं, हार्मोन से जुड़ी एक आम स्थिति है जिसमें अंडा समय पर नहीं निकलता। इसमें पीरियड अनियमित हो सकते हैं, मुँहासे, चेहरे पर बाल या वज़न बढ़ सकता है। इसमें आपकी कोई ग़लती नहीं है। व्यायाम, संतुलित खाने, नींद और डॉक्टर की सलाह से यह अच्छी तरह सँभल जाता है।',
+      hi: 'पीसीओएस, जिसे पीसीओडी भी कहते हैं, हार्मोन से जुड़ी एक आम स्थिति है जिसमें अंडा समय पर नहीं निकलता। इसमें पीरियड अनियमित हो सकते हैं, मुँहासे, चेहरे पर बाल या वज़न बढ़ सकता है। इसमें आपकी कोई गलती नहीं है। व्यायाम, संतुलित खाने, नींद और डॉक्टर की सलाह से यह अच्छी तरह सँभल जाता है।',
     },
     doctorAdvice: {
       en: 'Only a doctor can tell whether you have it. See a gynaecologist if these signs sound familiar.',
@@ -44,7 +44,7 @@ export const REPRODUCTIVE_HEALTH_ENTRIES: readonly KnowledgeEntry[] = [
     },
     answer: {
       en: 'Regular movement helps the body use insulin better, even when weight does not change. Aim for a brisk half-hour walk on most days and some strength work twice a week. Yoga and slow breathing ease stress. No pose cures PCOS, but steady habits add up. If pregnant, ask your doctor first.',
-      hi: 'नियमित व्यायाम से शरीर इंसुलिन का बेहतर इस्तेमाल करता है, चाहे वज़न न भी बदले। ज़्यादातर दिन आधा घंटा तेज़ चलें और हफ़्ते में दो बार ताक़त वाले व्यायाम करें। योग और धीमी साँस से तनाव घटता है। कोई आसन पीसीओएस को ख़त्म नहीं करता, पर रोज़ की आदतें असर करती हैं। गर्भवती हों तो पहले डॉक्टर से पूछें।',
+      hi: 'नियमित व्यायाम से शरीर इंसुलिन का बेहतर इस्तेमाल करता है, चाहे वज़न न भी बदले। ज़्यादातर दिन आधा घंटा तेज़ चलें और हफ़्ते में दो बार ताकत वाले व्यायाम करें। योग और धीमी साँस से तनाव घटता है। कोई आसन पीसीओएस को खत्म नहीं करता, पर रोज़ की आदतें असर करती हैं। गर्भवती हों तो पहले डॉक्टर से पूछें।',
     },
     practiceIds: ['baddhaKonasana', 'setuBandhasana', 'anulomVilom'],
     patterns: [
@@ -57,7 +57,7 @@ export const REPRODUCTIVE_HEALTH_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'PCOS and having a baby', hi: 'पीसीओएस और माँ बनना' },
     answer: {
       en: "Many women with PCOS become mothers, some naturally and some with a doctor's help. It may take longer because ovulation is less regular. Movement, balanced meals and sleep all help. Irregular periods do not protect against pregnancy.",
-      hi: 'पीसीओएस वाली बहुत-सी महिलाएँ माँ बनती हैं, कुछ अपने आप और कुछ डॉक्टर की मदद से। अंडा समय पर न निकलने से थोड़ा ज़्यादा वक़्त लग सकता है। व्यायाम, संतुलित खाना और नींद मदद करते हैं। ध्यान रहे, पीरियड अनियमित हों तब भी गर्भ ठहर सकता है।',
+      hi: 'पीसीओएस वाली बहुत-सी महिलाएँ माँ बनती हैं, कुछ अपने आप और कुछ डॉक्टर की मदद से। अंडा समय पर न निकलने से थोड़ा ज़्यादा वक्त लग सकता है। व्यायाम, संतुलित खाना और नींद मदद करते हैं। ध्यान रहे, पीरियड अनियमित हों तब भी गर्भ ठहर सकता है।',
     },
     doctorAdvice: {
       en: 'See a gynaecologist when you begin planning; there is no need to wait a year.',
@@ -102,7 +102,7 @@ export const REPRODUCTIVE_HEALTH_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Intimate hygiene and itching', hi: 'गुप्तांग की सफ़ाई और खुजली' },
     answer: {
       en: 'Plain water on the outside is enough. Soap, scented washes and cleaning inside upset the natural balance and can cause itching. Wipe front to back, wear loose cotton underwear and change out of damp clothes. Infections are common and nothing to be ashamed of.',
-      hi: 'बाहर से सादे पानी से धोना काफ़ी है। साबुन, ख़ुशबू वाले वॉश या अंदर की सफ़ाई से क़ुदरती संतुलन बिगड़ता है और खुजली हो सकती है। आगे से पीछे की ओर पोंछें, ढीला सूती अंडरवियर पहनें और गीले कपड़े बदल लें। इन्फ़ेक्शन होना आम है, इसमें शर्म की कोई बात नहीं।',
+      hi: 'बाहर से सादे पानी से धोना काफ़ी है। साबुन, खुशबू वाले वॉश या अंदर की सफ़ाई से कुदरती संतुलन बिगड़ता है और खुजली हो सकती है। आगे से पीछे की ओर पोंछें, ढीला सूती अंडरवियर पहनें और गीले कपड़े बदल लें। इन्फ़ेक्शन होना आम है, इसमें शर्म की कोई बात नहीं।',
     },
     doctorAdvice: {
       en: 'See a doctor if itching or smell lasts more than a few days, or there are sores, or you are pregnant.',
@@ -127,7 +127,7 @@ export const REPRODUCTIVE_HEALTH_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'See a doctor if it lasts over a day, and the same day if you have fever, back pain or blood in the urine, or are pregnant.',
-      hi: 'एक दिन में आराम न हो तो डॉक्टर को दिखाएँ। बुख़ार, कमर दर्द या पेशाब में ख़ून हो, या आप गर्भवती हों, तो उसी दिन जाएँ।',
+      hi: 'एक दिन में आराम न हो तो डॉक्टर को दिखाएँ। बुखार, कमर दर्द या पेशाब में खून हो, या आप गर्भवती हों, तो उसी दिन जाएँ।',
     },
     patterns: [
       'urineInfection',
@@ -150,7 +150,7 @@ export const REPRODUCTIVE_HEALTH_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'See a doctor if it does not improve, or you feel heaviness or a bulge below.',
-      hi: 'फ़र्क़ न पड़े, या नीचे भारीपन या कुछ बाहर आता लगे, तो डॉक्टर को दिखाएँ।',
+      hi: 'फ़र्क न पड़े, या नीचे भारीपन या कुछ बाहर आता लगे, तो डॉक्टर को दिखाएँ।',
     },
     practiceIds: ['setuBandhasana', 'baddhaKonasana'],
     patterns: [
@@ -167,15 +167,15 @@ export const REPRODUCTIVE_HEALTH_ENTRIES: readonly KnowledgeEntry[] = [
     id: 'not-contraception',
     title: {
       en: 'This app is not birth control',
-      hi: 'यह ऐप गर्भनिरोध का तरीक़ा नहीं है',
+      hi: 'यह ऐप गर्भनिरोध का तरीका नहीं है',
     },
     answer: {
       en: 'Please do not use this app, its calendar or day counting to avoid pregnancy. No day is safe for sex without protection. Ovulation shifts from month to month and sperm can live for five days, so pregnancy is possible on any day of the cycle, even during a period. Use a reliable method every time.',
-      hi: 'गर्भ से बचने के लिए इस ऐप, इसके कैलेंडर या दिन गिनने पर भरोसा न करें। बिना सुरक्षा संबंध के लिए कोई भी दिन सुरक्षित नहीं है। ओव्यूलेशन का दिन हर महीने बदल सकता है और शुक्राणु पाँच दिन तक ज़िंदा रहते हैं। इसलिए गर्भ किसी भी दिन ठहर सकता है, पीरियड के दौरान भी। हर बार कोई भरोसेमंद तरीक़ा अपनाएँ।',
+      hi: 'गर्भ से बचने के लिए इस ऐप, इसके कैलेंडर या दिन गिनने पर भरोसा न करें। बिना सुरक्षा संबंध के लिए कोई भी दिन सुरक्षित नहीं है। ओव्यूलेशन का दिन हर महीने बदल सकता है और शुक्राणु पाँच दिन तक ज़िंदा रहते हैं। इसलिए गर्भ किसी भी दिन ठहर सकता है, पीरियड के दौरान भी। हर बार कोई भरोसेमंद तरीका अपनाएँ।',
     },
     doctorAdvice: {
       en: 'A doctor, nurse or ASHA worker can help you choose a method.',
-      hi: 'सही तरीक़ा चुनने में डॉक्टर, नर्स या आशा दीदी आपकी मदद कर सकती हैं।',
+      hi: 'सही तरीका चुनने में डॉक्टर, नर्स या आशा दीदी आपकी मदद कर सकती हैं।',
     },
     patterns: [
       'safeDay',
@@ -207,7 +207,7 @@ export const REPRODUCTIVE_HEALTH_ENTRIES: readonly KnowledgeEntry[] = [
   },
   {
     id: 'contraception',
-    title: { en: 'Ways to prevent pregnancy', hi: 'गर्भ से बचने के तरीक़े' },
+    title: { en: 'Ways to prevent pregnancy', hi: 'गर्भ से बचने के तरीके' },
     answer: {
       en: 'Choices include condoms, the copper-T, pills, injections and, when your family is complete, an operation for either partner. Only condoms also protect against infections. Breastfeeding and withdrawal are not dependable. Government health centres offer advice and most methods free.',
       hi: 'कंडोम, कॉपर-टी, गोलियाँ, इंजेक्शन, और परिवार पूरा होने पर पति या पत्नी की नसबंदी, ये सब विकल्प हैं। इन्फ़ेक्शन से सिर्फ़ कंडोम बचाता है। स्तनपान या बीच में हट जाने पर भरोसा नहीं किया जा सकता। सरकारी स्वास्थ्य केंद्र पर सलाह और ज़्यादातर साधन मुफ़्त मिलते हैं।',
@@ -254,7 +254,7 @@ export const REPRODUCTIVE_HEALTH_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'See a gynaecologist for pain or bleeding with sex. In pregnancy, ask at your check-up what is right for you.',
-      hi: 'संबंध के समय दर्द हो या ख़ून आए तो स्त्री रोग विशेषज्ञ को दिखाएँ। गर्भावस्था में अपनी डॉक्टर से पूछ लें।',
+      hi: 'संबंध के समय दर्द हो या खून आए तो स्त्री रोग विशेषज्ञ को दिखाएँ। गर्भावस्था में अपनी डॉक्टर से पूछ लें।',
     },
     patterns: [
       'sex',
@@ -285,11 +285,11 @@ export const REPRODUCTIVE_HEALTH_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Regular check-ups for women', hi: 'महिलाओं के लिए नियमित जाँच' },
     answer: {
       en: 'From about 30, have your blood pressure, sugar and haemoglobin checked regularly, and ask about screening of the cervix and breasts. Government health centres do these free. Take your period dates and a list of questions along.',
-      hi: 'लगभग 30 की उम्र से ब्लड प्रेशर, शुगर और हीमोग्लोबिन की जाँच नियमित कराएँ, और बच्चेदानी के मुँह और स्तनों की जाँच के बारे में पूछें। सरकारी स्वास्थ्य केंद्र पर ये मुफ़्त होती हैं। जाते समय पीरियड की तारीख़ें और अपने सवाल लिखकर ले जाएँ।',
+      hi: 'लगभग 30 की उम्र से ब्लड प्रेशर, शुगर और हीमोग्लोबिन की जाँच नियमित कराएँ, और बच्चेदानी के मुँह और स्तनों की जाँच के बारे में पूछें। सरकारी स्वास्थ्य केंद्र पर ये मुफ़्त होती हैं। जाते समय पीरियड की तारीखें और अपने सवाल लिखकर ले जाएँ।',
     },
     doctorAdvice: {
       en: 'Do not wait for a check-up if something is new, getting worse or has lasted two weeks.',
-      hi: 'कोई तकलीफ़ नई हो, बढ़ रही हो या दो हफ़्ते से बनी हो, तो जाँच की तारीख़ का इंतज़ार न करें।',
+      hi: 'कोई तकलीफ़ नई हो, बढ़ रही हो या दो हफ़्ते से बनी हो, तो जाँच की तारीख का इंतज़ार न करें।',
     },
     patterns: ['checkup', 'checkup age|menopause', 'doctor when'],
   },

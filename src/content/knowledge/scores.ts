@@ -97,7 +97,7 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'The Respiratory score', hi: 'साँस का स्कोर' },
     answer: {
       en: 'It compares your blood oxygen and breathing rate during sleep with your own usual. A blocked nose, a cold, high altitude or a loose band can lower it. Not every band measures both; the score uses what yours provides.',
-      hi: 'यह नींद के समय ख़ून में ऑक्सीजन और साँस की गति को आपके सामान्य से मिलाता है। बंद नाक, ज़ुकाम, पहाड़ की ऊँचाई या ढीले बैंड से यह घट सकता है। हर बैंड दोनों चीज़ें नहीं नापता, स्कोर उसी से बनता है जो आपका बैंड देता है।',
+      hi: 'यह नींद के समय खून में ऑक्सीजन और साँस की गति को आपके सामान्य से मिलाता है। बंद नाक, ज़ुकाम, पहाड़ की ऊँचाई या ढीले बैंड से यह घट सकता है। हर बैंड दोनों चीज़ें नहीं नापता, स्कोर उसी से बनता है जो आपका बैंड देता है।',
     },
     doctorAdvice: {
       en: 'If breathing feels hard, get care at once, whatever the score.',
@@ -125,7 +125,7 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
     },
     doctorAdvice: {
       en: 'If you feel feverish, check with a thermometer and see a doctor if it lasts.',
-      hi: 'बुख़ार जैसा लगे तो थर्मामीटर से नापें, और बना रहे तो डॉक्टर को दिखाएँ।',
+      hi: 'बुखार जैसा लगे तो थर्मामीटर से नापें, और बना रहे तो डॉक्टर को दिखाएँ।',
     },
     patterns: [
       'temperature',
@@ -142,7 +142,7 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'The Circulatory score', hi: 'रक्त संचार का स्कोर' },
     answer: {
       en: 'It uses blood pressure, blood sugar and stamina (VO2 max), which you can enter yourself without a band. It needs one entry from the last 7 days and at least 3 earlier ones from the last 90. Until then it shows "Not enough data". A very high or low entry gets a notice straight away.',
-      hi: 'यह ब्लड प्रेशर, शुगर और दमखम (वीओ2 मैक्स) से बनता है, जिन्हें आप बिना बैंड के ख़ुद दर्ज कर सकती हैं। इसके लिए पिछले 7 दिन की एक रीडिंग और पिछले 90 दिन की कम से कम 3 पुरानी रीडिंग चाहिए। तब तक स्कोर नहीं दिखता। रीडिंग बहुत ज़्यादा या कम हो तो ऐप तुरंत बताता है।',
+      hi: 'यह ब्लड प्रेशर, शुगर और दमखम (वीओ2 मैक्स) से बनता है, जिन्हें आप बिना बैंड के खुद दर्ज कर सकती हैं। इसके लिए पिछले 7 दिन की एक रीडिंग और पिछले 90 दिन की कम से कम 3 पुरानी रीडिंग चाहिए। तब तक स्कोर नहीं दिखता। रीडिंग बहुत ज़्यादा या कम हो तो ऐप तुरंत बताता है।',
     },
     patterns: [
       'circulatory',
@@ -161,7 +161,7 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
     },
     answer: {
       en: 'Heartbeat flexibility, or HRV, is the tiny variation in time between heartbeats. Higher than your usual tends to mean that you are rested. It dips with stress, short sleep, illness and before a period. It differs widely between people, so compare only with yourself. Sleep, walks and slow breathing support it.',
-      hi: 'धड़कन का लचीलापन, यानी एचआरवी, दो धड़कनों के बीच के समय का बारीक उतार-चढ़ाव है। यह आपके सामान्य से ज़्यादा हो तो अक्सर शरीर आराम में है। तनाव, कम नींद, बीमारी और पीरियड से पहले यह घटता है। यह हर किसी में अलग होता है, इसलिए तुलना सिर्फ़ ख़ुद से करें। नींद, सैर और धीमी साँस इसमें मदद करती हैं।',
+      hi: 'धड़कन का लचीलापन, यानी एचआरवी, दो धड़कनों के बीच के समय का बारीक उतार-चढ़ाव है। यह आपके सामान्य से ज़्यादा हो तो अक्सर शरीर आराम में है। तनाव, कम नींद, बीमारी और पीरियड से पहले यह घटता है। यह हर किसी में अलग होता है, इसलिए तुलना सिर्फ़ खुद से करें। नींद, सैर और धीमी साँस इसमें मदद करती हैं।',
     },
     practiceIds: ['samaVritti', 'anulomVilom'],
     patterns: [
@@ -191,10 +191,10 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
   },
   {
     id: 'blood-oxygen',
-    title: { en: 'Blood oxygen (SpO2)', hi: 'ख़ून में ऑक्सीजन' },
+    title: { en: 'Blood oxygen (SpO2)', hi: 'खून में ऑक्सीजन' },
     answer: {
       en: 'SpO2 is how much oxygen your blood is carrying; 95 to 100 percent is usual. A loose band, cold hands or lying on your arm can give a falsely low value. The app alerts you if it stays below 92 for ten minutes. Confirm with a finger oximeter.',
-      hi: 'यह बताता है कि आपके ख़ून में कितनी ऑक्सीजन है। 95 से 100 प्रतिशत सामान्य है। ढीले बैंड, ठंडे हाथ या बाँह दबने से यह ग़लती से कम दिख सकती है। यह दस मिनट तक 92 से नीचे रहे तो ऐप बताता है। उँगली वाले ऑक्सीमीटर से दोबारा नाप लें।',
+      hi: 'यह बताता है कि आपके खून में कितनी ऑक्सीजन है। 95 से 100 प्रतिशत सामान्य है। ढीले बैंड, ठंडे हाथ या बाँह दबने से यह गलती से कम दिख सकती है। यह दस मिनट तक 92 से नीचे रहे तो ऐप बताता है। उँगली वाले ऑक्सीमीटर से दोबारा नाप लें।',
     },
     doctorAdvice: {
       en: 'See a doctor if it is below 92 on a recheck. Call 112 if you are breathless or it is below 88.',

@@ -6,11 +6,11 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Falling asleep more easily', hi: 'अच्छी नींद कैसे आए' },
     answer: {
       en: 'Sleep comes more easily to a body with a rhythm. Wake at the same time daily, get morning light and have your last tea by mid-afternoon. In the last hour, dim the lights and put the phone away. If you lie awake for long, get up, sit quietly and return when you are drowsy.',
-      hi: 'शरीर की लय बनी रहे तो नींद आसानी से आती है। रोज़ एक ही समय उठें, सुबह की रोशनी लें और आख़िरी चाय दोपहर तक पी लें। सोने से एक घंटा पहले रोशनी धीमी करें और फ़ोन दूर रख दें। देर तक नींद न आए तो उठकर शांति से बैठें, और झपकी आने पर फिर लेटें।',
+      hi: 'शरीर की लय बनी रहे तो नींद आसानी से आती है। रोज़ एक ही समय उठें, सुबह की रोशनी लें और आखिरी चाय दोपहर तक पी लें। सोने से एक घंटा पहले रोशनी धीमी करें और फ़ोन दूर रख दें। देर तक नींद न आए तो उठकर शांति से बैठें, और झपकी आने पर फिर लेटें।',
     },
     doctorAdvice: {
       en: 'See a doctor if poor sleep lasts a month or affects your days.',
-      hi: 'महीने भर नींद ख़राब रहे या दिन के काम पर असर पड़े, तो डॉक्टर को दिखाएँ।',
+      hi: 'महीने भर नींद खराब रहे या दिन के काम पर असर पड़े, तो डॉक्टर को दिखाएँ।',
     },
     practiceIds: ['bhramari', 'dirghaRechaka'],
     patterns: [
@@ -60,7 +60,7 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'How much sleep do I need?', hi: 'कितनी नींद ज़रूरी है?' },
     answer: {
       en: 'Most adults need 7 to 9 hours, and teenagers 8 to 10. You are getting enough if you wake fairly fresh and stay alert through the day. Regular timing matters as much as hours, and one short night does no lasting harm.',
-      hi: 'ज़्यादातर वयस्कों को 7 से 9 घंटे और किशोरियों को 8 से 10 घंटे की नींद चाहिए। सुबह ताज़गी लगे और दिन भर सुस्ती न रहे, तो नींद पूरी है। घंटों जितना ही ज़रूरी है रोज़ एक समय पर सोना। एक रात कम सोने से कोई बड़ा नुक़सान नहीं होता।',
+      hi: 'ज़्यादातर वयस्कों को 7 से 9 घंटे और किशोरियों को 8 से 10 घंटे की नींद चाहिए। सुबह ताज़गी लगे और दिन भर सुस्ती न रहे, तो नींद पूरी है। घंटों जितना ही ज़रूरी है रोज़ एक समय पर सोना। एक रात कम सोने से कोई बड़ा नुकसान नहीं होता।',
     },
     practiceIds: ['shavasana', 'bhramari'],
     patterns: [
@@ -74,7 +74,7 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'A calming bedtime routine', hi: 'सोने से पहले की दिनचर्या' },
     answer: {
       en: 'Ayurveda favours being in bed by about ten. Finish dinner two or three hours before. Then dim the lights, wash your feet or rub them with a little oil, and have something warm without caffeine if you like. End with five minutes of slow breathing, in the same order each night.',
-      hi: 'आयुर्वेद में रात लगभग दस बजे तक सो जाना अच्छा माना गया है। खाना उससे दो-तीन घंटे पहले खा लें। फिर रोशनी धीमी करें, पैर धोएँ या तलवों पर थोड़ा तेल मलें, और चाहें तो चाय-कॉफ़ी के अलावा कुछ गुनगुना पिएँ। आख़िर में पाँच मिनट धीमी साँस लें। हर रात यही क्रम रखें।',
+      hi: 'आयुर्वेद में रात लगभग दस बजे तक सो जाना अच्छा माना गया है। खाना उससे दो-तीन घंटे पहले खा लें। फिर रोशनी धीमी करें, पैर धोएँ या तलवों पर थोड़ा तेल मलें, और चाहें तो चाय-कॉफ़ी के अलावा कुछ गुनगुना पिएँ। आखिर में पाँच मिनट धीमी साँस लें। हर रात यही क्रम रखें।',
     },
     practiceIds: ['bhramari', 'chandraBhedana'],
     patterns: [
@@ -131,7 +131,7 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Sleeping in the daytime', hi: 'दिन में सोना' },
     answer: {
       en: 'A nap of about 20 minutes, before three in the afternoon, refreshes without spoiling the night. Longer naps can leave you heavy. Ayurveda discourages day sleep except in summer, in illness or when you are exhausted. In pregnancy or with a new baby, rest whenever you can.',
-      hi: 'दोपहर तीन बजे से पहले लगभग 20 मिनट की झपकी ताज़गी देती है और रात की नींद नहीं बिगाड़ती। ज़्यादा सोने से भारीपन आ सकता है। आयुर्वेद गर्मी, बीमारी या बहुत थकान को छोड़कर दिन में सोने से मना करता है। गर्भावस्था में या छोटे बच्चे के साथ जब मौक़ा मिले, आराम करें।',
+      hi: 'दोपहर तीन बजे से पहले लगभग 20 मिनट की झपकी ताज़गी देती है और रात की नींद नहीं बिगाड़ती। ज़्यादा सोने से भारीपन आ सकता है। आयुर्वेद गर्मी, बीमारी या बहुत थकान को छोड़कर दिन में सोने से मना करता है। गर्भावस्था में या छोटे बच्चे के साथ जब मौका मिले, आराम करें।',
     },
     practiceIds: ['shavasana', 'udarShvasan'],
     patterns: [
@@ -147,7 +147,7 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Phones and sleep', hi: 'फ़ोन और नींद' },
     answer: {
       en: 'A bright screen and endless scrolling keep the mind alert and push sleep later. Put the phone away 30 to 60 minutes before bed and charge it out of reach. Fill the gap with something quiet: a book, soft music, prayer or slow breathing.',
-      hi: 'स्क्रीन की रोशनी और लगातार कुछ देखते रहने से दिमाग़ जागा रहता है और नींद टलती जाती है। सोने से 30 से 60 मिनट पहले फ़ोन रख दें और उसे बिस्तर से दूर चार्ज करें। उस समय कुछ शांत करें, जैसे किताब, धीमा संगीत, प्रार्थना या धीमी साँस।',
+      hi: 'स्क्रीन की रोशनी और लगातार कुछ देखते रहने से दिमाग जागा रहता है और नींद टलती जाती है। सोने से 30 से 60 मिनट पहले फ़ोन रख दें और उसे बिस्तर से दूर चार्ज करें। उस समय कुछ शांत करें, जैसे किताब, धीमा संगीत, प्रार्थना या धीमी साँस।',
     },
     practiceIds: ['bhramari'],
     patterns: [
@@ -192,7 +192,7 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'Restless dreams', hi: 'बुरे सपने' },
     answer: {
       en: 'Everyone dreams, and we remember more when sleep is broken. Stress, a late heavy meal and upsetting shows can make dreams vivid. Wind down gently and write your worries on paper before bed. If a dream wakes you, breathe slowly until you settle.',
-      hi: 'सपने सबको आते हैं, और नींद टूटे तो ज़्यादा याद रहते हैं। तनाव, देर रात का भारी खाना और परेशान करने वाली चीज़ें देखने से बुरे सपने बढ़ सकते हैं। सोने से पहले मन शांत करें और चिंताएँ काग़ज़ पर लिख दें। सपने से नींद खुले तो धीमी साँस लें।',
+      hi: 'सपने सबको आते हैं, और नींद टूटे तो ज़्यादा याद रहते हैं। तनाव, देर रात का भारी खाना और परेशान करने वाली चीज़ें देखने से बुरे सपने बढ़ सकते हैं। सोने से पहले मन शांत करें और चिंताएँ कागज़ पर लिख दें। सपने से नींद खुले तो धीमी साँस लें।',
     },
     doctorAdvice: {
       en: 'Talk to a doctor if nightmares keep returning or began after a frightening event.',
@@ -236,7 +236,7 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
     title: { en: 'A comfortable sleeping position', hi: 'सोने की सही करवट' },
     answer: {
       en: 'The best position is one in which you wake without aches. Lying on the side suits most people, and the left side can ease acidity. Choose a pillow that keeps your neck level. Sleeping on the belly strains the neck. In later pregnancy, always go to sleep on your side.',
-      hi: 'सबसे अच्छी करवट वही है जिसमें सोकर उठने पर दर्द न हो। करवट पर सोना ज़्यादातर लोगों को माफ़िक़ आता है, और बाईं करवट से एसिडिटी में आराम मिल सकता है। तकिया ऐसा लें कि गर्दन सीधी रहे। पेट के बल सोने से गर्दन पर ज़ोर पड़ता है। गर्भावस्था के आख़िरी महीनों में हमेशा करवट पर ही सोएँ।',
+      hi: 'सबसे अच्छी करवट वही है जिसमें सोकर उठने पर दर्द न हो। करवट पर सोना ज़्यादातर लोगों को माफ़िक आता है, और बाईं करवट से एसिडिटी में आराम मिल सकता है। तकिया ऐसा लें कि गर्दन सीधी रहे। पेट के बल सोने से गर्दन पर ज़ोर पड़ता है। गर्भावस्था के आखिरी महीनों में हमेशा करवट पर ही सोएँ।',
     },
     practiceIds: ['bhramari'],
     patterns: ['sleep posture', 'sleep pillow', 'pillow'],
