@@ -16,6 +16,7 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'band change',
       'band bluetooth not',
       'band new',
+      'wear screen connect',
     ],
   },
   {
@@ -39,6 +40,7 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'band data',
       'steps|pulse|sleep my notShowing',
       'data app notCome|notShowing',
+      'band screen notCome|notShowing',
     ],
   },
   {
@@ -57,6 +59,8 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'band battery duration|when|often',
       'band care',
       'battery duration|often',
+      'band wear hours amount',
+      'wear hygiene|bath|water should !pad|period',
     ],
   },
   {
@@ -184,6 +188,11 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'privacy my',
       'privacy period|data|app',
       'privacy period data',
+      'exposure ownWords|outsider|data|my|app',
+      'ownWords outsider',
+      'exposure ownWords outsider|period|screen',
+      'exposure my period',
+      'outsider data|app|chat',
     ],
   },
   {
@@ -193,7 +202,11 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       en: 'In Settings, tap “Delete all data” and type the word shown to confirm. This erases your profile, readings, cycle logs, chat and PIN, and forgets the band. It cannot be undone. To remove only this conversation, tap the bin at the top of this screen.',
       hi: 'सेटिंग में “सारा डेटा हटाएँ” दबाएँ और पुष्टि के लिए दिखाया गया शब्द लिखें। इससे प्रोफ़ाइल, रीडिंग, पीरियड की जानकारी, बातचीत और पिन मिट जाते हैं और बैंड हट जाता है। यह वापस नहीं आ सकता। सिर्फ़ यह बातचीत मिटानी हो तो इसी स्क्रीन के ऊपर कूड़ेदान का निशान दबाएँ।',
     },
-    patterns: ['delete data|app|chat', 'delete data app|chat|period'],
+    patterns: [
+      'delete data|app|chat',
+      'delete data app|chat|period',
+      'delete log|ownWords|begin',
+    ],
   },
   {
     id: 'app-pin',
@@ -202,7 +215,13 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       en: 'You can set a PIN in Settings, and the app will ask for it each time you open it. Choose one that you will remember: a forgotten PIN cannot be recovered, and the only way back in is to erase all your data.',
       hi: 'सेटिंग में पिन लगा सकती हैं, फिर ऐप हर बार खुलने पर उसे पूछेगा। ऐसा पिन चुनें जो याद रहे। भूला हुआ पिन वापस नहीं मिल सकता, और तब सारा डेटा मिटाकर ही ऐप खुलेगा।',
     },
-    patterns: ['pin', 'pin app', 'pin app focus|change', 'pin focus'],
+    patterns: [
+      'pin',
+      'pin app',
+      'pin app focus|change',
+      'pin focus',
+      'openApp outsider|baby|stop|not',
+    ],
   },
   {
     id: 'offline',
@@ -211,7 +230,11 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       en: 'The app needs no internet at all. Scores, plans, cycle logs, voice guidance and these answers all work in airplane mode. Only Bluetooth must be on, for the band.',
       hi: 'इस ऐप को इंटरनेट की बिल्कुल ज़रूरत नहीं। स्कोर, योजना, पीरियड की जानकारी, आवाज़ में निर्देश और ये जवाब, सब फ़्लाइट मोड में भी चलते हैं। बस बैंड के लिए ब्लूटूथ चालू होना चाहिए।',
     },
-    patterns: ['offline !not', 'offline app|band|data|score|plan'],
+    patterns: [
+      'offline !not',
+      'offline app|band|data|score|plan',
+      'offline notCome',
+    ],
   },
   {
     id: 'settings',
@@ -226,6 +249,7 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'profile',
       'profile change|app',
       'profile change pregnancy|postpartum|menopause|period',
+      'language want|app',
     ],
   },
   {

@@ -43,6 +43,7 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
       'dosha my know should',
       'dosha calculate',
       'dosha my calculate',
+      'dosha my ayurveda',
     ],
   },
   {
@@ -151,6 +152,7 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
       'routine ayurveda morning',
       'ayurveda waking|morning',
       'ayurveda waking morning',
+      'wholeDay dinacharya',
     ],
   },
   {

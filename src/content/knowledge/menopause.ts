@@ -19,6 +19,7 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
       'menopause period stop|age',
       'period stop age',
       'period notCome age',
+      'menopause care',
     ],
   },
   {
@@ -44,6 +45,7 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
       'period missed age',
       'period missed|late age begin',
       'menopause early symptom',
+      'irregular period age',
     ],
   },
   {
@@ -117,7 +119,10 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'उम्र के साथ मांसपेशियाँ घटती हैं और वज़न कमर पर जमने लगता है। हर भोजन में दाल, चना या सोया जैसा प्रोटीन लें, और कैल्शियम के लिए दही, रागी, तिल या साग। मीठा, नमक और तला हुआ कम रखें। टहलना और ताकत वाले व्यायाम भी खाने जितने ही ज़रूरी हैं।',
     },
     practiceIds: ['virabhadrasana', 'tadasana'],
-    patterns: ['menopause food|weight|weightLoss|weightGain'],
+    patterns: [
+      'menopause food|weight|weightLoss|weightGain',
+      'menopause food period',
+    ],
   },
   {
     id: 'menopause-exercise',
@@ -130,7 +135,7 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'इस उम्र में व्यायाम हड्डियों, दिल, नींद और मन, सबका साथ देता है। ज़्यादातर दिन तेज़ चलें, हफ़्ते में दो बार ताकत वाले व्यायाम करें और दीवार के पास संतुलन का अभ्यास करें। खड़े होकर किए जाने वाले आसन और ठंडक देने वाले प्राणायाम अच्छे हैं। हड्डियाँ कमज़ोर हों तो गहरा झुकने और मुड़ने से बचें।',
     },
     practiceIds: ['vrikshasana', 'virabhadrasana', 'sheetali'],
-    patterns: ['menopause activity'],
+    patterns: ['menopause activity', 'menopause activity period'],
   },
   {
     id: 'vaginal-dryness',

@@ -91,7 +91,12 @@ export const MOVEMENT_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'सूर्य नमस्कार में बारह स्थितियाँ साँस के साथ जुड़ती हैं और पूरे शरीर का व्यायाम होता है। इसे किसी शिक्षक से सीखें और दो-तीन धीमे चक्रों से शुरू करें। गर्भावस्था में, डिलीवरी या ऑपरेशन के तुरंत बाद, कमर की तकलीफ़ या हाई बीपी में इसे न करें। ऐप में इससे हल्के, अलग-अलग आसन सिखाए गए हैं।',
     },
     practiceIds: ['tadasana'],
-    patterns: ['sunSalutation', 'sunSalutation activity|weight|weightLoss'],
+    patterns: [
+      'sunSalutation',
+      'sunSalutation activity|weight|weightLoss',
+      'sunGreeting',
+      'sunGreeting activity',
+    ],
   },
   {
     id: 'other-asanas',

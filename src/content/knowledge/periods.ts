@@ -350,6 +350,9 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
       'ovulation temperature why|high',
       'period before score|recovery',
       'period before temperature skin|body',
+      'luteal temperature heat',
+      'period before warmSkin',
+      'luteal warmSkin',
     ],
   },
 ];

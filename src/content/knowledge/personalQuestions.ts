@@ -19,7 +19,7 @@ export const PERSONAL_QUESTIONS: readonly PersonalQuestion[] = [
   {
     intent: 'cardiacScore',
     entryId: 'cardiac-score',
-    patterns: listOwnDataPatterns('cardiac|heart score'),
+    patterns: [...listOwnDataPatterns('cardiac|heart score'), 'heart my today'],
   },
   {
     intent: 'cardiacScore',
@@ -45,6 +45,8 @@ export const PERSONAL_QUESTIONS: readonly PersonalQuestion[] = [
     patterns: [
       ...listOwnDataPatterns('recovery !postpartum', 'recovery score'),
       'recovery my today exercise|enough',
+      'readyBody today',
+      'readyBody today exercise',
     ],
   },
   {
@@ -82,6 +84,7 @@ export const PERSONAL_QUESTIONS: readonly PersonalQuestion[] = [
       'healthy today my|howWas',
       'healthy my howWas',
       'howWas today',
+      'body my today !pain|stiff|heavy|heat|tired|activity|food',
     ],
   },
   {
@@ -167,5 +170,9 @@ export const PERSONAL_QUESTIONS: readonly PersonalQuestion[] = [
       'battery amount !screen',
     ],
   },
-  { intent: 'dosha', entryId: 'find-dosha', patterns: ['dosha my'] },
+  {
+    intent: 'dosha',
+    entryId: 'find-dosha',
+    patterns: ['dosha my', 'dosha quiz howWas'],
+  },
 ];

@@ -36,7 +36,7 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
     patterns: [
       'postpartum activity|sunSalutation',
       'postpartum activity caesarean',
-      'baby my activity',
+      'baby my activity !app',
       'delivery after activity',
     ],
   },

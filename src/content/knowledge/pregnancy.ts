@@ -38,6 +38,7 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
       'pregnancyTest period late|missed|notCome',
       'pregnancy symptom|know|check',
       'pregnancy symptom early|begin',
+      'pregnancyTest meaning',
     ],
   },
   {

@@ -18,6 +18,7 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
       'score my calculate|meaning|colour',
       'score app',
       'score low|high',
+      'colour score meaning',
     ],
   },
   {
@@ -36,6 +37,7 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
       'score notCome',
       'band score notCome|notShowing',
       'band wear score notCome|notShowing',
+      'band new score notCome|notShowing',
     ],
   },
   {
@@ -55,6 +57,7 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
       'cardiac|heart score',
       'cardiac|heart score calculate|meaning|improve|increase',
       'cardiac|heart score my calculate|meaning|improve|increase',
+      'heart|pulse score calculate|meaning',
     ],
   },
   {
@@ -111,6 +114,8 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
       'respiratory|breath score my calculate|meaning|improve|increase',
       'respiratory score oxygen|breathingRate',
       'respiratory score oxygen|breathingRate my',
+      'lungs score',
+      'lungs score calculate|meaning',
     ],
   },
   {
@@ -135,6 +140,7 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
       'temperature skin|body high|low|normal|band|night',
       'temperature score phase|period|ovulation',
       'temperature score phase period',
+      'warmSkin band|score',
     ],
   },
   {

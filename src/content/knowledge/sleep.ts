@@ -22,6 +22,8 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
       'sleep food',
       'insomnia stress|anxiety hours|night',
       'insomnia tired',
+      'overthinking sleep',
+      'overthinking insomnia',
     ],
     stageVariants: {
       pregnant: 'pregnancy-sleep',
@@ -48,7 +50,8 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
       'sleep waking night|often',
       'sleep often',
       'insomnia brokenSleep',
-      'sleep waking',
+      'sleep waking !dinacharya',
+      'brokenSleep sleep stop',
     ],
     stageVariants: {
       pregnant: 'pregnancy-sleep',
@@ -85,6 +88,8 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
       'sleep before dinacharya',
       'sleep before hours previous',
       'sleep milk night',
+      'calm previous hours',
+      'calm night|sleep routine|before',
     ],
   },
   {
@@ -154,6 +159,7 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
       'screen sleep|insomnia|night',
       'screen sleep night|before|not',
       'screen sleep before night',
+      'screen sleep late',
     ],
   },
   {

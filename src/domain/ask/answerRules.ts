@@ -1,5 +1,6 @@
 import { KNOWLEDGE_ENTRIES } from '../../content/knowledge';
 import { PERSONAL_QUESTIONS } from '../../content/knowledge/personalQuestions';
+import { PRACTICE_DESCRIPTIONS } from '../../content/knowledge/practiceDescriptions';
 import {
   CONCEPT_GROUPS,
   type ConceptGroup,
@@ -45,6 +46,7 @@ export function buildRuleIndex(): RuleIndex {
             practiceId,
             `${practiceId} yama|niyama|yoga`,
             `${practiceId} yama niyama`,
+            ...(PRACTICE_DESCRIPTIONS[practiceId] ?? []),
           ],
           { kind: 'practice', practiceId },
         ),

@@ -1,5 +1,6 @@
 import Fuse from 'fuse.js';
-import { tokenize } from './normalizeText';
+import { PARTICLE_IDIOMS } from '../../content/knowledge/vocabulary/commonWords';
+import { normalizeText, tokenize } from './normalizeText';
 import type { TermIndex } from './termIndex';
 import { toPhraseKey, toRomanSpelling, toWordKey } from './termKeys';
 
@@ -41,7 +42,9 @@ export function extractConcepts(
   question: string,
   index: TermIndex,
 ): QuestionConcepts {
-  const words = tokenize(question).filter(word => !index.particles.has(word));
+  const words = tokenize(
+    normalizeText(question).replace(PARTICLE_IDIOMS, ''),
+  ).filter(word => !index.particles.has(word));
   const wordKeys = words.map(toWordKey);
   const concepts = new Set<string>();
   const certainConcepts = new Set<string>();

@@ -5,6 +5,13 @@ export const PARTICLES = `
   भी ही बहुत बिल्कुल बिलकुल सा सी
 `;
 
+/**
+ * Removed before the particles, which alone tell these from a term: "kaam ke
+ * chakkar me" is not dizziness, and "hi" inside a sentence is not a greeting.
+ */
+export const PARTICLE_IDIOMS =
+  / (ke?|के) (chakk?[ae]r|चक्कर) (me?|mein|mai|में|मे)(?= |$)| hi(?= )/g;
+
 /** May stand inside a phrase, so "baal zyada jhad" reads as "baal jhad". */
 export const INSERTED_WORDS = `
   i my some always been is are keeps getting hi kaise kab kyu zyada
@@ -103,4 +110,8 @@ export const NEUTRAL_WORDS = `
   पिता student hostel canteen college commute fixed yet terrible लौटे
   laute lautega bartan बर्तन dhote धोते bitaye tbh lol btao plz ok mam
   mtlb
+  resting hugging wet drenched knot chhat छत till see end page lying side
+  throat gale गले hath हाथ sit stand sound noise own dono दोनों batata
+  बताता bolte bolne rehne jisme kriya stuff fine मिनट aadha आधा chuki lega
+  लेता
 `;

@@ -1,3 +1,4 @@
+import { PRACTICE_CUE_TERMS, TOPIC_CUE_TERMS } from './descriptions';
 import { QUALIFIER_TERMS, SUBJECT_TERMS } from './everyday';
 import { TECHNIQUE_TERMS, VIRTUE_TERMS } from './practices';
 import { SCOPE_TERMS } from './scope';
@@ -32,4 +33,6 @@ export const CONCEPT_GROUPS: readonly ConceptGroup[] = [
   { terms: SUBJECT_TERMS, weight: 3, evidence: 2 },
   { terms: QUALIFIER_TERMS, weight: 1, evidence: 1 },
   { terms: SCOPE_TERMS, weight: 1, evidence: 0 },
+  { terms: PRACTICE_CUE_TERMS, weight: 9, evidence: 6 },
+  { terms: TOPIC_CUE_TERMS, weight: 5, evidence: 3 },
 ];

@@ -34,7 +34,7 @@ export const TECHNIQUE_TERMS = {
   anulomVilom: `anulom vilom, anulom, anuloma viloma, alom vilom, vilom,
     alternate nostril,
     ek naak saans, one nostril`,
-  bhramari: `bhramari, bhramri, brahmari, bramari, bhamri, humming,
+  bhramari: `bhramari, bhramri, brahmari, bramari, bhamri, humming bee|breath|breathing,
     bee breath|breathing,
     bhanvre, भंवरे, bhawre, madhumakkhi`,
   udarShvasan: `udar shvasan, belly|diaphragmatic|abdominal|diaphragm breathing,

@@ -39,6 +39,7 @@ export const ANY_BLEEDING = `
   red|pink|brown .. .. liner|underwear|panty|panties|knickers|toilet, laal|lal .. rang|sa|kuch,
   kapda .. lena|lagana pada|pad,
   chhitte|chhinte|chheente|=chheeta, spots|drops of,
+  brown|pink|red on|in .. underwear|panty|panties|liner,
   !chehre|=face|skin|twacha .. daag|dhabb*`;
 
 export const FLOW = `
@@ -184,6 +185,14 @@ export const MENOPAUSE = `
   50-99 paar|plus, 12-99 month* .. without|since|${NOT} .. ${PERIOD},
   ${PERIOD}|mahina band thi|tha|the,
   after the change,
+  ${PERIOD}|monthlies|cycles .. for good, ${PERIOD}|monthlies|cycles .. forever|permanently,
+  ${PERIOD}|mahina .. hamesha|sada ke liye,
+  ${PERIOD}|monthlies .. long over|gone|finished|stopped,
+  monthlies .. over|finished|stopped|ended, done|finished with .. ${PERIOD},
+  ${PERIOD}|monthlies .. ages, no longer .. ${PERIOD}|menstruat*, no more ${PERIOD},
+  retire*|रिटायर*|pension*|grandchild*|grandkids|grandson|granddaughter|pote|poti|nati|natin,
+  hot flash*|flush*, ${PERIOD}|mahina .. muddat*|arse|zamane,
+  ${PERIOD}|mahina .. poori|puri tarah band, senior citizen,
   !before|near|approaching|peri|pre ~menopause, !~menopause|मेनोपॉज*|rajonivr* se pehle`;
 
 export const PERIOD_RETURNED = `
@@ -214,7 +223,8 @@ export const EVERYDAY_BLOOD_TOPIC = `
     anar|iron|आयरन|anemi*|anaemi*|एनीमिया|hemoglobin|haemoglobin|हीमोग्लोबिन|=hb,
   badha*|badhe*|banane|banta|bane|saaf|increas*|improv*|boost*|good|circulat*|sanchar|yog*|
     asan*|aasan*|exercis*|score|स्कोर|app|ऐप|=log|track*|thyroid|remove|wash*,
-  for .. blood, khoon ke liye`;
+  for .. blood, khoon ke liye,
+  number|नंबर`;
 
 /** Means bleeding only in a stage that has no periods. */
 export const STAIN = `

@@ -74,7 +74,9 @@ export const SUDDEN = `
 
 export const SWELLING = `swell*|swollen|swolen|puffy|puffed|sujan|sooj|sooja|sooji|sooje`;
 
-export const FEVER = `=fever|feverish|फीवर|bukhar|jwar|chills`;
+export const FEVER = `
+  =fever|feverish|फीवर|bukhar|jwar|chills, running a temperature, burning up,
+  badan|sharir .. tap raha`;
 
 export const VOMITING = `vomit*|=puk*|ulti|ultiya*|ultiyan|वोमिट*, throw*|threw up`;
 

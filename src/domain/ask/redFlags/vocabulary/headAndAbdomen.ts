@@ -64,7 +64,8 @@ export const SEIZURE = `
   !with|have|has epilepsy,
   !=i|=can|you =fit,
   !pair|pindli me ainthan,
-  !=fits =a|into|your, !yoga|routine|what|plan =fits`;
+  !=fits =a|into|your, !yoga|routine|what|plan =fits,
+  !daant .. .. saans lene|khinchne wala|wali`;
 
 export const STROKE = `
   ~stroke|स्ट्रोक|paraly*|पैरालिसिस|lakwa|lakva*|lakwe|laqwa|falij|pakshaghat|slur*|droop*|

@@ -32,6 +32,7 @@ export const CHEST_OR_HEART = `
   ${HEART}|ribcage|pasliyo*, upper body, behind|under|around|across .. ribs,
   left|baye|bayi|bai .. breast|stan|pasli*|ribs,
   between .. breasts, stano*|stan ke beech,
+  on my ribs,
   !${HEART} rate|रेट|score|स्कोर|health|healthy|beat|gati, !${HEART} ke liye,
   !${HEART} ki sehat|dhadkan, !dil kar*|kr*, !for .. heart`;
 
@@ -127,7 +128,8 @@ export const BREATHLESSNESS = `
   !saas se|ne|sasur|bahu|maa|ji|ke|ko,
   !${NOT} .. do|know|understand .. breathing,
   !${BREATHE} through .. nostril*, !saas .. bolti|kehti|kahti|mana,
-  !=blues, !=rok*|=रोक*`;
+  !=blues, !=rok*|=रोक*,
+  !${BREATH} khinchne wala|wali|wale, !slightly|gently .. throat`;
 
 export const BREATHING = `
   ${BREATH}|${BREATHE},
@@ -146,7 +148,9 @@ export const BREATHING_DISTRESS = `
   ${NOT} .. enough|come|coming, ho gaya|gayi`;
 
 export const BREATH_PRACTICE = `
-${PRACTICE}|=बैंड`;
+  ${PRACTICE}|=बैंड,
+  wala|wali|wale abhyas|kriya, ${BREATH} chhodne|khinchne wala|wali|wale, ocean|humming,
+  like waves`;
 
 /** Without one of these, any mention of breathing is a red flag. */
 export const EVERYDAY_BREATH_TOPIC = `
@@ -163,7 +167,8 @@ export const EVERYDAY_BREATH_TOPIC = `
   4-8 4-8, cooling|bee|=fire|lion*|ocean|humming|equal|square|phase|cycle|work,
   steps|routine|session|guide*|method|for|liye|bed|anxi*|focus*|inhale|exhale|pattern|ratio|app|
     ऐप|band|tekn*|taknik,
-  in or|and out`;
+  in or|and out,
+  out breath, tongue|jeebh|teeth|nathun*|=om, number|नंबर`;
 
 export const QUEASINESS = `sick|nause*|vomit*|ulti|michla*|matli|ghabra*|bechain*`;
 

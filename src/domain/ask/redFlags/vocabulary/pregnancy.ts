@@ -1,4 +1,4 @@
-import { BABY, NOT } from './common';
+import { BABY, NOT, PERIOD } from './common';
 
 const PREGNANT =
   'pregnan*|~pregnant|~pregnancy|=preg|preggo|preggy|preggers|pragn*|=prgnt|=prgnnt|=prgnancy|pregn*|prego|प्रेगन*|प्रेग्न*|प्रैग्न*';
@@ -32,15 +32,28 @@ export const PREGNANCY = `
   2-9 va|van|wa|th laga|lag|chal*, good news, khushkhabri, family way, god bharne,
   2-9|teen|char|panch|chhe|saat|aath|nau mahine ki hu,
   implantation, second month,
+  two|2|do|double|dono .. line|lines|लाइन*|lakeer*|dhari*, prega|प्रेगा, upt|hcg .. positive|=ve,
+  eating for two|2, ${BABY}|one .. on the way, =mom|=mum|mother|mommy to be, nanha|naya mehman,
+  गुड न्यूज, 4-42 hafte|hafta|हफ्ते .. ho|hue|chal*|chadh*|poore|pure|ki, 2-9 ${MONTH} .. chadh*,
+  saatva*|aathva*|nauva*|सातवां chal*|laga,
+  scan|sonography|सोनोग्राफी|ultrasound|अल्ट्रासाउंड .. .. ${BABY}|heartbeat|dhadkan, embryo|=iui,
+  antenatal|prenatal, morning sickness, with twins, judwa, god bhar*, tested positive,
   !after|avoid|prevent|post|before|get|getting|become .. ${PREGNANT},
   !${PREGNANT}|garbhavastha ke baad, !${PREGNANT} se bach*,
   !am|im .. months postpartum|late|post|after,
-  !pregnan* test .. negative`;
+  !pregnan* test .. negative,
+  !4-42 hafte|hafta .. .. ${PERIOD}, !${PERIOD}|delivery|डिलीवरी|operation .. 4-42 hafte|hafta`;
 
 export const POSTPARTUM = `
   postpartum|postnatal|delivered|prasav|jachgi|jaapa|sutika|caesarean|cesarean|सिजेरियन|
     stitches|taanke|taanko,
-  =c section, gave|giving birth, after .. delivery|birth, delivery|डिलीवरी .. baad|hui|ago`;
+  =c section, gave|giving birth, after .. delivery|birth, delivery|डिलीवरी .. baad|hui|ago,
+  just|recently had .. ${BABY}, had .. ${BABY} .. ago|last|back,
+  ${BABY} .. 1-42 days|day|weeks|week old, 1-42 days|day|weeks|week old .. ${BABY}|son|daughter,
+  ${BABY}|beta|beti .. hue|huye .. din|hafte|hafta, ${BABY}|beta|beti .. hone ke baad,
+  ${BABY}|beta|beti .. paida, 1-42 din|hafte ka|ki|ke ${BABY}|beta|beti, was born,
+  new =mom|=mum|mother, nayi maa, maa bani, jachcha|jaape|jachki|lochia|newborn|navjat,
+  sava mahina|mahine`;
 
 export const WATERS_BROKE = `
   water|waters .. broke|broken|burst, waters .. gone|went, water|waters breaking, amniotic,
@@ -118,7 +131,9 @@ export const FETUS_STILL = `
   last felt .. ${BABY}|him|her|kick*|move*,
   ${BABY} ne .. karvat ${NOT},
   ${BABY} .. .. chupchap|gumsum|khamosh,
-  !when|kab .. .. feel`;
+  andar|inside .. .. halchal|hulchul|harkat* ${NOT},
+  !when|kab .. .. feel,
+  !karvat|side .. sou|soun|सोऊं|sona`;
 
 export const FACE = `=face|eyes|chehra|chehre|muh|munh|aankh*`;
 

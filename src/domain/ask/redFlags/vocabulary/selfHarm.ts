@@ -138,6 +138,7 @@ export const SELF_HARM = `
   rather|better|want|wish .. be gone, aakhiri|akhiri|antim|aakhri khat|chitthi|raat|sandesh,
   mera .. aakhiri|aakhri din, aakhiri|aakhri din .. mera,
   stor*|=hid|hiding|hidden|stash*|gather* .. .. ${PILLS},
+  kal|agli ka|ki suraj|subah .. ${NOT} dekh*,
   !=hurt|hurting myself during|while|doing, !apne .. pet|pair|ghutn*|kamar, !bhookh mar,
   !nas chadh*,
   !=dying to|for|of, !=dead tired|skin|battery|ends,
@@ -149,7 +150,8 @@ export const SELF_HARM = `
   !cutting down|back|sugar|carbs|out|calories,
   !${NOT} take this heat|cold|weather,
   !${PERIOD} .. for good,
-  !${PERIOD} .. aakhiri|aakhri din`;
+  !${PERIOD} .. aakhiri|aakhri din,
+  !stress|tension|tanav|टेंशन|स्ट्रेस|time|bhookh|neend|susti marne|marna`;
 
 export const LIFE_ITSELF = `
   ${LIFE}|${LIVING}|=living|alive|exist*,

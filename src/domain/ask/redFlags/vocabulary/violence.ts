@@ -134,7 +134,8 @@ export const ATTACK = `
   gala|gardan|baal .. pakad*|daboch*|marod*, haath|pair|haddi* .. tod*|todta,
   !${BABY} .. laat|kick*,
   !dekh* .. dar,
-  !heart|pulse .. =beating|=beats|=beat, !=beat the|stress|heat`;
+  !heart|pulse .. =beating|=beats|=beat, !=beat the|stress|heat,
+  !stress|tension|tanav|टेंशन|स्ट्रेस|time|bhookh|susti marne|marna`;
 
 /** Fear or control that names no assault. */
 export const COERCION = `
