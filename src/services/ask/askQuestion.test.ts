@@ -16,6 +16,7 @@ import { createFormats } from '../../i18n/formats';
 import { getToday } from '../context';
 import { saveCycleLog } from '../cycle/saveCycleLog';
 import { loadDailySnapshot } from '../insights/loadDailySnapshot';
+import { addManualReading } from '../manual/manualReadings';
 import { askQuestion } from './askQuestion';
 import { clearChat } from './clearChat';
 import {
@@ -190,6 +191,20 @@ describe('answers from her own data', () => {
   ])('answers %s for %j', async (intent, seed, expected) => {
     expect(await answerIntent(await createUser(seed), intent)).toMatch(
       expected,
+    );
+  });
+
+  it('gives her latest blood pressure with its date', async () => {
+    const context = await createUser();
+    await addManualReading(context, {
+      kind: 'bloodPressure',
+      value: 118,
+      diastolic: 76,
+    });
+    context.clock.advanceTime(2 * DAY_MS);
+
+    expect(await answerIntent(context, 'circulatoryScore')).toContain(
+      '118 (11 January)',
     );
   });
 });

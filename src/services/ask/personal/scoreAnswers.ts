@@ -18,6 +18,7 @@ import {
 } from '../../../domain/scores/types';
 import { describeDay } from '../../../i18n/describeDay';
 import { describeScore } from '../../../i18n/describeScore';
+import { formatInputValue } from '../../../i18n/formatInputValue';
 import { loadDailyReport } from '../../advice/loadDailyReport';
 import { loadDailySnapshot } from '../../insights/loadDailySnapshot';
 import type { LoadAnswer, Wording } from './types';
@@ -60,10 +61,28 @@ function describeProfile(
   ];
 }
 
+/** Lists the profile's values, since she may have asked for one of them. */
+function describeInputs(
+  { snapshot }: DailyReport,
+  profile: ScoreProfile,
+  wording: Wording,
+): string[] {
+  const rows = snapshot.scores[profile].inputs.map(({ key, value, date }) => {
+    const row = `• ${wording.t(`advice.inputs.${key}`)}: ${formatInputValue(wording, key, value)}`;
+    return date === snapshot.date
+      ? row
+      : `${row} (${wording.formatDate(date)})`;
+  });
+  return rows.length > 0 ? [rows.join('\n')] : [];
+}
+
 export function createScoreLoader(profile: ScoreProfile): LoadAnswer {
   return async (sql, now) => {
     const report = await loadDailyReport(sql, now);
-    return wording => describeProfile(report, profile, wording);
+    return wording => [
+      ...describeProfile(report, profile, wording),
+      ...describeInputs(report, profile, wording),
+    ];
   };
 }
 
