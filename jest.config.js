@@ -39,7 +39,10 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/test/setupRenderedTests.ts'],
+      setupFilesAfterEnv: [
+        '<rootDir>/test/setupFakeTimers.ts',
+        '<rootDir>/test/setupRenderedTests.ts',
+      ],
     },
   ],
 };

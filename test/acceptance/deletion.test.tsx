@@ -81,6 +81,8 @@ describe('delete all data', () => {
     await pressControl(/Cobra pose/);
     await pressControl('Play voice guide');
     await act(() => setPin(context, '1470'));
+    // The store tells React of the new PIN on the next frame.
+    await act(() => jest.advanceTimersByTimeAsync(100));
     await waitFor(() =>
       expect(queryAudioPlayer()).toHaveProp('isPlaying', true),
     );
