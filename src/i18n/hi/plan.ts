@@ -56,7 +56,7 @@ export const plan: Translation<typeof source> = {
     moodSwings: 'मन हल्का करने के लिए',
     bloating: 'पेट के आराम के लिए',
     headache: 'सिर के आराम के लिए',
-    backPain: 'कमर के आराम के लिए',
+    backPain: 'कमर के लिए',
     nausea: 'मिचली में आराम के लिए',
     hotFlashes: 'ठंडक के लिए',
     winter: 'सर्दियों के लिए',
