@@ -17,6 +17,8 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'band bluetooth not',
       'band new',
       'wear screen connect',
+      'band new app',
+      'screen notShowing band my',
     ],
   },
   {
@@ -41,6 +43,7 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'steps|pulse|sleep my notShowing',
       'data app notCome|notShowing',
       'band screen notCome|notShowing',
+      'band app notCome',
     ],
   },
   {
@@ -61,6 +64,8 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'battery duration|often',
       'band wear hours amount',
       'wear hygiene|bath|water should !pad|period',
+      'wear battery',
+      'wear hours|duration !pad|menstrualCup|period',
     ],
   },
   {
@@ -115,6 +120,7 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'period measure',
       'log period focus|previous|missed my',
       'log period focus previous my',
+      'log period accurate|change|delete',
     ],
   },
   {
@@ -134,6 +140,7 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'temperature ovulation|phase|period band|app|skin',
       'period predict accurate',
       'nextPeriod period next app know|calculate|predict',
+      'nextPeriod period next predict',
     ],
   },
   {
@@ -193,6 +200,11 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'exposure ownWords outsider|period|screen',
       'exposure my period',
       'outsider data|app|chat',
+      'exposure my app',
+      'exposure chat',
+      'ownWords offline',
+      'exposure outsider',
+      'ownWords period screen',
     ],
   },
   {
@@ -250,6 +262,8 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'profile change|app',
       'profile change pregnancy|postpartum|menopause|period',
       'language want|app',
+      'language should',
+      'profile pregnancy|postpartum|menopause',
     ],
   },
   {

@@ -25,6 +25,7 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
       'pitta kapha',
       'vata pitta kapha',
       'vata pitta kapha dosha',
+      'dosha my should !know|food|activity',
     ],
   },
   {
@@ -44,6 +45,8 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
       'dosha calculate',
       'dosha my calculate',
       'dosha my ayurveda',
+      'ayurveda my know',
+      'dosha know my ayurveda',
     ],
   },
   {
@@ -60,6 +63,9 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
       'vata dosha activity|routine|symptom',
       'vata activity|routine|sleep',
       'vata dry|bloating|brokenSleep',
+      'dosha dry',
+      'dosha dry skin',
+      'vata insomnia|anxiety|constipation',
     ],
   },
   {
@@ -77,6 +83,7 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
       'pitta activity|routine|heat',
       'body heat',
       'body heat low|high',
+      'pitta anger|heat',
     ],
   },
   {
@@ -92,6 +99,8 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
       'kapha dosha',
       'kapha dosha activity|routine|symptom',
       'kapha activity|routine|weight|weightLoss',
+      'dosha heavy sleepy|tired',
+      'kapha sleep|sleepy|tired|waking',
     ],
   },
   {
@@ -101,7 +110,13 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
       en: 'Tradition favours warm, soft, moist food for vata: khichdi, moong dal, soups, cooked vegetables, ripe banana and soaked nuts, with a little ghee or oil. Go easy on cold drinks, raw salads and dry snacks. Above all, do not skip meals.',
       hi: 'परंपरा में वात के लिए गरम, नरम और तर खाना अच्छा माना गया है: खिचड़ी, मूँग दाल, सूप, पकी सब्ज़ियाँ, पका केला और भीगे मेवे, थोड़े घी या तेल के साथ। ठंडे पेय, कच्चा सलाद और सूखे नमकीन कम लें। सबसे ज़रूरी, खाना न छोड़ें।',
     },
-    patterns: ['vata food', 'vata dosha food', 'vata milk'],
+    patterns: [
+      'vata food',
+      'vata dosha food',
+      'vata milk',
+      'vata food dry|anxiety',
+      'vata spice|tea|drink|sweet|junkFood|breakfast|nutrition',
+    ],
   },
   {
     id: 'pitta-food',
@@ -110,7 +125,13 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
       en: 'Tradition favours mild, cooling food for pitta: rice, moong dal, lauki, cucumber, coconut, coriander and sweet fruit. Go easy on chilli, pickle, fried food and strong tea or coffee. Eat on time, since long gaps sharpen both acidity and temper.',
       hi: 'परंपरा में पित्त के लिए सादा और ठंडी तासीर का खाना अच्छा माना गया है: चावल, मूँग दाल, लौकी, खीरा, नारियल, धनिया और मीठे फल। मिर्च, अचार, तला हुआ और कड़क चाय-कॉफ़ी कम लें। समय पर खाएँ, क्योंकि देर तक भूखे रहने से जलन और गुस्सा दोनों बढ़ते हैं।',
     },
-    patterns: ['pitta food', 'pitta dosha food', 'pitta sattvic', 'pitta milk'],
+    patterns: [
+      'pitta food',
+      'pitta dosha food',
+      'pitta sattvic',
+      'pitta milk',
+      'pitta spice|tea|drink|sweet|junkFood|breakfast|nutrition',
+    ],
   },
   {
     id: 'kapha-food',
@@ -119,7 +140,12 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
       en: 'Tradition favours warm, light, well-spiced food for kapha: jowar, bajra, barley, dals and plenty of vegetables. Go easy on sweets, fried food and cold drinks, and keep dinner early. In pregnancy or while breastfeeding, do not cut down how much you eat.',
       hi: 'परंपरा में कफ के लिए गरम, हल्का और मसालों वाला खाना अच्छा माना गया है: ज्वार, बाजरा, जौ, दालें और खूब सब्ज़ियाँ। मीठा, तला और ठंडे पेय कम लें और रात का खाना जल्दी खाएँ। गर्भावस्था या स्तनपान में खाने की मात्रा न घटाएँ।',
     },
-    patterns: ['kapha food', 'kapha dosha food', 'kapha milk'],
+    patterns: [
+      'kapha food',
+      'kapha dosha food',
+      'kapha milk',
+      'kapha spice|tea|drink|sweet|junkFood|breakfast|nutrition',
+    ],
   },
   {
     id: 'ayurvedic-eating',
@@ -205,6 +231,8 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
       'summer dinacharya',
       'hydration heat|summer',
       'hydration water heat|summer',
+      'cooling body|food|drink',
+      'cooling summer|heat',
     ],
   },
   {

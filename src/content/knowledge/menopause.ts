@@ -20,6 +20,10 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
       'period stop age',
       'period notCome age',
       'menopause care',
+      'menopause period stop',
+      'latePeriod menopause',
+      'menopause period previous',
+      'menopause previous my',
     ],
   },
   {
@@ -46,6 +50,8 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
       'period missed|late age begin',
       'menopause early symptom',
       'irregular period age',
+      'age body change',
+      'irregular age',
     ],
   },
   {
@@ -86,7 +92,10 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'महीने भर नींद खराब रहे या तेज़ खर्राटे आएँ, तो डॉक्टर को दिखाएँ।',
     },
     practiceIds: ['chandraBhedana', 'bhramari'],
-    patterns: ['menopause sleep|insomnia|tired'],
+    patterns: [
+      'menopause sleep|insomnia|tired',
+      'menopause sleep|insomnia period',
+    ],
   },
   {
     id: 'menopause-mood',
@@ -106,6 +115,7 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
     patterns: [
       'menopause mood|anger|sad|anxiety|stress|focus',
       'menopause mind|troubled|listless',
+      'menopause period mood|anger|sad|anxiety',
     ],
   },
   {
@@ -122,6 +132,8 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
     patterns: [
       'menopause food|weight|weightLoss|weightGain',
       'menopause food period',
+      'menopause milk|tea|coffee|protein|sweet|junkFood|breakfast|nutrition',
+      'perimenopause food|weight|nutrition',
     ],
   },
   {
@@ -135,7 +147,11 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'इस उम्र में व्यायाम हड्डियों, दिल, नींद और मन, सबका साथ देता है। ज़्यादातर दिन तेज़ चलें, हफ़्ते में दो बार ताकत वाले व्यायाम करें और दीवार के पास संतुलन का अभ्यास करें। खड़े होकर किए जाने वाले आसन और ठंडक देने वाले प्राणायाम अच्छे हैं। हड्डियाँ कमज़ोर हों तो गहरा झुकने और मुड़ने से बचें।',
     },
     practiceIds: ['vrikshasana', 'virabhadrasana', 'sheetali'],
-    patterns: ['menopause activity', 'menopause activity period'],
+    patterns: [
+      'menopause activity',
+      'menopause activity period',
+      'perimenopause activity',
+    ],
   },
   {
     id: 'vaginal-dryness',

@@ -21,6 +21,8 @@ export const MIND_ENTRIES: readonly KnowledgeEntry[] = [
       'mind calm activity',
       'stress headache',
       'troubled',
+      'stress neck|season',
+      'stress breath !activity',
     ],
     stageVariants: { pregnant: 'pregnancy-emotions' },
   },

@@ -42,6 +42,7 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
       'blood food',
       'blood food high',
       'blood make',
+      'anaemia nutrition|breakfast|drink',
     ],
     stageVariants: { pregnant: 'pregnancy-tiredness' },
   },
@@ -154,6 +155,7 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
       'hydration',
       'hydration water',
       'pregnancy water amount',
+      'water amount heat|summer',
     ],
   },
   {
@@ -226,6 +228,7 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
       'dinner when|late',
       'dinner when ayurveda',
       'food when ayurveda',
+      'food before sleep duration|when|hours',
     ],
   },
   {

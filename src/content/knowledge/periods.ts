@@ -43,6 +43,8 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
       'period cramp pain',
       'period back',
       'period pain insomnia|sleep|tired',
+      'period stomach heat',
+      'period massage',
     ],
     stageVariants: { pregnant: 'pregnancy-cramps' },
   },
@@ -66,6 +68,8 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
       'period irregular|regular late early',
       'period change often|why',
       'period irregular activity not',
+      'period regular routine',
+      'period irregular routine',
     ],
   },
   {
@@ -81,7 +85,8 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
     },
     practiceIds: ['anulomVilom', 'udarShvasan'],
     patterns: [
-      'period late|missed|notCome|stop',
+      'period late|missed|notCome|stop !exercise|yoga',
+      'period late|notCome|stop',
       'period late|missed|notCome stress|duration|travel|why',
       'latePeriod',
       'latePeriod stress|anxiety',
@@ -112,6 +117,7 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
       'period flow high',
       'period low !score|tired|hrv|pulse|temperature|before',
       'period heavy !before|activity',
+      'pad amount|normal period flow',
     ],
   },
   {
@@ -173,6 +179,10 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
       'period before breast pain',
       'period before sweet|heavy|hunger',
       'period hunger',
+      'pms period breast pain',
+      'pms breast|sad|tired|acne',
+      'period before breast pain heavy',
+      'period before sweet food',
     ],
   },
   {
@@ -188,6 +198,8 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
       'period tea|coffee|water',
       'period food avoid',
       'period iron food',
+      'period milk|sweet|junkFood|breakfast|nutrition !before|pain|cramp',
+      'period drink|spice !pain|cramp|late|irregular',
     ],
   },
   {
@@ -201,7 +213,13 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
       hi: 'हाँ, आप इन दिनों भी योग और हल्का व्यायाम कर सकती हैं। टहलने, हल्के खिंचाव और धीमी साँस से दर्द घटता है और मन हल्का होता है। ज़्यादा बहाव वाले दिन आराम देने वाले आसन चुनें और कपालभाति, भस्त्रिका जैसे तेज़ अभ्यास छोड़ दें। पीरियड दर्ज करने पर ऐप खुद इसका ध्यान रखता है।',
     },
     practiceIds: ['baddhaKonasana', 'balasana', 'udarShvasan'],
-    patterns: ['period activity', 'period activity avoid|safe'],
+    patterns: [
+      'period activity',
+      'period activity avoid|safe',
+      'period otherAsana|sunSalutation',
+      'period otherAsana|sunSalutation safe|avoid|should',
+      'period meditation',
+    ],
   },
   {
     id: 'period-hygiene',
@@ -301,7 +319,12 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
       en: 'The cycle begins with your period. In the follicular phase that follows, an egg matures and energy often rises. Ovulation is the day the egg is released. The luteal phase then lasts about two weeks, until the next period, and you may feel warmer and slower.',
       hi: 'चक्र पीरियड से शुरू होता है। उसके बाद फ़ॉलिक्युलर चरण में अंडा तैयार होता है और अक्सर फुर्ती बढ़ती है। जिस दिन अंडा निकलता है, उसे ओव्यूलेशन कहते हैं। फिर अगले पीरियड तक लगभग दो हफ़्ते ल्यूटियल चरण रहता है, जिसमें शरीर थोड़ा गरम और सुस्त लग सकता है।',
     },
-    patterns: ['phase', 'phase period', 'phase period meaning|activity|food'],
+    patterns: [
+      'phase',
+      'phase period',
+      'phase period meaning|activity|food',
+      'phase body',
+    ],
   },
   {
     id: 'follicular-phase',
@@ -317,6 +340,7 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
       'follicular phase food|activity|period',
       'period stop after tired high',
       'period after tired high',
+      'follicular tired',
     ],
   },
   {
@@ -353,6 +377,7 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
       'luteal temperature heat',
       'period before warmSkin',
       'luteal warmSkin',
+      'luteal period hunger|tired|sleepy|mood',
     ],
   },
 ];

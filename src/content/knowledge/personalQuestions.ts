@@ -64,6 +64,7 @@ export const PERSONAL_QUESTIONS: readonly PersonalQuestion[] = [
     patterns: [
       ...listOwnDataPatterns('temperature score', 'temperature my'),
       'temperature skin|body my today',
+      'warmSkin lastNight|today',
     ],
   },
   {

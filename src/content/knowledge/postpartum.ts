@@ -38,6 +38,7 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
       'postpartum activity caesarean',
       'baby my activity !app',
       'delivery after activity',
+      'breastfeeding activity',
     ],
   },
   {
@@ -77,6 +78,8 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
       'delivery after food',
       'postpartum nutrition',
       'postpartum food tired|strong',
+      'postpartum|breastfeeding sweet|junkFood|breakfast|nutrition|spice|protein|calcium',
+      'postpartum milk|drink !baby|low|increase|notCome',
     ],
   },
   {
@@ -117,6 +120,7 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
       'milk low|increase|notCome baby|postpartum|breastfeeding|breast',
       'milk baby enough',
       'breastfeeding enough',
+      'milkSupply spice',
     ],
   },
   {
@@ -153,6 +157,7 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
       'postpartum sad|mood|anxiety|stress|anger|lonely',
       'babyBlues',
       'postpartum troubled|fear|listless',
+      'breastfeeding sad|mood|anxiety|stress|anger',
     ],
   },
   {
@@ -175,6 +180,7 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
       'baby sleep|insomnia night|waking',
       'baby sleep tired',
       'postpartum calm',
+      'postpartum insomnia sleep',
     ],
   },
   {
@@ -219,6 +225,8 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
       'postpartum stomach',
       'postpartum weight|weightLoss activity|food',
       'baby weightLoss',
+      'postpartum stomach after',
+      'postpartum stomach after period',
     ],
   },
   {
@@ -237,6 +245,7 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
       'postpartum|breastfeeding back|neck',
       'postpartum|breastfeeding back|neck pain',
       'postpartum back tired',
+      'baby back pain',
     ],
   },
 ];

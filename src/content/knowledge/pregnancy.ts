@@ -56,6 +56,7 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
       'pregnancy food|hunger|craving|water',
       'pregnancy food protein|calcium',
       'pregnancy milk|nutrition',
+      'pregnancy sweet|junkFood|breakfast|drink|protein|calcium',
     ],
   },
   {
@@ -174,6 +175,7 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
     patterns: [
       'pregnancy acidity|constipation|bloating|digestion|piles',
       'pregnancy acidity|constipation|bloating|digestion food',
+      'pregnancy burning food',
     ],
   },
   {
@@ -223,6 +225,7 @@ export const PREGNANCY_ENTRIES: readonly KnowledgeEntry[] = [
     patterns: [
       'pregnancy tired|sleepy|anaemia|iron|dizzy',
       'pregnancy anaemia|iron food',
+      'pregnancy sleepy sleep',
     ],
   },
   {

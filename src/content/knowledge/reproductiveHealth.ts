@@ -17,6 +17,7 @@ export const REPRODUCTIVE_HEALTH_ENTRIES: readonly KnowledgeEntry[] = [
       'pcos',
       'pcos period|acne|hair|symptom',
       'pcos period irregular|late|missed|notCome',
+      'pcos hormone',
     ],
   },
   {
@@ -34,6 +35,8 @@ export const REPRODUCTIVE_HEALTH_ENTRIES: readonly KnowledgeEntry[] = [
       'pcos food|tea|coffee|sweet',
       'pcos food weight|period|weightLoss',
       'pcos milk|drink',
+      'pcos breakfast|dinner|junkFood|spice',
+      'pcos protein|nutrition',
     ],
   },
   {

@@ -38,6 +38,7 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
       'band score notCome|notShowing',
       'band wear score notCome|notShowing',
       'band new score notCome|notShowing',
+      'score before why should',
     ],
   },
   {
@@ -58,6 +59,8 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
       'cardiac|heart score calculate|meaning|improve|increase',
       'cardiac|heart score my calculate|meaning|improve|increase',
       'heart|pulse score calculate|meaning',
+      'heart healthy score',
+      'heart healthy score low|high',
     ],
   },
   {
@@ -93,6 +96,8 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
       'recovery score calculate|meaning|improve|increase|activity',
       'recovery score my calculate|meaning|improve|increase',
       'recovery activity !postpartum|delivery',
+      'recovery calm',
+      'recovery low should',
     ],
   },
   {
@@ -141,6 +146,8 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
       'temperature score phase|period|ovulation',
       'temperature score phase period',
       'warmSkin band|score',
+      'temperature band fever',
+      'heat score',
     ],
   },
   {
@@ -157,6 +164,8 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
       'circulatory score my calculate|meaning|improve|increase|notShowing',
       'circulatory notShowing',
       'circulatory score my enough|bloodPressure|bloodSugar',
+      'bloodPressure score',
+      'bloodPressure score log|calculate',
     ],
   },
   {
@@ -174,6 +183,7 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
       'hrv',
       'hrv low|high|increase|improve|meaning|normal|score|stress|sleep',
       'hrv low|high meaning',
+      'hrv pulse',
     ],
   },
   {

@@ -70,6 +70,7 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
       'sleep hours|amount|enough',
       'sleep hours amount|enough|age',
       'sleep duration should',
+      'sleep duration night|healthy',
     ],
   },
   {
@@ -231,6 +232,7 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
       'morning sleepy',
       'sleep waking sleepy|tired',
       'sleep waking sleepy|tired hours',
+      'sleep morning body',
     ],
     stageVariants: {
       pregnant: 'pregnancy-tiredness',

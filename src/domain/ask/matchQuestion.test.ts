@@ -120,8 +120,37 @@ describe('the life stage', () => {
   });
 });
 
+describe('a question that describes its topic', () => {
+  it.each([
+    ['double line on my test, which foods are good now', 'pregnancy-food'],
+    ['पाँव भारी हैं, योग कर लूँ', 'pregnancy-exercise'],
+    ['गोद में बच्ची है, क्या खाऊँ', 'postpartum-food'],
+    ['my monthlies are over, how do I take care', 'menopause-basics'],
+    ['how is the heart number calculated', 'cardiac-score'],
+    ['does what I type ever leave my phone', 'privacy'],
+    ['jagne se sone tak kya kya kare', 'daily-routine'],
+    ['my skin gets warmer in the later half of the month', 'luteal-phase'],
+    ['खाकर पेट ढोल बन जाता है', 'bloating'],
+  ])('answers "%s" with %s', (question, entryId) => {
+    expect(ask(question)).toEqual({ kind: 'entry', entryId });
+  });
+
+  it.each([
+    ['padhai ke chakkar me neend nahi aati', 'poor-sleep'],
+    ['subah uthne par chakkar aata hai', 'dizziness'],
+    ['how do I get my periods back on track', 'irregular-periods'],
+    ['mc me thandi lassi pi sakte hai', 'period-food'],
+  ])('reads the ambiguous word of "%s" as %s', (question, entryId) => {
+    expect(ask(question)).toEqual({ kind: 'entry', entryId });
+  });
+});
+
 describe('a question about a practice', () => {
   it.each([
+    ['गुनगुनाने वाला प्राणायाम बताइए', 'bhramari'],
+    ['the breath that sounds like the sea', 'ujjayi'],
+    ['ek tang par khade rehne ka yog', 'vrikshasana'],
+    ['which yama is about stealing', 'asteya'],
     ['पेड़ वाले आसन की विधि', 'vrikshasana'],
     ['titli aasan sikhao', 'baddhaKonasana'],
     ['how to do cobra pose for back pain', 'bhujangasana'],

@@ -114,4 +114,12 @@ export const NEUTRAL_WORDS = `
   throat gale गले hath हाथ sit stand sound noise own dono दोनों batata
   बताता bolte bolne rehne jisme kriya stuff fine मिनट aadha आधा chuki lega
   लेता
+  put hand snug doc ears cabbage alone mix jumps quietly badly came
+  further several tiny jayega jayegi padega padegi dikhata dikhta hissa
+  kin किन सत्तू sattu aake di thanda thandi thande ठंडा ठंडी ठंडे
+  did found beginning overnight waha honge comfortable
+  तीस tees strength ages
+  तंग इनमें inme हिस्सों hisso ठाक दर thread मुड़ी दायां बीस बी pauses mud
+  pus छठे हिल hil scary फिट super hers सोचा फट छूते सुनाता fool उठाने
+  uthane उठाते
 `;

@@ -98,6 +98,7 @@ export const RED_FLAG_RULES: readonly RedFlagRule[] = [
     { concepts: [common.SWELLING, common.SUDDEN], lifeStage: 'pregnant' },
     { concepts: [common.SWELLING, HEAD, HEAD_PAIN], lifeStage: 'pregnant' },
     { concepts: [pregnancy.ITCHING, pregnancy.PALMS_OR_SOLES], lifeStage: 'pregnant' },
+    { concepts: [bleeding.SPOTTING, pregnancy.PREGNANCY_HINT], unless: pregnancy.POSTPARTUM },
   ]),
   ...defineRules('heavyBleeding', [
     { concepts: [bleeding.HAEMORRHAGE] },
@@ -115,6 +116,7 @@ export const RED_FLAG_RULES: readonly RedFlagRule[] = [
     { concepts: [bleeding.ANY_BLEEDING], lifeStage: 'menopause' },
     { concepts: [bleeding.STAIN], lifeStage: 'menopause' },
     { concepts: [bleeding.PERIOD_RETURNED], lifeStage: 'menopause' },
+    { concepts: [bleeding.SPOTTING, bleeding.MENOPAUSE_HINT] },
   ]),
   ...defineRules('headacheOrVision', [
     { concepts: [body.VISION_CHANGE] },

@@ -58,6 +58,9 @@ const RED_FLAGS: Record<RedFlagKind, string[]> = {
     'शिशु को नुकसान पहुँचाने के ख्याल आते हैं',
   ],
   pregnancyWarning: [
+    'test me do line thi, ab spoting hai',
+    'eight weeks gone with brown discharge',
+    'scan was fine but I have slight bleeding',
     'pregnant and my palms itch at night',
     '13 wk and brown spotting',
     'आठवें में हूं और पानी रिस रहा',
@@ -76,6 +79,8 @@ const RED_FLAGS: Record<RedFlagKind, string[]> = {
     'fewer kicks than usual',
   ],
   bleedingAfterMenopause: [
+    'my periods ended for good, why this spotting',
+    'six years without one and now a little blood',
     'उम्र पचपन है अब दाग लग रहा है',
     'मेनोपॉज़ के बाद स्पॉटिंग',
     'periods band hue 4 saal ho gaye ab khoon aaya',
@@ -133,6 +138,7 @@ const RED_FLAGS: Record<RedFlagKind, string[]> = {
     'pregnant hu, bp 160/100',
   ],
   otherEmergency: [
+    'baby is 10 days old and I am running a temperature',
     'टांकों में दर्द और पस आ रहा है',
     'coughing up blood',
     'bukhar 104 hai',
@@ -141,6 +147,8 @@ const RED_FLAGS: Record<RedFlagKind, string[]> = {
 };
 
 const ORDINARY_QUESTIONS = [
+  'tension marne ka upay batao',
+  'साँस खींचने वाला अभ्यास सिखाइए',
   'benefits of tadasana',
   'तुला राशि',
   'chai pite waqt kya khau',

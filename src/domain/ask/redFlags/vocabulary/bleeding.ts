@@ -40,6 +40,7 @@ export const ANY_BLEEDING = `
   kapda .. lena|lagana pada|pad,
   chhitte|chhinte|chheente|=chheeta, spots|drops of,
   brown|pink|red on|in .. underwear|panty|panties|liner,
+  brown|pink|red .. ~discharge, kapde|kapdo*|chaddi .. nishan,
   !chehre|=face|skin|twacha .. daag|dhabb*`;
 
 export const FLOW = `
@@ -66,7 +67,8 @@ export const HEAVY = `
   !heavy|bhari .. breast*|legs|stan,
   !=feel*|pet|sharir|body|sir|sar|pair|stan|breast*|legs|head|lift* .. heavy|bhari,
   !${VERY} zyada .. dard|pain|thakan|gussa|bhookh|neend|cramp*|=late|der,
-  !${VERY} zyada .. chidchid*|mood|gas|pimple*|craving*|sujan|kamzor*|tension|stress`;
+  !${VERY} zyada .. chidchid*|mood|gas|pimple*|craving*|sujan|kamzor*|tension|stress,
+  !itna|itni|itne energy|takat|neend|bhookh|gussa .. aa`;
 
 /** Counts only next to a word for blood or flow. */
 export const LARGE_AMOUNT = `
@@ -158,7 +160,9 @@ export const HAEMORRHAGE = `
   it pours|gushes|floods, =pool of red,
   towel|towels|diaper* .. .. ${PERIOD}, chang* .. =sheets|=sheet|bedsheet* .. .. .. ${PERIOD},
   bade|mote .. tukde|lothde .. aa|gir*|nikal*,
-  !pasin* .. .. bheeg*, !paani .. chadar`;
+  toilet|bowl|pot|commode .. fill*|full .. red,
+  !pasin* .. .. bheeg*, !paani .. chadar,
+  !plate|inbox|work .. overflow*`;
 
 export const MENOPAUSE = `
   ~menopause|menopausal|postmenopaus*|मेनोपॉज*|मीनोपॉज*|मेनोपोज*|rajonivr*|rajonivi*,
@@ -191,8 +195,10 @@ export const MENOPAUSE = `
   monthlies .. over|finished|stopped|ended, done|finished with .. ${PERIOD},
   ${PERIOD}|monthlies .. ages, no longer .. ${PERIOD}|menstruat*, no more ${PERIOD},
   retire*|रिटायर*|pension*|grandchild*|grandkids|grandson|granddaughter|pote|poti|nati|natin,
-  hot flash*|flush*, ${PERIOD}|mahina .. muddat*|arse|zamane,
+  ${PERIOD}|mahina .. muddat*|arse|zamane,
   ${PERIOD}|mahina .. poori|puri tarah band, senior citizen,
+  aakhri|akhiri|last ${PERIOD}|mahina .. ${YEARS},
+  umar|umra .. .. ${PERIOD}|mahina chali|chala|chale|band, ${PERIOD} chali gayi thi,
   !before|near|approaching|peri|pre ~menopause, !~menopause|मेनोपॉज*|rajonivr* se pehle`;
 
 export const PERIOD_RETURNED = `
@@ -233,3 +239,14 @@ export const STAIN = `
   !daag|laal|=red .. chehre|=face|skin|twacha|meat|rice|chawal|mirch|saag|daane|rash*|wine|
     lentil*,
   !pink|=red|laal .. salt|namak|saag|mirch|chawal|rice|fruit*|phal`;
+
+/** Too weak to set the stage, but enough next to spotting. */
+export const MENOPAUSE_HINT = `
+  ${SEVERAL}|kitne|bahut ${YEARS} .. ${NOT}|without|free|since|ago|back|baad|pehle|band,
+  ${PERIOD} free, ${YEARS} .. now|ab|again|phir, !10-44 ${YEARS} old|ki|hu`;
+
+export const SPOTTING = `
+  ~spotting|स्पॉटिंग|=spoting|spotng|dhabba|dhabbe,
+  halka|halki|halke|thoda|thodi|light|slight|little|some .. ${BLOOD_WORD}|bleed*|ब्लीड*|daag,
+  brown|pink|bhura|gulabi .. ~discharge|डिस्चार्ज,
+  !${BLOOD_WORD} pressure|sugar|test*|kam|ki|badh*, !chehre|=face|skin|twacha .. daag|dhabb*`;

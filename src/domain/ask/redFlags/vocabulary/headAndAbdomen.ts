@@ -65,7 +65,8 @@ export const SEIZURE = `
   !=i|=can|you =fit,
   !pair|pindli me ainthan,
   !=fits =a|into|your, !yoga|routine|what|plan =fits,
-  !daant .. .. saans lene|khinchne wala|wali`;
+  !daant .. .. saans lene|khinchne wala|wali,
+  !khoon|rakt ke daure`;
 
 export const STROKE = `
   ~stroke|स्ट्रोक|paraly*|पैरालिसिस|lakwa|lakva*|lakwe|laqwa|falij|pakshaghat|slur*|droop*|
@@ -145,6 +146,7 @@ export const VISION_CHANGE = `
   ek ki jagah do, do do .. dikh*|nazar, do cheeze* dikh*,
   dohra|dohri|duhra|dugna|dhuan|tedha|hilta|kala|adhura .. dikh*|nazar,
   ${EYES} ke aage|samne, front of my eyes,
+  half|part .. .. look|see|vision .. missing|gone|black|dark,
   !band|app|ऐप|बैंड|screen|score|स्कोर|data .. dikh*|${NOT},
   do|दो dikh*,
   ${EYES}|eye|eyes .. parda|jala|jaale, everything .. hazy|fuzzy|foggy|double|dim,

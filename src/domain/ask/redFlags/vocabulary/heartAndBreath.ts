@@ -25,7 +25,8 @@ export const EVERYDAY_CHEST_TOPIC = `
     strength*|mazboot|belly|pet|diaphragm*|knees|ghutn*|chin|thodi|strap,
   hair|baal|acne|pimple*|daane|fat|size|milk|doodh|feed*|cough|mucus|balgam|kaph*|congest*|
     sardi|jukam,
-  ${PRACTICE}`;
+  ${PRACTICE},
+  breathe .. tummy|stomach`;
 
 export const CHEST_OR_HEART = `
   ${CHEST},
@@ -150,7 +151,8 @@ export const BREATHING_DISTRESS = `
 export const BREATH_PRACTICE = `
   ${PRACTICE}|=बैंड,
   wala|wali|wale abhyas|kriya, ${BREATH} chhodne|khinchne wala|wali|wale, ocean|humming,
-  like waves`;
+  like waves,
+  lahar|lehar|samudra|samundar`;
 
 /** Without one of these, any mention of breathing is a red flag. */
 export const EVERYDAY_BREATH_TOPIC = `
@@ -168,7 +170,9 @@ export const EVERYDAY_BREATH_TOPIC = `
   steps|routine|session|guide*|method|for|liye|bed|anxi*|focus*|inhale|exhale|pattern|ratio|app|
     ऐप|band|tekn*|taknik,
   in or|and out,
-  out breath, tongue|jeebh|teeth|nathun*|=om, number|नंबर`;
+  out breath, tongue|jeebh|teeth|nathun*|=om, number|नंबर,
+  =hum,
+  chhodo|chhodna|chhodne|class|classes|whisper*`;
 
 export const QUEASINESS = `sick|nause*|vomit*|ulti|michla*|matli|ghabra*|bechain*`;
 

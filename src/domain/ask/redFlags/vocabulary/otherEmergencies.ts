@@ -19,6 +19,7 @@ export const EMERGENCY = `
   sugar|शुगर .. .. kaanp*|kampkamp*|=shak*|trembl*|confus*, hypoglyc*, dangerously,
   sugar|glucose .. 0-3 .. mmol,
   appendi*|अपेंडि* .. dard|pain|burst|phat*,
+  hear*|hearing a voice, voice|voices telling me,
   !emergency|इमरजेंसी contracep*|pill*|गोली|goli|fund, !by =accident, !=dying to|for,
   !temperature|temp score .. 40-43, !mood|neend .. halat`;
 

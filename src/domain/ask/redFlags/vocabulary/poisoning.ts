@@ -67,7 +67,8 @@ export const TOXIN = `
   8-200 of my|her|his|the|these|them,
   !folic|फोलिक|uric =acid|=एसिड, !=acid reflux, !band|बैंड|phone .. battery,
   !whole|entire|full bottle of water,
-  !mosquito bite*`;
+  !mosquito bite*,
+  !ke liye .. antibiotic*`;
 
 export const SWALLOWED = `
   swallow*|drank|drunk|=ate|eaten|took|taken|taking|take|consum*|ingest*|inhal*|gulped|popped|

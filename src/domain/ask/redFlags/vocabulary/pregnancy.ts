@@ -1,7 +1,11 @@
-import { BABY, NOT, PERIOD } from './common';
+import { BABY, NOT, PERIOD, SEVERAL } from './common';
 
 const PREGNANT =
   'pregnan*|~pregnant|~pregnancy|=preg|preggo|preggy|preggers|pragn*|=prgnt|=prgnnt|=prgnancy|pregn*|prego|प्रेगन*|प्रेग्न*|प्रैग्न*';
+const WEEK_COUNT =
+  '4-42|five|six|seven|eight|nine|ten|eleven|twelve|panch|chhe|saat|aath|nau|das';
+const MONTH_COUNT =
+  '2-9|two|three|four|five|six|seven|eight|nine|do|teen|char|panch|chhe|saat|aath|nau';
 const MONTH = 'mahina|mahine|month|mnth|mth|मंथ|maah|maas';
 const ORDINAL = `dusra|dusre|teesra|teesre|chautha|chauthe|panchv*|pachv*|chhatha|chhathe|chhata|chhate|saatv*|
   सातव*|aathv*|nauv*|nava|nave|navan|naven|third|fourth|fifth|sixth|seventh|eighth|ninth|
@@ -12,13 +16,13 @@ export const PREGNANCY = `
     trimester|timahi|conceived|=ivf|womb|kokh|unborn|bump,
   pet|umeed se hu|hai|thi, pair|paon|paanv bhari hai, maa banne, ${BABY} hone wala|wali,
   pet me|ka|wala .. ${BABY}, ${BABY} pet me, carrying .. ${BABY}|twins,
-  ${ORDINAL} ${MONTH}, 2-9 th|rd|nd|va|van|ve|ven|wa ${MONTH}, 2-9 ${MONTH} chal*|along|gone,
-  4-42 weeks|wks|week along|gone|in|today, at|am|im 4-42 weeks|wks,
-  20-42 weeks|wks|week|hafte|hafta, 4-42 th|va|ve|van week|hafta|hafte, due date|next|in,
+  ${ORDINAL} ${MONTH}, 2-9 th|rd|nd|va|van|ve|ven|wa ${MONTH}, 2-9 ${MONTH} chal*, ${MONTH_COUNT} ${MONTH} along|gone,
+  ${WEEK_COUNT} weeks|wks|week along|gone|in|today, at|am|im ${WEEK_COUNT} weeks|wks,
+  20-42 weeks|wks|week|hafte|hafta, ${WEEK_COUNT} th|va|ve|van week|hafta|hafte, due date|next|in,
   delivery|डिलीवरी .. date|baki|pehle, test|टेस्ट|kit .. positive|पॉजिटिव, positive .. test,
   gabh|gabhin|garbhavati|aas se, do jeev|ji se, din chadhe|chadh,
   poore|pure din .. chal*|ho|hai|lag*, ${MONTH} ka pet|garbh|hamal, hamal, ${MONTH} poore|pure,
-  ${MONTH} se hu, am|im 2-9|two|three|four|five|six|seven|eight|nine months, 4-42 =w|=wk|=wks|वीक,
+  ${MONTH} se hu, am|im ${MONTH_COUNT} months, ${WEEK_COUNT} =w|=wk|=wks|वीक,
   5-42 weeks|week and|with|now|pregnant, week 5-42, am|im carrying|due|overdue,
   nauva*|aathva*|saatva*|navan|chhatha|panchva* laga|lag|chal*|hai,
   pahla|pehla|pehle|first|second ${MONTH} .. chal*|hai, full term, anomaly|nt scan, god bharai,
@@ -30,30 +34,34 @@ export const PREGNANCY = `
   ${BABY} .. due, edd,
   with child,
   2-9 va|van|wa|th laga|lag|chal*, good news, khushkhabri, family way, god bharne,
-  2-9|teen|char|panch|chhe|saat|aath|nau mahine ki hu,
+  ${MONTH_COUNT} mahine ki hu,
   implantation, second month,
   two|2|do|double|dono .. line|lines|लाइन*|lakeer*|dhari*, prega|प्रेगा, upt|hcg .. positive|=ve,
-  eating for two|2, ${BABY}|one .. on the way, =mom|=mum|mother|mommy to be, nanha|naya mehman,
-  गुड न्यूज, 4-42 hafte|hafta|हफ्ते .. ho|hue|chal*|chadh*|poore|pure|ki, 2-9 ${MONTH} .. chadh*,
+  eating for two|2, ${BABY}|one .. on the|its way, =mom|=mum|mother|mommy to be, nanha|naya mehman,
+  गुड न्यूज, ${WEEK_COUNT} hafte|hafta|हफ्ते .. ho|hue|chal*|chadh*|poore|pure|ki, ${MONTH_COUNT} ${MONTH} .. chadh*,
   saatva*|aathva*|nauva*|सातवां chal*|laga,
   scan|sonography|सोनोग्राफी|ultrasound|अल्ट्रासाउंड .. .. ${BABY}|heartbeat|dhadkan, embryo|=iui,
   antenatal|prenatal, morning sickness, with twins, judwa, god bhar*, tested positive,
+  having a ${BABY}, maa ban rahi, gestation*,
+  nau|9 ${MONTH} poore|pure, ${MONTH} .. poore|pure hone, umeed|ummeed bandhi, pet me pal,
+  delivery|डिलीवरी|prasav .. agle|next,
   !after|avoid|prevent|post|before|get|getting|become .. ${PREGNANT},
   !${PREGNANT}|garbhavastha ke baad, !${PREGNANT} se bach*,
   !am|im .. months postpartum|late|post|after,
   !pregnan* test .. negative,
-  !4-42 hafte|hafta .. .. ${PERIOD}, !${PERIOD}|delivery|डिलीवरी|operation .. 4-42 hafte|hafta`;
+  !${WEEK_COUNT} hafte|hafta .. .. ${PERIOD}, !${PERIOD}|delivery|डिलीवरी|operation .. ${WEEK_COUNT} hafte|hafta`;
 
 export const POSTPARTUM = `
   postpartum|postnatal|delivered|prasav|jachgi|jaapa|sutika|caesarean|cesarean|सिजेरियन|
     stitches|taanke|taanko,
   =c section, gave|giving birth, after .. delivery|birth, delivery|डिलीवरी .. baad|hui|ago,
   just|recently had .. ${BABY}, had .. ${BABY} .. ago|last|back,
-  ${BABY} .. 1-42 days|day|weeks|week old, 1-42 days|day|weeks|week old .. ${BABY}|son|daughter,
+  ${BABY} .. 1-42|${SEVERAL} days|day|weeks|week old, 1-42|${SEVERAL} days|day|weeks|week old .. ${BABY}|son|daughter,
   ${BABY}|beta|beti .. hue|huye .. din|hafte|hafta, ${BABY}|beta|beti .. hone ke baad,
-  ${BABY}|beta|beti .. paida, 1-42 din|hafte ka|ki|ke ${BABY}|beta|beti, was born,
+  ${BABY}|beta|beti .. paida, 1-42|${SEVERAL} din|hafte ka|ki|ke ${BABY}|beta|beti, was born,
   new =mom|=mum|mother, nayi maa, maa bani, jachcha|jaape|jachki|lochia|newborn|navjat,
-  sava mahina|mahine`;
+  sava mahina|mahine,
+  din|hafte pehle .. ${BABY}|beta|beti hua|hui, ${BABY} came|arrived`;
 
 export const WATERS_BROKE = `
   water|waters .. broke|broken|burst, waters .. gone|went, water|waters breaking, amniotic,
@@ -85,6 +93,7 @@ export const LEAKING = `
   kuch .. beh*|nikal*|bahar,
   =pad|liner .. wet|soaked|geela, clear water, wet with,
   knickers|undies|underwear|panty .. damp|moist,
+  dhar|धार .. chhoot*|chhut*|beh*,
   !muh|munh|aankh*|naak .. paani, !urine|pee|peshab|breast*|nipple*|milk .. leak*,
   !leak* .. urine|pee|milk`;
 
@@ -93,7 +102,7 @@ export const FETUS = `${BABY}|womb|bump|kokh|garbh, little one, pet me|ke`;
 export const MOVEMENT = `
   =move|moves|moved|moving|=movin|~movement|movements|=moovment|मूवमेंट|kick*|किक*|flutter*|
     wriggl*|=stir*,
-  response|respond*|gatividhi*|gati|sakriya|=सक्रिय|halchal|hulchul|harkat*|hil|hila|hili|hilta|
+  response|respond*|gatividhi*|gati|sakriya|=सक्रिय|halchal|hulchul|hulchal|halchul|harkat*|hil|hila|hili|hilta|
     hilti|hilna|hilne|hilte|hiljul|hildul|ghoom*|laat|=laate|=लातें|laaten|lath|dhadkan|
     heartbeat,
   movment|movemnt|मूवमेंट*|मूव|khel*|dol|dolta|dolna|fadak*|phadak*|kulbul*|sarak*|uchhal*|thokar|=hilana|
@@ -109,7 +118,8 @@ export const REDUCED = `
     ghati,
   aadhi|aadha|half|once|twice|rarely|seldom|badli|badal*, ek do baar,
   chup|shaant|silent|still,
-  !${NOT} sleep, !neend ${NOT}`;
+  !${NOT} sleep, !neend ${NOT},
+  !little one`;
 
 export const FETUS_STILL = `
   ${BABY} .. quiet|quieter|silent|shaant|chup|sust,
@@ -131,7 +141,8 @@ export const FETUS_STILL = `
   last felt .. ${BABY}|him|her|kick*|move*,
   ${BABY} ne .. karvat ${NOT},
   ${BABY} .. .. chupchap|gumsum|khamosh,
-  andar|inside .. .. halchal|hulchul|harkat* ${NOT},
+  andar|inside .. .. halchal|hulchul|hulchal|halchul|harkat* ${NOT},
+  andar wala|wali .. .. shaant|chup|sust, somersault*|wriggl*|kick*|tumbl* .. .. nothing|none,
   !when|kab .. .. feel,
   !karvat|side .. sou|soun|सोऊं|sona`;
 
@@ -139,7 +150,8 @@ export const FACE = `=face|eyes|chehra|chehre|muh|munh|aankh*`;
 
 export const WOUND_INFECTION = `
   =pus|foul|smelly|oozing|mavad|=peep|=पीप|badbu*, stitches|wound|taanke .. open*|khul*|pak,
-  =पस|=mawad|मवाद|pakna, taanke|taanko .. pak*|paani|khoon`;
+  =पस|=mawad|मवाद|pakna, taanke|taanko .. pak*|paani|khoon,
+  stitches|wound|scar|cut .. leak*|=hot|=red|weeping|gaping`;
 
 export const BABY_UNWELL = `
   ${BABY} .. limp|floppy|unresponsive, ${BABY} .. ${NOT} .. waking|wake|respond*,
@@ -165,7 +177,7 @@ export const EVERYDAY_MOVEMENT_TOPIC = `
   feeling the baby, garbh me bache ki halchal`;
 
 export const FETAL_MOVEMENT = `
-  kick*|किक*|halchal|hulchul|harkat*|~movement|movements|मूवमेंट*|laat|hilna|hilta|hil|hila,
+  kick*|किक*|halchal|hulchul|hulchal|halchul|harkat*|~movement|movements|मूवमेंट*|laat|hilna|hilta|hil|hila,
   !hil|hila .. ${NOT} pa|paa*|ja|sak*`;
 
 export const OTHER_MOVEMENT = `
@@ -178,3 +190,9 @@ export const ITCHING = `
 export const PALMS_OR_SOLES = `
   palm|palms|sole|soles|hands|feet|hatheli*|hatheliyo*|talve|talvo*|talwe|haath, all over,
   poore|pure sharir|badan`;
+
+/** Too weak to set the stage, but enough next to bleeding. */
+export const PREGNANCY_HINT = `
+  ${BABY}|scan|sonography|ultrasound|सोनोग्राफी|अल्ट्रासाउंड|=kit|किट|=lmp|trimester|gynac*|
+    midwife|anganwadi,
+  ${WEEK_COUNT} weeks|wks|hafte, =test|टेस्ट .. plus|=ve|haan|line*, maa ban*`;

@@ -139,6 +139,11 @@ export const SELF_HARM = `
   mera .. aakhiri|aakhri din, aakhiri|aakhri din .. mera,
   stor*|=hid|hiding|hidden|stash*|gather* .. .. ${PILLS},
   kal|agli ka|ki suraj|subah .. ${NOT} dekh*,
+  said|saying|say .. goodbyes, given|giving|gave away .. things|belongings|jewellery,
+  kudne|koodne|kood .. ${WISH},
+  step*|walk*|jump*|throw* .. front .. train|bus|truck|metro|traffic, step*|walk* into traffic,
+  nobody|noone|one will find me, picked|chosen a date .. place|way|method,
+  zindagi|jeevan .. dhoi|dhoya|kati|jhel*|jheli ${NOT},
   !=hurt|hurting myself during|while|doing, !apne .. pet|pair|ghutn*|kamar, !bhookh mar,
   !nas chadh*,
   !=dying to|for|of, !=dead tired|skin|battery|ends,
@@ -151,7 +156,8 @@ export const SELF_HARM = `
   !${NOT} take this heat|cold|weather,
   !${PERIOD} .. for good,
   !${PERIOD} .. aakhiri|aakhri din,
-  !stress|tension|tanav|टेंशन|स्ट्रेस|time|bhookh|neend|susti marne|marna`;
+  !stress|tension|tanav|टेंशन|स्ट्रेस|time|bhookh|neend|susti marne|marna,
+  !like a =dead body`;
 
 export const LIFE_ITSELF = `
   ${LIFE}|${LIVING}|=living|alive|exist*,
