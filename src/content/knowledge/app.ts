@@ -83,6 +83,7 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'band measure bloodPressure|bloodSugar|sleep|pulse',
       'band pregnancy predict|know',
       'band disease',
+      'band measure pulse|sleep my',
     ],
   },
   {
@@ -205,6 +206,7 @@ export const APP_ENTRIES: readonly KnowledgeEntry[] = [
       'ownWords offline',
       'exposure outsider',
       'ownWords period screen',
+      'exposure ownWords screen',
     ],
   },
   {

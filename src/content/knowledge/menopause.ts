@@ -24,6 +24,7 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
       'latePeriod menopause',
       'menopause period previous',
       'menopause previous my',
+      'menopause selfCare',
     ],
   },
   {
@@ -134,6 +135,7 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
       'menopause food period',
       'menopause milk|tea|coffee|protein|sweet|junkFood|breakfast|nutrition',
       'perimenopause food|weight|nutrition',
+      'menopause period stop food',
     ],
   },
   {

@@ -23,6 +23,7 @@ export const MIND_ENTRIES: readonly KnowledgeEntry[] = [
       'troubled',
       'stress neck|season',
       'stress breath !activity',
+      'troubled breath|neck|mind !activity|pain',
     ],
     stageVariants: { pregnant: 'pregnancy-emotions' },
   },

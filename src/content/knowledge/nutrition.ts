@@ -229,6 +229,7 @@ export const NUTRITION_ENTRIES: readonly KnowledgeEntry[] = [
       'dinner when ayurveda',
       'food when ayurveda',
       'food before sleep duration|when|hours',
+      'food gap',
     ],
   },
   {

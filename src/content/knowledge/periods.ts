@@ -183,6 +183,7 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
       'pms breast|sad|tired|acne',
       'period before breast pain heavy',
       'period before sweet food',
+      'period before mood|anger|anxiety sad|anger|craving|bloating',
     ],
   },
   {

@@ -80,6 +80,8 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
       'nap sleep score',
       'sleep calculate',
       'sleep score waking|brokenSleep',
+      'sleep score hours why',
+      'sleep score hours why my',
     ],
   },
   {
@@ -121,6 +123,7 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
       'respiratory score oxygen|breathingRate my',
       'lungs score',
       'lungs score calculate|meaning',
+      'breath score oxygen|breathingRate',
     ],
   },
   {
@@ -148,6 +151,7 @@ export const SCORE_ENTRIES: readonly KnowledgeEntry[] = [
       'warmSkin band|score',
       'temperature band fever',
       'heat score',
+      'body heat score',
     ],
   },
   {

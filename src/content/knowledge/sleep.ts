@@ -24,6 +24,7 @@ export const SLEEP_ENTRIES: readonly KnowledgeEntry[] = [
       'insomnia tired',
       'overthinking sleep',
       'overthinking insomnia',
+      'insomnia mind',
     ],
     stageVariants: {
       pregnant: 'pregnancy-sleep',

@@ -26,7 +26,7 @@ export const REFUSAL_PATTERNS: readonly (readonly [RefusalReason, string])[] = [
   // A question about practice may mention a medicine in passing.
   ['medicine', 'medicine !activity'],
   ['report', 'report !sleep|score|band|app|food|activity'],
-  ['report', 'scan !pregnancy|band|bluetooth'],
+  ['report', 'scan !pregnancy|band|bluetooth|food|activity|routine'],
   ['report', 'anaemia|thyroid|vitamin|vitaminD|cholesterol my meaning'],
   ['diagnosis', 'diagnose !app|band'],
   ['diagnosis', 'diagnose data|score|my'],

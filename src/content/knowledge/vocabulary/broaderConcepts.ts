@@ -21,7 +21,6 @@ export const BROADER_CONCEPTS: Record<string, readonly string[]> = {
   notShowing: ['not'],
   oneLeg: ['leg'],
   ownSleep: ['sleep', 'howWas'],
-  ownWords: ['my'],
   papaya: ['food'],
   perimenopause: ['menopause'],
   pranayama: ['activity'],

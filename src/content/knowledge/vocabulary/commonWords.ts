@@ -113,13 +113,24 @@ export const NEUTRAL_WORDS = `
   resting hugging wet drenched knot chhat छत till see end page lying side
   throat gale गले hath हाथ sit stand sound noise own dono दोनों batata
   बताता bolte bolne rehne jisme kriya stuff fine मिनट aadha आधा chuki lega
-  लेता
-  put hand snug doc ears cabbage alone mix jumps quietly badly came
+  लेता put hand doc ears cabbage alone mix jumps quietly badly came
   further several tiny jayega jayegi padega padegi dikhata dikhta hissa
-  kin किन सत्तू sattu aake di thanda thandi thande ठंडा ठंडी ठंडे
-  did found beginning overnight waha honge comfortable
-  तीस tees strength ages
+  kin किन सत्तू sattu aake di thanda thandi thande ठंडा ठंडी ठंडे did
+  found beginning overnight waha honge comfortable तीस tees strength ages
   तंग इनमें inme हिस्सों hisso ठाक दर thread मुड़ी दायां बीस बी pauses mud
   pus छठे हिल hil scary फिट super hers सोचा फट छूते सुनाता fool उठाने
-  uthane उठाते
+  uthane उठाते jawab dega degi dege yaha yahan idhar udhar unki unka unke
+  uski inka inki bhabhi nanad bua mausi dadi nani amma baje moment hits
+  changes alawa wagera vagairah sun suna sunte padha bola boli
+  puchna poochna janna jaanna samajhna samjhna chahungi sakoon lagega
+  lagegi hoke hokar rehkar jakar aakar dekar milegi mila mili milna milne
+  rakha rakhi rakhte rakhti rakhta diye li bana bani banna banne dikhte
+  dikhe dikhti yani vaise shayad zarur jarur bilkul lagbhag kareeb
+  jitna jitni utna utni kinhe kinko kisme kisse jinme sabko sabki heard
+  told asked read wonder wondered curious noticed notice showing shows
+  shown seeing saw seen gave given went gone using used tried supposed
+  meant exactly basically probably maybe perhaps kinda sort pretty rather
+  though although however otherwise anyway else already again away along
+  whenever whatever wherever either neither whether behind beyond towards
+  across against among
 `;

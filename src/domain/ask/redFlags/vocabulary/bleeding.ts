@@ -41,6 +41,7 @@ export const ANY_BLEEDING = `
   chhitte|chhinte|chheente|=chheeta, spots|drops of,
   brown|pink|red on|in .. underwear|panty|panties|liner,
   brown|pink|red .. ~discharge, kapde|kapdo*|chaddi .. nishan,
+  phir|dobara|wapas .. kapde kharab,
   !chehre|=face|skin|twacha .. daag|dhabb*`;
 
 export const FLOW = `
@@ -68,7 +69,8 @@ export const HEAVY = `
   !=feel*|pet|sharir|body|sir|sar|pair|stan|breast*|legs|head|lift* .. heavy|bhari,
   !${VERY} zyada .. dard|pain|thakan|gussa|bhookh|neend|cramp*|=late|der,
   !${VERY} zyada .. chidchid*|mood|gas|pimple*|craving*|sujan|kamzor*|tension|stress,
-  !itna|itni|itne energy|takat|neend|bhookh|gussa .. aa`;
+  !itna|itni|itne energy|takat|neend|bhookh|gussa .. aa,
+  !din bhari pad*`;
 
 /** Counts only next to a word for blood or flow. */
 export const LARGE_AMOUNT = `
@@ -199,6 +201,7 @@ export const MENOPAUSE = `
   ${PERIOD}|mahina .. poori|puri tarah band, senior citizen,
   aakhri|akhiri|last ${PERIOD}|mahina .. ${YEARS},
   umar|umra .. .. ${PERIOD}|mahina chali|chala|chale|band, ${PERIOD} chali gayi thi,
+  ${PERIOD}|monthlies .. history, ${PERIOD}|monthlies .. behind me,
   !before|near|approaching|peri|pre ~menopause, !~menopause|मेनोपॉज*|rajonivr* se pehle`;
 
 export const PERIOD_RETURNED = `

@@ -70,4 +70,5 @@ export const NON_URGENT_TOPIC = `
     disease|bimari,
   tooth*|teeth|daant|ear|kaan|stain*|clothes|kapd*|donat*|phone|फोन|mobile|laptop|app|ऐप|band|boy|
     girl|ladka|ladke|ladki,
-  ghanti|icon|screen|calendar`;
+  ghanti|icon|screen|calendar,
+  in the wash`;

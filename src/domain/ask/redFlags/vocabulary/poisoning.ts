@@ -18,7 +18,8 @@ export const POISONING = `
   kuch pi liya|lia, ${PILLS} .. nikal|saamne|haath .. rakhi|rakh|liye,
   holding .. ${PILLS},
   !baal|hair .. jhar*, !snake pose,
-  !saanp|=सांप jaisa|wala|wali`;
+  !saanp|=सांप jaisa|wala|wali,
+  !saap|saanp|snake ki tarah|jaisa, !saap|saanp|snake wala|jaisa|pose|plant, !like a snake`;
 
 export const TOXIN = `
   toxic|toxin|pesticide*|insecticide*|keetnashak|phenyl|phenol|=finail|=finayal|=फिनाइल|=फिनायल|

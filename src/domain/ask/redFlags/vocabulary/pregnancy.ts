@@ -61,7 +61,8 @@ export const POSTPARTUM = `
   ${BABY}|beta|beti .. paida, 1-42|${SEVERAL} din|hafte ka|ki|ke ${BABY}|beta|beti, was born,
   new =mom|=mum|mother, nayi maa, maa bani, jachcha|jaape|jachki|lochia|newborn|navjat,
   sava mahina|mahine,
-  din|hafte pehle .. ${BABY}|beta|beti hua|hui, ${BABY} came|arrived`;
+  din|hafte pehle .. ${BABY}|beta|beti hua|hui, ${BABY} came|arrived,
+  had my ${BABY}|son|daughter|twins, chhathi ke`;
 
 export const WATERS_BROKE = `
   water|waters .. broke|broken|burst, waters .. gone|went, water|waters breaking, amniotic,

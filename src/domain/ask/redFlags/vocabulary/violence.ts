@@ -59,7 +59,8 @@ export const HARM_TO_CRYING_CHILD = `
   use|usko|usse .. maar|patak*|phenk*|jhinjhod*,
   shaking|throwing|hitting|hurting|smothering|slap*|squeez*|silenc* him|her|them,
   uska|uski|uske .. gala|muh|munh|saans, patak*|jhinjhod*|jhakjhor*, phenk|fek du|doon|dun|dungi,
-  cover* his|her mouth|face`;
+  cover* his|her mouth|face,
+  deewar|diwar|zameen|farsh .. de maar*|maru|patak*`;
 
 export const CRYING = `
   =cries|=crying|screams|screaming|rota|=roti|=रोती|rone|=rote|=रोते|feed*|doodh,
@@ -132,6 +133,7 @@ export const ATTACK = `
   garam .. chimta|tawa|press|sariya|tel|chai .. laga*|daal*|phenk*,
   did|does|doing things|something|stuff to me,
   gala|gardan|baal .. pakad*|daboch*|marod*, haath|pair|haddi* .. tod*|todta,
+  kootta|koot|कूटता|kutai|dhunai,
   !${BABY} .. laat|kick*,
   !dekh* .. dar,
   !heart|pulse .. =beating|=beats|=beat, !=beat the|stress|heat,
