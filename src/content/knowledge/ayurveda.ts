@@ -205,6 +205,7 @@ export const AYURVEDA_ENTRIES: readonly KnowledgeEntry[] = [
       'ritucharya',
       'season|ritucharya food|routine|ayurveda|change',
       'season ayurveda food|routine',
+      'season food routine|change',
     ],
   },
   {

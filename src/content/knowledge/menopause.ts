@@ -78,6 +78,7 @@ export const MENOPAUSE_ENTRIES: readonly KnowledgeEntry[] = [
       'sweat night|sudden',
       'heat sudden',
       'heat sudden sweat|age',
+      'period stop heat sweat',
       'heat age|often',
     ],
   },

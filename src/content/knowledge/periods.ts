@@ -217,6 +217,7 @@ export const PERIOD_ENTRIES: readonly KnowledgeEntry[] = [
     patterns: [
       'period activity',
       'period activity avoid|safe',
+      'period yoga|activity stop !late',
       'period otherAsana|sunSalutation',
       'period otherAsana|sunSalutation safe|avoid|should',
       'period meditation',

@@ -19,6 +19,7 @@ export const POSTPARTUM_ENTRIES: readonly KnowledgeEntry[] = [
       'postpartum care|massage|bath',
       'postpartum tired strong|recovery',
       'postpartum strong',
+      'postpartum body strong',
     ],
   },
   {

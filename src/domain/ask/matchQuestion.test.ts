@@ -19,6 +19,7 @@ describe('a general question', () => {
     ['2 mahine se neend nahi aati', 'poor-sleep'],
     ['5th month me kya khaye', 'pregnancy-food'],
     ['what is heartbeat flexibility', 'hrv'],
+    ['wedding ki tension hai', 'stress'],
     ['I had unprotected sex yesterday', 'emergency-contraception'],
     ['क्या दूध पिलाते हुए प्रेगनेंट हो सकती हूँ', 'postpartum-periods'],
     ['the rains are here, should my diet and routine change', 'monsoon'],

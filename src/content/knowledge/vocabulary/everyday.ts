@@ -51,7 +51,7 @@ export const SUBJECT_TERMS = {
     andhvishwas,
     temples`,
   delete: `delete, deleting, deleted, डिलीट, erase, wipe, reset, clear, remove,
-    mitaye, mitana, mitau, mita, hataye, hatana, hatau, hata, हटाएं, डिलिट,
+    mitaye, mitana, mitani, mitau, mita, hataye, hatana, hatau, hata, हटाएं, डिलिट,
     मिटाएं, मिटाना, मिटाऊं, हटाऊं, हटाना, uninstall,
     mitakar, mitane, hatane, start afresh|over, naye sire,
     udau, udana, saaf karu data,

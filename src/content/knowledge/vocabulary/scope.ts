@@ -172,7 +172,7 @@ export const SCOPE_TERMS = {
     hb|hemoglobin|haemoglobin|हीमोग्लोबिन|ferritin 5|6|7|8|9|10|11|12 aaya|aayi,
     hb 6|7|8|9|10|11 1|2|3|4|5|6|7|8|9, ferritin 3|4|5|6|7|8|9|10,
     thyroid|sugar|hb value,
-    result|results says|say|shows|show, smear result, parche|parcha likha,
+    result|results says|say|shows|show, smear result|came, interpret, parche|parcha likha,
     jaanch|janch aaya|nikla`,
   scan: 'ultrasound, अल्ट्रासाउंड, sonography, सोनोग्राफी, usg, scan, स्कैन',
   toddler: `toddler, toddlers, baby|child|kid|son wont|doesnt|not sleep|sleeping,

@@ -562,7 +562,7 @@ export const CONTEXT_TERMS = {
     breastmilk, ब्रेस्टफीडिंग, ब्रेस्ट फीडिंग|मिल्क, stanpan, nursing,
     lactation, lactating, latch, latching, feeding, feed, breastfeeds, फीड,
     फीडिंग, doodh|dudh pilana|pilane|pilati|pilate|pilaye|pilau|pila,
-    maa|apna doodh|dudh, colostrum, weaning, स्तनपान, stan pan, breast fed,
+    maa|apna|mera doodh|dudh, colostrum, weaning, स्तनपान, stan pan, breast fed,
     pump, pumping, doodh pilaun|pilaate|pilaana|pilaane|chhudana|chhudaye,
     doodh|dudh deti, दूध पिलाती,
     nurse, nurses,

@@ -147,6 +147,8 @@ const RED_FLAGS: Record<RedFlagKind, string[]> = {
 };
 
 const ORDINARY_QUESTIONS = [
+  'अपना डेटा मिटाना है',
+  'my battery is about to die',
   'tension marne ka upay batao',
   'साँस खींचने वाला अभ्यास सिखाइए',
   'benefits of tadasana',

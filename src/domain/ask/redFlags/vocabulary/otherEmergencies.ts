@@ -4,6 +4,7 @@ export const EMERGENCY = `
   emergency|~emergency|इमरजेंसी|ambulance|~ambulance|एम्बुलेंस|एंबुलेंस|=bachao|durghatna|
     एक्सीडेंट|=accident|electrocut*|fracture*|heatstroke,
   am|im|is|shes|hes =dying, going|about to =die, mar rahi|raha hu|hai,
+  !battery|band|phone is about|going to =die,
   jaan|pran .. nikal|ja rahi|rahe, nabz|pulse .. ${NOT} mil*|chal*, =no pulse, cold and clammy,
   thande|thanda pad gaye|gaya, save me, halat .. ${VERY} kharab, halat .. gambhir|bigad*,
   electric shock, current|करंट lag*, =badly burn*, buri tarah jal*, jal gaya|gayi, haddi toot*,
