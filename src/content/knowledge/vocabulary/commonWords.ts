@@ -133,5 +133,4 @@ export const NEUTRAL_WORDS = `
   though although however otherwise anyway else already again away along
   whenever whatever wherever either neither whether behind beyond towards
   across against among
-
   wedding guests`;
