@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { parseSubject } from './parseSubject';
 import { replaySubject } from './replaySubject';
 
 const [inputPath] = process.argv.slice(2);
@@ -8,6 +9,14 @@ if (!inputPath) {
 }
 
 const lines = readFileSync(inputPath, 'utf8').split('\n');
-for (const line of lines.filter(text => text.trim() !== '')) {
-  console.log(JSON.stringify(replaySubject(JSON.parse(line))));
+for (const [index, line] of lines.entries()) {
+  try {
+    if (line.trim() !== '') {
+      console.log(JSON.stringify(replaySubject(parseSubject(line))));
+    }
+  } catch (error) {
+    console.error(`${inputPath}, line ${index + 1}: ${error}`);
+    process.exitCode = 1;
+    break;
+  }
 }

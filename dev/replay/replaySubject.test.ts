@@ -1,7 +1,7 @@
 import { addDays } from '../../src/domain/dates';
 import { sampleNoise } from '../fakes/band/planFakeDay';
 import { replaySubject } from './replaySubject';
-import type { InputDay } from './types';
+import type { InputDay } from './parseSubject';
 
 const FIRST_DATE = '2027-01-01';
 const LUTEAL_DAY_COUNT = 13;

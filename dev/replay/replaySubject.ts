@@ -19,7 +19,8 @@ import { evaluateDay } from '../../src/domain/insights/evaluateDay';
 import { mapProfiles } from '../../src/domain/scores/scoreDay';
 import type { DailyVitals } from '../../src/domain/vitals/types';
 import { toDailyVitals } from './toDailyVitals';
-import type { InputSubject, OutputDay, OutputSubject } from './types';
+import type { InputSubject } from './parseSubject';
+import type { OutputDay, OutputSubject } from './types';
 
 interface ReplayHistory extends CycleHistory {
   nights: DailyVitals[];

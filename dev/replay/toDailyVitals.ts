@@ -2,7 +2,7 @@ import { MINUTES_PER_DAY } from '../../src/domain/dates';
 import { isInPhysicalRange } from '../../src/domain/readings/validateBatch';
 import { computeSleepEfficiency } from '../../src/domain/vitals/summarizeDay';
 import { VITAL_KEYS, type DailyVitals } from '../../src/domain/vitals/types';
-import type { InputDay } from './types';
+import type { InputDay } from './parseSubject';
 
 /** A day with any valid measurement counts as fully worn. */
 export function toDailyVitals(input: InputDay): DailyVitals {
