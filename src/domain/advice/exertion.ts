@@ -1,4 +1,4 @@
-import type { HealthCondition } from '../profile/types';
+import { isMaternalStage, type HealthCondition } from '../profile/types';
 import { isAdviceWithheld } from './dailyFocus';
 import { findLeadingFinding } from './findings';
 import type { DailyReport } from './scoreState';
@@ -35,8 +35,7 @@ export function listAllowedExertions(report: DailyReport): Exertion[] {
     return ['none'];
   }
   const isLimited =
-    lifeStage === 'pregnant' ||
-    lifeStage === 'postpartum' ||
+    isMaternalStage(lifeStage) ||
     ageYears > MAX_BRISK_AGE_YEARS ||
     conditions.includes('highBloodPressure') ||
     needsGentleDay(report);

@@ -1,7 +1,12 @@
 import { countDaysBetween } from '../dates';
 import type { Localized } from '../language';
 import type { PracticeGoal } from '../practice/types';
-import type { Dosha, LifeStage, Symptom } from '../profile/types';
+import {
+  isMaternalStage,
+  type Dosha,
+  type LifeStage,
+  type Symptom,
+} from '../profile/types';
 import { getSeason } from '../seasons';
 import { listAllowedExertions, type Exertion } from './exertion';
 import type { AdviceTopic } from './findings';
@@ -60,10 +65,6 @@ function rotateAdvice(
   return group?.[Math.floor(dayIndex / suitableGroups.length) % group.length];
 }
 
-function isMaternal(stage: StageAudience | null): boolean {
-  return stage === 'pregnant' || stage === 'postpartum';
-}
-
 export function selectTopicAdvice(
   catalogue: Record<AdviceTopic, TopicAdvice>,
   topic: AdviceTopic,
@@ -84,7 +85,9 @@ export function selectTopicAdvice(
   const ownAdvice = [...stageAdvice, ...listAdvice(actions[dosha])];
   // A maternal action names the signs that need a doctor, so it never rotates out.
   const advice =
-    (isMaternal(stage) ? rotateAdvice([stageAdvice], report) : undefined) ??
+    (isMaternalStage(lifeStage)
+      ? rotateAdvice([stageAdvice], report)
+      : undefined) ??
     rotateAdvice([listAdvice(...sharedActions), ownAdvice], report);
   if (!advice) {
     throw new Error(`No action of topic ${topic} suits dosha ${dosha}`);
@@ -97,7 +100,7 @@ export function selectSymptomAdvice(
   catalogue: SymptomCatalogue,
   report: DailyReport,
 ): Advice | undefined {
-  if (isMaternal(STAGE_AUDIENCES[report.user.lifeStage])) {
+  if (isMaternalStage(report.user.lifeStage)) {
     return undefined;
   }
   const candidates = report.cycle.symptoms.flatMap(
@@ -113,7 +116,7 @@ function listAudiences({ user, cycle }: DailyReport): Audience[] {
   const stage = STAGE_AUDIENCES[user.lifeStage];
   const hasHighPressure = user.conditions.includes('highBloodPressure');
   return [
-    ...(isMaternal(stage) ? [] : [user.dosha]),
+    ...(isMaternalStage(user.lifeStage) ? [] : [user.dosha]),
     ...(stage ? [stage] : []),
     ...(hasHighPressure ? (['highBloodPressure'] as const) : []),
     'everyone',

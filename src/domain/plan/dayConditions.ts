@@ -2,7 +2,7 @@ import type { CyclePhase } from '../cycle/types';
 import type { IsoDate } from '../dates';
 import { ADULT_AGE_YEARS } from '../practice/contraindications';
 import type { PractitionerState } from '../practice/types';
-import type { Diet } from '../profile/types';
+import { isMaternalStage, type Diet } from '../profile/types';
 import { getScoreLevel } from '../scores/levels';
 import { getSeason, type Season } from '../seasons';
 import { getPlanWeek, type PlanSpan } from './planCalendar';
@@ -48,8 +48,7 @@ function getMaxLevel({
     return 1;
   }
   const isLimited =
-    lifeStage === 'pregnant' ||
-    lifeStage === 'postpartum' ||
+    isMaternalStage(lifeStage) ||
     practitioner.isMenstruating ||
     practitioner.isPremenstrual ||
     cycleStatus === 'late' ||

@@ -1,3 +1,4 @@
+import { isMaternalStage } from '../profile/types';
 import { isUrgentNotice, type SafetyNoticeKind } from '../safety/types';
 import {
   isPhysicalPractice,
@@ -86,8 +87,7 @@ export function needsDoctorApproval({
   conditions,
 }: PractitionerState): boolean {
   return (
-    lifeStage === 'pregnant' ||
-    lifeStage === 'postpartum' ||
+    isMaternalStage(lifeStage) ||
     conditions.some(condition => condition !== 'hormonalContraception')
   );
 }

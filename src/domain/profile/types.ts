@@ -75,3 +75,7 @@ export interface LifeStageChange {
 export function hasMenstrualCycles(lifeStage: LifeStage): boolean {
   return lifeStage === 'menstruating' || lifeStage === 'perimenopause';
 }
+
+export function isMaternalStage(lifeStage: LifeStage): boolean {
+  return lifeStage === 'pregnant' || lifeStage === 'postpartum';
+}

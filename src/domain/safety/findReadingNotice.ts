@@ -1,5 +1,5 @@
 import type { ManualMeasurement } from '../manual/types';
-import type { LifeStage } from '../profile/types';
+import { isMaternalStage, type LifeStage } from '../profile/types';
 import type { ReadingNoticeKind } from './types';
 
 function findPressureNotice(
@@ -7,7 +7,7 @@ function findPressureNotice(
   diastolic: number,
   lifeStage: LifeStage,
 ): ReadingNoticeKind | null {
-  const isMaternal = lifeStage === 'pregnant' || lifeStage === 'postpartum';
+  const isMaternal = isMaternalStage(lifeStage);
   if (isMaternal && (systolic >= 160 || diastolic >= 110)) {
     return 'bloodPressureMaternalSevere';
   }
