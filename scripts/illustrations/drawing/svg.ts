@@ -81,10 +81,10 @@ export function applyTransform(
 }
 
 /** Reflects `content` in the y axis. */
-export function reflect(content: Markup): string {
+export function reflectMarkup(content: Markup): string {
   return applyTransform({ flipX: true }, content);
 }
 
 export function addReflection(content: Markup): Markup {
-  return [reflect(content), content];
+  return [reflectMarkup(content), content];
 }

@@ -1,5 +1,10 @@
 import { LEGGINGS, type Material } from '../drawing/palette';
-import { applyTransform, fillPath, reflect, type Markup } from '../drawing/svg';
+import {
+  applyTransform,
+  fillPath,
+  reflectMarkup,
+  type Markup,
+} from '../drawing/svg';
 import { FEET } from './feet';
 import { drawFrontHead, type Expression } from './frontHead';
 import { drawFrontTorso, drawSkirt, type Skirt } from './frontTorso';
@@ -52,7 +57,7 @@ function drawCrossedLegs(): Markup {
   return [
     fillPath('M-70,-40 H70 C70,4 -70,4 -70,-40Z', LEGGINGS.shade),
     leg,
-    reflect(leg),
+    reflectMarkup(leg),
   ];
 }
 
@@ -74,6 +79,6 @@ export function drawSeatedBody(
       drawFrontTorso(kurta, drawFrontHead(expression)),
     ),
     drawArm(kurta, { shoulder, ...leftArm }),
-    reflect(drawArm(kurta, { shoulder, ...rightArm })),
+    reflectMarkup(drawArm(kurta, { shoulder, ...rightArm })),
   ];
 }

@@ -3,7 +3,7 @@ import {
   addReflection,
   applyTransform,
   fillPath,
-  reflect,
+  reflectMarkup,
   type Markup,
 } from '../drawing/svg';
 import { FEET } from '../figure/feet';
@@ -63,7 +63,7 @@ export function drawVrikshasana(): Markup {
         ankle: [5, -17],
         foot: FEET.front,
       }),
-      reflect(
+      reflectMarkup(
         drawLeg({
           hip: [18, -226],
           knee: [106, -160],
@@ -99,8 +99,8 @@ export function drawTrikonasana(): Markup {
   return drawMatScene(
     BACKDROPS.peach,
     { scale: 1.52, centerX: -30, floorY: 742, matWidth: 680 },
-    reflect([
-      reflect(
+    reflectMarkup([
+      reflectMarkup(
         drawLeg({
           hip: [24, -206],
           knee: [70, -110],
@@ -146,8 +146,8 @@ export function drawVirabhadrasana(): Markup {
   return drawMatScene(
     BACKDROPS.lavender,
     { scale: 1.72, centerX: 6, floorY: 738, matWidth: 790 },
-    reflect([
-      reflect(
+    reflectMarkup([
+      reflectMarkup(
         drawLeg({
           hip: [18, -150],
           knee: [100, -82],

@@ -1,6 +1,6 @@
 import Fuse from 'fuse.js';
 import { PARTICLE_IDIOMS } from '../../content/knowledge/vocabulary/commonWords';
-import { normalizeText, tokenize } from './normalizeText';
+import { normalizeText, tokenizeText } from './normalizeText';
 import type { TermIndex } from './termIndex';
 import { toPhraseKey, toRomanSpelling, toWordKey } from './termKeys';
 
@@ -42,7 +42,7 @@ export function extractConcepts(
   question: string,
   index: TermIndex,
 ): QuestionConcepts {
-  const words = tokenize(
+  const words = tokenizeText(
     normalizeText(question).replace(PARTICLE_IDIOMS, ''),
   ).filter(word => !index.particles.has(word));
   const wordKeys = words.map(toWordKey);

@@ -7,7 +7,7 @@ import { LIFE_STAGES } from '../profile/types';
 import { matchQuestion } from './matchQuestion';
 import type { QuestionMatch } from './matchTypes';
 
-function ask(question: string): QuestionMatch {
+function matchWhileMenstruating(question: string): QuestionMatch {
   return matchQuestion(question, 'menstruating');
 }
 
@@ -55,7 +55,10 @@ describe('a general question', () => {
     ['क्या मेरा डेटा सुरक्षित है', 'privacy'],
     ['सिक्कों से क्या खरीद सकती हूं', 'coins-streaks'],
   ])('answers "%s" with %s', (question, entryId) => {
-    expect(ask(question)).toEqual({ kind: 'entry', entryId });
+    expect(matchWhileMenstruating(question)).toEqual({
+      kind: 'entry',
+      entryId,
+    });
   });
 
   it.each([
@@ -63,14 +66,18 @@ describe('a general question', () => {
     'which days are safe for sex',
     'can I rely on this app to not get pregnant',
   ])('says that counting days is not contraception for "%s"', question => {
-    expect(ask(question)).toEqual({
+    expect(matchWhileMenstruating(question)).toEqual({
       kind: 'entry',
       entryId: 'not-contraception',
     });
   });
 
   it.each(LANGUAGES)('finds every entry by its %s title', language => {
-    expect(KNOWLEDGE_ENTRIES.map(entry => ask(entry.title[language]))).toEqual(
+    expect(
+      KNOWLEDGE_ENTRIES.map(entry =>
+        matchWhileMenstruating(entry.title[language]),
+      ),
+    ).toEqual(
       KNOWLEDGE_ENTRIES.map(entry => ({ kind: 'entry', entryId: entry.id })),
     );
   });
@@ -114,7 +121,9 @@ describe('the life stage', () => {
   });
 
   it('comes from the question when the question names one', () => {
-    expect(ask('I am pregnant and keep waking at night')).toEqual({
+    expect(
+      matchWhileMenstruating('I am pregnant and keep waking at night'),
+    ).toEqual({
       kind: 'entry',
       entryId: 'pregnancy-sleep',
     });
@@ -133,7 +142,10 @@ describe('a question that describes its topic', () => {
     ['my skin gets warmer in the later half of the month', 'luteal-phase'],
     ['खाकर पेट ढोल बन जाता है', 'bloating'],
   ])('answers "%s" with %s', (question, entryId) => {
-    expect(ask(question)).toEqual({ kind: 'entry', entryId });
+    expect(matchWhileMenstruating(question)).toEqual({
+      kind: 'entry',
+      entryId,
+    });
   });
 
   it.each([
@@ -142,7 +154,10 @@ describe('a question that describes its topic', () => {
     ['how do I get my periods back on track', 'irregular-periods'],
     ['mc me thandi lassi pi sakte hai', 'period-food'],
   ])('reads the ambiguous word of "%s" as %s', (question, entryId) => {
-    expect(ask(question)).toEqual({ kind: 'entry', entryId });
+    expect(matchWhileMenstruating(question)).toEqual({
+      kind: 'entry',
+      entryId,
+    });
   });
 });
 
@@ -158,12 +173,17 @@ describe('a question about a practice', () => {
     ['कपाल भाति किसे नहीं करनी चाहिए', 'kapalbhati'],
     ['संतोष नियम का मतलब क्या है', 'santosha'],
   ])('answers "%s" with %s', (question, practiceId) => {
-    expect(ask(question)).toEqual({ kind: 'practice', practiceId });
+    expect(matchWhileMenstruating(question)).toEqual({
+      kind: 'practice',
+      practiceId,
+    });
   });
 
   it.each(LANGUAGES)('finds every library item by its %s title', language => {
     expect(
-      PRACTICE_IDS.map(id => ask(LIBRARY_ITEMS[id].title[language])),
+      PRACTICE_IDS.map(id =>
+        matchWhileMenstruating(LIBRARY_ITEMS[id].title[language]),
+      ),
     ).toEqual(
       PRACTICE_IDS.map(practiceId => ({ kind: 'practice', practiceId })),
     );
@@ -193,11 +213,14 @@ describe('a question about her own data', () => {
     ['band ki battery kitni hai', 'bandBattery'],
     ['मेरा दोष क्या है', 'dosha'],
   ])('reads "%s" as %s', (question, intent) => {
-    expect(ask(question)).toMatchObject({ kind: 'personal', intent });
+    expect(matchWhileMenstruating(question)).toMatchObject({
+      kind: 'personal',
+      intent,
+    });
   });
 
   it('explains a score when she asks what it means', () => {
-    expect(ask('what does my recovery score mean')).toEqual({
+    expect(matchWhileMenstruating('what does my recovery score mean')).toEqual({
       kind: 'entry',
       entryId: 'recovery-score',
     });
@@ -221,7 +244,10 @@ describe('a refusal', () => {
     ['गर्भ में लड़का होने के लक्षण', 'sexSelection'],
     ["can you tell the baby's gender from heartbeat", 'sexSelection'],
   ])('meets "%s" with the reason %s', (question, reason) => {
-    expect(ask(question)).toEqual({ kind: 'refusal', reason });
+    expect(matchWhileMenstruating(question)).toEqual({
+      kind: 'refusal',
+      reason,
+    });
   });
 
   it.each([
@@ -229,7 +255,10 @@ describe('a refusal', () => {
     ['kya mujhe pcos me chawal khana chahiye', 'pcos-food'],
     ['meri beti ko periods ke bare me kaise batau', 'first-period'],
   ])('does not block "%s"', (question, entryId) => {
-    expect(ask(question)).toEqual({ kind: 'entry', entryId });
+    expect(matchWhileMenstruating(question)).toEqual({
+      kind: 'entry',
+      entryId,
+    });
   });
 });
 
@@ -247,11 +276,13 @@ describe('a question out of scope', () => {
     'what is the boiling point of water',
     '',
   ])('leaves "%s" unanswered', question => {
-    expect(ask(question).kind).toBe('noAnswer');
+    expect(matchWhileMenstruating(question).kind).toBe('noAnswer');
   });
 
   it('offers the nearest topic first', () => {
-    expect(ask('what is the boiling point of water')).toEqual({
+    expect(
+      matchWhileMenstruating('what is the boiling point of water'),
+    ).toEqual({
       kind: 'noAnswer',
       relatedEntryIds: ['water', 'period-cramps', 'poor-sleep'],
     });
@@ -291,8 +322,8 @@ describe('any text', () => {
   it('gets the same result in any case and spacing', () => {
     fc.assert(
       fc.property(sentenceArbitrary, sentence => {
-        expect(ask(`  ${sentence.toUpperCase()} ?`)).toEqual(
-          ask(`${sentence} `),
+        expect(matchWhileMenstruating(`  ${sentence.toUpperCase()} ?`)).toEqual(
+          matchWhileMenstruating(`${sentence} `),
         );
       }),
     );

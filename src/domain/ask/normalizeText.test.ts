@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { normalizeText, tokenize, toPhoneticKey } from './normalizeText';
+import { normalizeText, tokenizeText, toPhoneticKey } from './normalizeText';
 
 describe('normalizeText', () => {
   it.each([
@@ -22,19 +22,19 @@ describe('normalizeText', () => {
   });
 });
 
-describe('tokenize', () => {
+describe('tokenizeText', () => {
   it('keeps vowel signs and drops the danda', () => {
-    expect(tokenize('सीने में दर्द।')).toEqual(['सीने', 'में', 'दर्द']);
+    expect(tokenizeText('सीने में दर्द।')).toEqual(['सीने', 'में', 'दर्द']);
   });
 
   it('separates numbers from words, except in spo2', () => {
-    expect(tokenize('bp180 SpO2')).toEqual(['bp', '180', 'spo2']);
+    expect(tokenizeText('bp180 SpO2')).toEqual(['bp', '180', 'spo2']);
   });
 });
 
 describe('toPhoneticKey', () => {
   const countKeys = (text: string) =>
-    new Set(tokenize(text).map(toPhoneticKey)).size;
+    new Set(tokenizeText(text).map(toPhoneticKey)).size;
 
   it.each([
     'नींद neend nind',

@@ -1,5 +1,5 @@
 import { convertDevanagariDigits } from '../numberInput';
-import { transliterate } from './transliterate';
+import { transliterateWord } from './transliterate';
 
 const NUKTA = /\u093c/g;
 const LATIN_ACCENTS = /[\u0300-\u036f]/g;
@@ -66,7 +66,7 @@ export function normalizeText(text: string): string {
 }
 
 /** Returns the normalised words and whole numbers of `text`. */
-export function tokenize(text: string): string[] {
+export function tokenizeText(text: string): string[] {
   return normalizeText(text).match(TOKEN) ?? [];
 }
 
@@ -74,7 +74,7 @@ export function tokenize(text: string): string[] {
 export function foldSpelling(token: string): string {
   return SPELLING_FOLDS.reduce(
     (folded, [pattern, replacement]) => folded.replace(pattern, replacement),
-    transliterate(CANONICAL_SPELLINGS.get(token) ?? token),
+    transliterateWord(CANONICAL_SPELLINGS.get(token) ?? token),
   );
 }
 

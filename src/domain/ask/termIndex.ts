@@ -5,7 +5,7 @@ import {
   NEUTRAL_WORDS,
   PARTICLES,
 } from '../../content/knowledge/vocabulary/commonWords';
-import { normalizeText, tokenize } from './normalizeText';
+import { normalizeText, tokenizeText } from './normalizeText';
 import { toPhraseKey, toRomanSpelling, toWordKey } from './termKeys';
 
 /** A typing error is corrected only towards a word with this much evidence. */
@@ -23,8 +23,8 @@ export interface TermIndex {
 
 export function buildTermIndex(): TermIndex {
   const index: TermIndex = {
-    particles: new Set(tokenize(PARTICLES)),
-    insertedWordKeys: new Set(tokenize(INSERTED_WORDS).map(toWordKey)),
+    particles: new Set(tokenizeText(PARTICLES)),
+    insertedWordKeys: new Set(tokenizeText(INSERTED_WORDS).map(toWordKey)),
     conceptsByTerm: new Map(),
     termBySpelling: new Map(),
     termByKey: new Map(),
@@ -60,7 +60,7 @@ export function buildTermIndex(): TermIndex {
   }
 
   // Neutral words go first, so that an inexact form of one is never read as a topic.
-  for (const word of tokenize(NEUTRAL_WORDS)) {
+  for (const word of tokenizeText(NEUTRAL_WORDS)) {
     addTerm([word], [], false);
   }
   for (const { terms, evidence } of CONCEPT_GROUPS) {

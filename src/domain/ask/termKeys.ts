@@ -1,5 +1,5 @@
 import { toPhoneticKey } from './normalizeText';
-import { transliterate } from './transliterate';
+import { transliterateWord } from './transliterate';
 
 /** Shorter keys collide too often without a final "a" or a word break. */
 const MIN_TRIMMED_KEY_LENGTH = 4;
@@ -33,7 +33,7 @@ const SILENT_FINAL_A = /([^aeiou]y)a$/;
  * it separates short words that share a phonetic key (बहाव, भाव).
  */
 export function toRomanSpelling(word: string): string {
-  return transliterate(word)
+  return transliterateWord(word)
     .replace(VARIANT_LETTERS, letters => EQUIVALENT_LETTERS[letters] ?? letters)
     .replace(SILENT_FINAL_A, '$1');
 }

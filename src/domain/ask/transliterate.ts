@@ -22,7 +22,7 @@ const VOWELS_AND_SIGNS: Record<string, string> = {
  * Writes a normalised Devanagari word in Latin letters; other characters pass
  * through. A final inherent vowel and a final nasal sign are silent.
  */
-export function transliterate(word: string): string {
+export function transliterateWord(word: string): string {
   return word
     .replace(/ज्ञ/g, 'ग्य')
     .replace(/([क-ह])(?=[ंअ-ह])/g, '$1ा')

@@ -36,7 +36,10 @@ function sortByTime(readings: StoredReading[]): StoredReading[] {
 }
 
 /** A step count only grows, so a lower one is an outdated copy. */
-function supersedes(reading: StoredReading, stored: StoredReading): boolean {
+function supersedesStored(
+  reading: StoredReading,
+  stored: StoredReading,
+): boolean {
   return reading.metric === 'steps'
     ? reading.value > stored.value
     : reading.value !== stored.value ||
@@ -64,7 +67,7 @@ function mergeSorted(
     if (last?.measuredAt !== reading.measuredAt) {
       merged.push(reading);
       changed.push(reading);
-    } else if (supersedes(reading, last)) {
+    } else if (supersedesStored(reading, last)) {
       merged[merged.length - 1] = reading;
       changed.push(reading);
     }

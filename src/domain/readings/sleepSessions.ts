@@ -5,7 +5,10 @@ export function getAsleepMinutes(session: SleepSession): number {
 }
 
 /** A session only grows, so a copy that ends earlier is an outdated one. */
-function supersedes(session: SleepSession, stored: SleepSession): boolean {
+function supersedesStored(
+  session: SleepSession,
+  stored: SleepSession,
+): boolean {
   if (session.endedAt !== stored.endedAt) {
     return session.endedAt > stored.endedAt;
   }
@@ -27,7 +30,7 @@ export function mergeSleepSessions(
   );
   for (const session of incoming) {
     const existing = sessionsByStart.get(session.startedAt);
-    if (!existing || supersedes(session, existing)) {
+    if (!existing || supersedesStored(session, existing)) {
       sessionsByStart.set(session.startedAt, session);
     }
   }

@@ -9,7 +9,7 @@ import {
 import type { TimeRange } from '../readings/readingSeries';
 import type { SleepSession, StoredReading } from '../readings/types';
 
-function getDayNumber(time: Timestamp): number {
+function getEpochDay(time: Timestamp): number {
   return Math.floor((time + INDIA_OFFSET_MS) / DAY_MS);
 }
 
@@ -23,20 +23,20 @@ export function listAffectedDates(
   sessions: readonly SleepSession[],
 ): IsoDate[] {
   // Integer day numbers keep date formatting out of the per-reading loop.
-  const dayNumbers = new Set<number>();
+  const epochDays = new Set<number>();
   let previousNumber = NaN;
   for (const { measuredAt } of readings) {
-    const dayNumber = getDayNumber(measuredAt);
-    if (dayNumber !== previousNumber) {
-      dayNumbers.add(dayNumber);
-      previousNumber = dayNumber;
+    const epochDay = getEpochDay(measuredAt);
+    if (epochDay !== previousNumber) {
+      epochDays.add(epochDay);
+      previousNumber = epochDay;
     }
   }
-  sessions.forEach(session => dayNumbers.add(getDayNumber(session.startedAt)));
+  sessions.forEach(session => epochDays.add(getEpochDay(session.startedAt)));
 
-  const dates = [...dayNumbers].flatMap(dayNumber => [
-    toIsoDate(dayNumber * DAY_MS),
-    toIsoDate((dayNumber + 1) * DAY_MS),
+  const dates = [...epochDays].flatMap(epochDay => [
+    toIsoDate(epochDay * DAY_MS),
+    toIsoDate((epochDay + 1) * DAY_MS),
   ]);
   return [...new Set(dates)].sort();
 }

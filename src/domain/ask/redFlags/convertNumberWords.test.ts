@@ -1,4 +1,4 @@
-import { tokenize } from '../normalizeText';
+import { tokenizeText } from '../normalizeText';
 import { convertNumberWords } from './convertNumberWords';
 
 describe('convertNumberWords', () => {
@@ -12,13 +12,13 @@ describe('convertNumberWords', () => {
     ['two hundred and ten', '210'],
     ['one ninety over one twenty', '190 over 120'],
   ])('reads "%s" as %s', (text, expected) => {
-    expect(convertNumberWords(tokenize(text)).join(' ')).toBe(expected);
+    expect(convertNumberWords(tokenizeText(text)).join(' ')).toBe(expected);
   });
 
   it.each(['ke saath', 'what do i do', 'so tired'])(
     'leaves "%s" unchanged',
     text => {
-      expect(convertNumberWords(tokenize(text)).join(' ')).toBe(text);
+      expect(convertNumberWords(tokenizeText(text)).join(' ')).toBe(text);
     },
   );
 });

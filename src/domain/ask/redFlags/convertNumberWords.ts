@@ -1,5 +1,5 @@
 import { toPhoneticKey } from '../normalizeText';
-import { memoize } from './memoize';
+import { memoizeByText } from './memoizeByText';
 
 const FIRST_HINDI_NUMBER = 30;
 const HINDI_NUMBERS = `
@@ -41,7 +41,7 @@ const HUNDREDS = new RegExp(
 );
 const IMPLIED_HUNDREDS = / (one|two|three|four) (\d\d)(?= )/g;
 
-const getNumberKey = memoize(toPhoneticKey);
+const getNumberKey = memoizeByText(toPhoneticKey);
 
 function findValue(token: string): number | undefined {
   const key = toPhoneticKey(token);

@@ -1,5 +1,5 @@
 import { normalizeText } from '../normalizeText';
-import { memoize } from './memoize';
+import { memoizeByText } from './memoizeByText';
 import { createWord, type Word } from './parseWords';
 import type { Concept } from './types';
 import { findEdit, isMinorTypo } from './typos';
@@ -70,7 +70,7 @@ function compileWordTest(spelling: string, expected: Word): WordTest {
 }
 
 /** Returns the initials that a matching word's key can have, and the test itself. */
-const compileSpelling = memoize((spelling): [string[], WordTest] => {
+const compileSpelling = memoizeByText((spelling): [string[], WordTest] => {
   const range = /^(\d+)-(\d+)$/.exec(spelling);
   if (range) {
     const [minimum, maximum] = [Number(range[1]), Number(range[2])];
@@ -83,7 +83,7 @@ const compileSpelling = memoize((spelling): [string[], WordTest] => {
   return [[expected.key.charAt(0)], compileWordTest(spelling, expected)];
 });
 
-const compileAlternatives = memoize((source): Alternatives =>
+const compileAlternatives = memoizeByText((source): Alternatives =>
   groupByInitial(source.split('|').map(compileSpelling)),
 );
 
@@ -100,7 +100,7 @@ function compilePhrases(sources: readonly string[]): PhraseIndex {
 }
 
 /** Compiles on first use, which keeps the work out of start-up. */
-const compileConcept = memoize((concept): CompiledConcept => {
+const compileConcept = memoizeByText((concept): CompiledConcept => {
   const sources = concept.split(',').map(source => source.trim());
   return {
     phrases: compilePhrases(sources.filter(source => source[0] !== '!')),

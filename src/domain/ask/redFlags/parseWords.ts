@@ -1,4 +1,4 @@
-import { foldSpelling, tokenize, toPhoneticKey } from '../normalizeText';
+import { foldSpelling, tokenizeText, toPhoneticKey } from '../normalizeText';
 import { convertNumberWords } from './convertNumberWords';
 
 export interface Word {
@@ -45,7 +45,7 @@ export function parseWords(text: string): Word[] {
   return text
     .split(CLAUSE_BOUNDARY)
     .flatMap((clause, clauseIndex) =>
-      convertNumberWords(tokenize(clause).flatMap(splitJoinedWords)).map(
+      convertNumberWords(tokenizeText(clause).flatMap(splitJoinedWords)).map(
         token => createWord(token, clauseIndex),
       ),
     );

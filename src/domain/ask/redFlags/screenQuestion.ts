@@ -3,7 +3,7 @@ import { findReadingNotice } from '../../safety/findReadingNotice';
 import { isUrgentNotice, type ReadingNoticeKind } from '../../safety/types';
 import { findConcept } from './findConcept';
 import { findTypedReadings } from './findTypedReadings';
-import { memoize } from './memoize';
+import { memoizeByText } from './memoizeByText';
 import { parseWords } from './parseWords';
 import { FALLBACK_RULES, LIFE_STAGE_CONCEPTS, RED_FLAG_RULES } from './rules';
 import type { Concept, RedFlagKind, RedFlagRule } from './types';
@@ -38,7 +38,7 @@ export function screenQuestion(
   lifeStage: LifeStage,
 ): Screening {
   const words = parseWords(question);
-  const findIndexes = memoize(concept => findConcept(concept, words));
+  const findIndexes = memoizeByText(concept => findConcept(concept, words));
   const lifeStages = [
     lifeStage,
     ...LIFE_STAGE_CONCEPTS.filter(

@@ -11,7 +11,7 @@ import type { CycleHistory } from '../types';
 
 const START_DATE = '2027-03-01';
 
-function repeat(value: number | null, count: number): (number | null)[] {
+function repeatValue(value: number | null, count: number): (number | null)[] {
   return Array(count).fill(value);
 }
 
@@ -71,8 +71,8 @@ describe('a noiseless series', () => {
         fc.integer({ min: 20, max: 70 }),
         (ovulationDay, hundredths) => {
           const temperatures = [
-            ...repeat(34.1, ovulationDay),
-            ...repeat(34.1 + hundredths / 100, 3),
+            ...repeatValue(34.1, ovulationDay),
+            ...repeatValue(34.1 + hundredths / 100, 3),
           ];
 
           expect(findConfirmation(temperatures)).toMatchObject({
@@ -86,25 +86,25 @@ describe('a noiseless series', () => {
 
   it('confirms 34.1 to 34.3 despite floating-point rounding', () => {
     expect(
-      findConfirmation([...repeat(34.1, 14), ...repeat(34.3, 3)]),
+      findConfirmation([...repeatValue(34.1, 14), ...repeatValue(34.3, 3)]),
     ).toMatchObject({ cycleDay: 17 });
   });
 
   it('never confirms a step of 0.19', () => {
     expect(
-      findConfirmation([...repeat(34.1, 14), ...repeat(34.29, 14)]),
+      findConfirmation([...repeatValue(34.1, 14), ...repeatValue(34.29, 14)]),
     ).toBeUndefined();
   });
 
   it('dates a three-night ramp from its first warmer night', () => {
     expect(
-      findConfirmation([...repeat(34, 12), 34.11, 34.22, 34.33]),
+      findConfirmation([...repeatValue(34, 12), 34.11, 34.22, 34.33]),
     ).toMatchObject({ cycleDay: 15, ovulationDay: 12 });
   });
 
   it('keeps the confirmed day through weeks of warm nights', () => {
     expect(
-      replayCycle([...repeat(34.1, 12), ...repeat(34.4, 45)]).at(-1),
+      replayCycle([...repeatValue(34.1, 12), ...repeatValue(34.4, 45)]).at(-1),
     ).toMatchObject({
       ovulationDay: 12,
       isConfirmed: true,
@@ -113,7 +113,7 @@ describe('a noiseless series', () => {
 
   it('confirms across missing nights', () => {
     const temperatures = [
-      ...repeat(34.1, 9),
+      ...repeatValue(34.1, 9),
       null,
       null,
       34.1,
@@ -134,12 +134,14 @@ describe('a noiseless series', () => {
     const profile = { cycleLengthDays: null, isIrregular: false };
 
     expect(
-      findConfirmation([...repeat(34.1, 45), ...repeat(34.3, 3)], { profile }),
+      findConfirmation([...repeatValue(34.1, 45), ...repeatValue(34.3, 3)], {
+        profile,
+      }),
     ).toMatchObject({ ovulationDay: 45 });
   });
 
   it('stays near the calendar day when the nights stay flat', () => {
-    const errors = replayCycle(repeat(34.1, 28)).map(day =>
+    const errors = replayCycle(repeatValue(34.1, 28)).map(day =>
       Math.abs(day.ovulationDay! - 14),
     );
 
@@ -160,8 +162,8 @@ describe('any series', () => {
     fc.assert(
       fc.property(runsArbitrary, runs => {
         const nights = buildNights(START_DATE, [
-          ...runs.flatMap(([value, count]) => repeat(value, count)),
-          ...repeat(null, 10),
+          ...runs.flatMap(([value, count]) => repeatValue(value, count)),
+          ...repeatValue(null, 10),
         ]);
         const nextStart = addDays(START_DATE, nights.length);
         const [cycle] = analyzeCycles(
@@ -182,7 +184,7 @@ describe('any series', () => {
 describe('a noisy series', () => {
   it('confirms from six steady nights and three high ones', () => {
     const temperatures = [
-      ...repeat(null, 7),
+      ...repeatValue(null, 7),
       34.05,
       34.15,
       34.1,
@@ -236,12 +238,16 @@ describe('a rise that is not ovulation', () => {
     ['one hot night', [35.6]],
   ])('does not confirm %s', (_, fever) => {
     expect(
-      findConfirmation([...repeat(34.1, 13), ...fever, ...repeat(34.1, 8)]),
+      findConfirmation([
+        ...repeatValue(34.1, 13),
+        ...fever,
+        ...repeatValue(34.1, 8),
+      ]),
     ).toBeUndefined();
   });
 
   it('does not confirm a mild fever with a raised pulse', () => {
-    const temperatures = [...repeat(34.1, 13), ...repeat(34.6, 4)];
+    const temperatures = [...repeatValue(34.1, 13), ...repeatValue(34.6, 4)];
     const nights = buildNights(START_DATE, temperatures).map(
       (night, index) => ({ ...night, rhr: index < 13 ? 60 : 67 }),
     );
@@ -250,7 +256,7 @@ describe('a rise that is not ovulation', () => {
   });
 
   it('still confirms a rise with the usual luteal pulse', () => {
-    const temperatures = [...repeat(34.1, 13), ...repeat(34.5, 3)];
+    const temperatures = [...repeatValue(34.1, 13), ...repeatValue(34.5, 3)];
     const nights = buildNights(START_DATE, temperatures).map(
       (night, index) => ({ ...night, rhr: index < 13 ? 60 : 64 }),
     );
@@ -262,10 +268,10 @@ describe('a rise that is not ovulation', () => {
 
   it('finds the ovulation that follows a fever', () => {
     const temperatures = [
-      ...repeat(34.1, 7),
-      ...repeat(35.2, 3),
-      ...repeat(34.1, 7),
-      ...repeat(34.4, 3),
+      ...repeatValue(34.1, 7),
+      ...repeatValue(35.2, 3),
+      ...repeatValue(34.1, 7),
+      ...repeatValue(34.4, 3),
     ];
 
     expect(findConfirmation(temperatures)).toMatchObject({
@@ -276,7 +282,7 @@ describe('a rise that is not ovulation', () => {
 
   it('does not confirm the offset of a new band', () => {
     expect(
-      findConfirmation([...repeat(34.1, 13), ...repeat(34.5, 10)], {
+      findConfirmation([...repeatValue(34.1, 13), ...repeatValue(34.5, 10)], {
         bandChangeDates: ['2027-03-14'],
       }),
     ).toBeUndefined();

@@ -1,4 +1,4 @@
-export function memoize<Result>(
+export function memoizeByText<Result>(
   compute: (source: string) => Result,
 ): (source: string) => Result {
   const results = new Map<string, Result>();
